@@ -1,0 +1,884 @@
+import { baseApi as api } from '../base-api';
+export const addTagTypes = [
+  'Appointments',
+  'Session',
+  'Codes',
+  'Business',
+  'Clients',
+  'Services',
+  'Staff',
+  'Roles',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      createAppointment: build.mutation<CreateAppointmentApiResponse, CreateAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          method: 'POST',
+          body: queryArg.newAppointmentInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Appointments'],
+      }),
+      getAppointment: build.query<GetAppointmentApiResponse, GetAppointmentApiArg>({
+        query: (queryArg) => ({ url: `/appointments/${queryArg.id}` }),
+        providesTags: ['Appointments'],
+      }),
+      updateAppointment: build.mutation<UpdateAppointmentApiResponse, UpdateAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.appointmentUpdateInput,
+        }),
+        invalidatesTags: ['Appointments'],
+      }),
+      updateAppointmentStatus: build.mutation<
+        UpdateAppointmentStatusApiResponse,
+        UpdateAppointmentStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/status`,
+          method: 'PUT',
+          body: queryArg.statusUpdateInput,
+        }),
+        invalidatesTags: ['Appointments'],
+      }),
+      cancelAppointment: build.mutation<CancelAppointmentApiResponse, CancelAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/cancellation`,
+          method: 'POST',
+          body: queryArg.cancellationInput,
+        }),
+        invalidatesTags: ['Appointments'],
+      }),
+      releaseRemainingTime: build.mutation<
+        ReleaseRemainingTimeApiResponse,
+        ReleaseRemainingTimeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/remaining-time`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Appointments'],
+      }),
+      previewSeries: build.query<PreviewSeriesApiResponse, PreviewSeriesApiArg>({
+        query: (queryArg) => ({
+          url: `/series-preview`,
+          method: 'POST',
+          body: queryArg.seriesPreviewInput,
+        }),
+        providesTags: ['Appointments'],
+      }),
+      listSkippedOccurrences: build.query<
+        ListSkippedOccurrencesApiResponse,
+        ListSkippedOccurrencesApiArg
+      >({
+        query: () => ({ url: `/skipped-occurrences` }),
+        providesTags: ['Appointments'],
+      }),
+      dismissSkippedOccurrence: build.mutation<
+        DismissSkippedOccurrenceApiResponse,
+        DismissSkippedOccurrenceApiArg
+      >({
+        query: (queryArg) => ({ url: `/skipped-occurrences/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Appointments'],
+      }),
+      listUsualItems: build.query<ListUsualItemsApiResponse, ListUsualItemsApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}/usual-items` }),
+        providesTags: ['Appointments'],
+      }),
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: (queryArg) => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpInput }),
+        invalidatesTags: ['Session'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.signInInput }),
+        invalidatesTags: ['Session'],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code/request`,
+          method: 'POST',
+          body: queryArg.codeRequestInput,
+        }),
+        invalidatesTags: ['Codes'],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code/verify`,
+          method: 'POST',
+          body: queryArg.codeVerificationInput,
+        }),
+        invalidatesTags: ['Session'],
+      }),
+      resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/password/reset`,
+          method: 'POST',
+          body: queryArg.passwordResetInput,
+        }),
+        invalidatesTags: ['Session'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['Codes'],
+      }),
+      getSession: build.query<GetSessionApiResponse, GetSessionApiArg>({
+        query: () => ({ url: `/session` }),
+        providesTags: ['Session'],
+      }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: (queryArg) => ({ url: `/slots`, method: 'POST', body: queryArg.staffSlotQuery }),
+        providesTags: ['Appointments'],
+      }),
+      createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses`,
+          method: 'POST',
+          body: queryArg.newBusinessInput,
+        }),
+        invalidatesTags: ['Business', 'Session'],
+      }),
+      suggestSlug: build.query<SuggestSlugApiResponse, SuggestSlugApiArg>({
+        query: (queryArg) => ({
+          url: `/slug-suggestion`,
+          params: {
+            name: queryArg.name,
+          },
+        }),
+        providesTags: ['Business'],
+      }),
+      getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
+        query: () => ({ url: `/business` }),
+        providesTags: ['Business'],
+      }),
+      updateBusinessProfile: build.mutation<
+        UpdateBusinessProfileApiResponse,
+        UpdateBusinessProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/business/profile`,
+          method: 'PUT',
+          body: queryArg.businessProfile,
+        }),
+        invalidatesTags: ['Business', 'Session', 'Appointments'],
+      }),
+      updateBusinessHours: build.mutation<
+        UpdateBusinessHoursApiResponse,
+        UpdateBusinessHoursApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/business/hours`,
+          method: 'PUT',
+          body: queryArg.weeklyHours,
+        }),
+        invalidatesTags: ['Business', 'Appointments'],
+      }),
+      updateBookingRules: build.mutation<UpdateBookingRulesApiResponse, UpdateBookingRulesApiArg>({
+        query: (queryArg) => ({
+          url: `/business/booking-rules`,
+          method: 'PUT',
+          body: queryArg.bookingRules,
+        }),
+        invalidatesTags: ['Business'],
+      }),
+      updateSetupStep: build.mutation<UpdateSetupStepApiResponse, UpdateSetupStepApiArg>({
+        query: (queryArg) => ({
+          url: `/business/setup-step`,
+          method: 'PUT',
+          body: queryArg.setupStepInput,
+        }),
+        invalidatesTags: ['Business'],
+      }),
+      getCalendar: build.query<GetCalendarApiResponse, GetCalendarApiArg>({
+        query: (queryArg) => ({
+          url: `/calendar`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Appointments'],
+      }),
+      listTimeOff: build.query<ListTimeOffApiResponse, ListTimeOffApiArg>({
+        query: () => ({ url: `/time-off` }),
+        providesTags: ['Appointments'],
+      }),
+      createTimeOff: build.mutation<CreateTimeOffApiResponse, CreateTimeOffApiArg>({
+        query: (queryArg) => ({ url: `/time-off`, method: 'POST', body: queryArg.timeOffInput }),
+        invalidatesTags: ['Appointments'],
+      }),
+      deleteTimeOff: build.mutation<DeleteTimeOffApiResponse, DeleteTimeOffApiArg>({
+        query: (queryArg) => ({ url: `/time-off/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Appointments'],
+      }),
+      listDateHours: build.query<ListDateHoursApiResponse, ListDateHoursApiArg>({
+        query: () => ({ url: `/date-hours` }),
+        providesTags: ['Appointments'],
+      }),
+      setDateHours: build.mutation<SetDateHoursApiResponse, SetDateHoursApiArg>({
+        query: (queryArg) => ({ url: `/date-hours`, method: 'PUT', body: queryArg.dateHoursInput }),
+        invalidatesTags: ['Appointments'],
+      }),
+      deleteDateHours: build.mutation<DeleteDateHoursApiResponse, DeleteDateHoursApiArg>({
+        query: (queryArg) => ({ url: `/date-hours/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Appointments'],
+      }),
+      listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/clients`,
+          params: {
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Clients'],
+      }),
+      createClient: build.mutation<CreateClientApiResponse, CreateClientApiArg>({
+        query: (queryArg) => ({ url: `/clients`, method: 'POST', body: queryArg.clientInput }),
+        invalidatesTags: ['Clients'],
+      }),
+      listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
+        query: () => ({ url: `/services` }),
+        providesTags: ['Services'],
+      }),
+      createService: build.mutation<CreateServiceApiResponse, CreateServiceApiArg>({
+        query: (queryArg) => ({ url: `/services`, method: 'POST', body: queryArg.serviceInput }),
+        invalidatesTags: ['Services'],
+      }),
+      updateService: build.mutation<UpdateServiceApiResponse, UpdateServiceApiArg>({
+        query: (queryArg) => ({
+          url: `/services/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.serviceInput,
+        }),
+        invalidatesTags: ['Services', 'Appointments'],
+      }),
+      deleteService: build.mutation<DeleteServiceApiResponse, DeleteServiceApiArg>({
+        query: (queryArg) => ({ url: `/services/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Services'],
+      }),
+      listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+        query: () => ({ url: `/staff` }),
+        providesTags: ['Staff'],
+      }),
+      createStaffMember: build.mutation<CreateStaffMemberApiResponse, CreateStaffMemberApiArg>({
+        query: (queryArg) => ({ url: `/staff`, method: 'POST', body: queryArg.staffMemberInput }),
+        invalidatesTags: ['Staff', 'Appointments'],
+      }),
+      listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
+        query: () => ({ url: `/roles` }),
+        providesTags: ['Roles'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type CreateAppointmentApiResponse =
+  /** status 201 The first appointment and the skipped dates. */ BookingResult;
+export type CreateAppointmentApiArg = {
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  newAppointmentInput: NewAppointmentInput;
+};
+export type GetAppointmentApiResponse = /** status 200 The appointment. */ Appointment;
+export type GetAppointmentApiArg = {
+  id: Id;
+};
+export type UpdateAppointmentApiResponse =
+  /** status 200 The updated appointment and the skipped dates. */ BookingResult;
+export type UpdateAppointmentApiArg = {
+  id: Id;
+  appointmentUpdateInput: AppointmentUpdateInput;
+};
+export type UpdateAppointmentStatusApiResponse =
+  /** status 200 The updated appointment. */ Appointment;
+export type UpdateAppointmentStatusApiArg = {
+  id: Id;
+  statusUpdateInput: StatusUpdateInput;
+};
+export type CancelAppointmentApiResponse = /** status 200 The cancelled appointment. */ Appointment;
+export type CancelAppointmentApiArg = {
+  id: Id;
+  cancellationInput: CancellationInput;
+};
+export type ReleaseRemainingTimeApiResponse =
+  /** status 200 The shortened appointment. */ Appointment;
+export type ReleaseRemainingTimeApiArg = {
+  id: Id;
+};
+export type PreviewSeriesApiResponse =
+  /** status 200 What saving the series would book and skip in the next 26 weeks. */ SeriesPreview;
+export type PreviewSeriesApiArg = {
+  seriesPreviewInput: SeriesPreviewInput;
+};
+export type ListSkippedOccurrencesApiResponse =
+  /** status 200 The next 100 occurrences that the nightly extension skipped. */ SkippedOccurrence[];
+export type ListSkippedOccurrencesApiArg = void;
+export type DismissSkippedOccurrenceApiResponse = unknown;
+export type DismissSkippedOccurrenceApiArg = {
+  id: Id;
+};
+export type ListUsualItemsApiResponse =
+  /** status 200 The still bookable items of the client's latest appointment. */ AppointmentItemInput[];
+export type ListUsualItemsApiArg = {
+  id: Id;
+};
+export type SignUpApiResponse =
+  /** status 201 The new user's session, in no business yet. */ SessionGrant;
+export type SignUpApiArg = {
+  signUpInput: SignUpInput;
+};
+export type SignInApiResponse = /** status 200 A new session. */ SessionGrant;
+export type SignInApiArg = {
+  signInInput: SignInInput;
+};
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  codeRequestInput: CodeRequestInput;
+};
+export type VerifyCodeApiResponse = /** status 200 A new session. */ SessionGrant;
+export type VerifyCodeApiArg = {
+  codeVerificationInput: CodeVerificationInput;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 A new session. The user's other sessions are revoked. */ SessionGrant;
+export type ResetPasswordApiArg = {
+  passwordResetInput: PasswordResetInput;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetSessionApiResponse = /** status 200 The caller's session. */ Session;
+export type GetSessionApiArg = void;
+export type ListSlotsApiResponse = /** status 200 The date's slots in time order. */ Slot[];
+export type ListSlotsApiArg = {
+  staffSlotQuery: StaffSlotQuery;
+};
+export type CreateBusinessApiResponse = /** status 201 The new business. */ Business;
+export type CreateBusinessApiArg = {
+  newBusinessInput: NewBusinessInput;
+};
+export type SuggestSlugApiResponse =
+  /** status 200 An unused Latin slug for the name. */ SlugSuggestion;
+export type SuggestSlugApiArg = {
+  name: Name;
+};
+export type GetBusinessApiResponse = /** status 200 The session's business. */ Business;
+export type GetBusinessApiArg = void;
+export type UpdateBusinessProfileApiResponse = /** status 200 The updated business. */ Business;
+export type UpdateBusinessProfileApiArg = {
+  businessProfile: BusinessProfile;
+};
+export type UpdateBusinessHoursApiResponse = /** status 200 The updated business. */ Business;
+export type UpdateBusinessHoursApiArg = {
+  weeklyHours: WeeklyHours;
+};
+export type UpdateBookingRulesApiResponse = /** status 200 The updated business. */ Business;
+export type UpdateBookingRulesApiArg = {
+  bookingRules: BookingRules;
+};
+export type UpdateSetupStepApiResponse = /** status 200 The updated business. */ Business;
+export type UpdateSetupStepApiArg = {
+  setupStepInput: SetupStepInput;
+};
+export type GetCalendarApiResponse =
+  /** status 200 The appointments and each staff member's hours. */ Calendar;
+export type GetCalendarApiArg = {
+  from: LocalDate;
+  /** Inclusive. */
+  to: LocalDate;
+};
+export type ListTimeOffApiResponse =
+  /** status 200 The next 500 periods that have not ended. */ TimeOff[];
+export type ListTimeOffApiArg = void;
+export type CreateTimeOffApiResponse =
+  /** status 201 The time off and the appointments that it overlaps. */ TimeOffResult;
+export type CreateTimeOffApiArg = {
+  timeOffInput: TimeOffInput;
+};
+export type DeleteTimeOffApiResponse = unknown;
+export type DeleteTimeOffApiArg = {
+  id: Id;
+};
+export type ListDateHoursApiResponse =
+  /** status 200 The next 500 dates with hours of their own. */ DateHours[];
+export type ListDateHoursApiArg = void;
+export type SetDateHoursApiResponse = /** status 200 The stored hours. */ DateHours;
+export type SetDateHoursApiArg = {
+  dateHoursInput: DateHoursInput;
+};
+export type DeleteDateHoursApiResponse = unknown;
+export type DeleteDateHoursApiArg = {
+  id: Id;
+};
+export type ListClientsApiResponse = /** status 200 Clients in name order. */ ClientPage;
+export type ListClientsApiArg = {
+  search?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type CreateClientApiResponse = /** status 201 The new client. */ Client;
+export type CreateClientApiArg = {
+  clientInput: ClientInput;
+};
+export type ListServicesApiResponse =
+  /** status 200 The services, archived ones included, in creation order. */ Service[];
+export type ListServicesApiArg = void;
+export type CreateServiceApiResponse = /** status 201 The new service. */ Service;
+export type CreateServiceApiArg = {
+  serviceInput: ServiceInput;
+};
+export type UpdateServiceApiResponse = /** status 200 The updated service. */ Service;
+export type UpdateServiceApiArg = {
+  id: Id;
+  serviceInput: ServiceInput;
+};
+export type DeleteServiceApiResponse = unknown;
+export type DeleteServiceApiArg = {
+  id: Id;
+};
+export type ListStaffApiResponse =
+  /** status 200 The staff, deactivated members included, in creation order. */ StaffMember[];
+export type ListStaffApiArg = void;
+export type CreateStaffMemberApiResponse = /** status 201 The new staff member. */ StaffMember;
+export type CreateStaffMemberApiArg = {
+  staffMemberInput: StaffMemberInput;
+};
+export type ListRolesApiResponse = /** status 200 The roles in creation order. */ Role[];
+export type ListRolesApiArg = void;
+export type Id = string;
+export type AppointmentVersion = number;
+export type Phone = string;
+export type LocalDate = string;
+export type Instant = string;
+export type AppointmentStatus =
+  'requested' | 'booked' | 'confirmed' | 'arrived' | 'completed' | 'cancelled' | 'no_show';
+export type AppointmentSource = 'staff' | 'online';
+export type CancellationReason = 'client' | 'business' | 'hold_expired';
+export type DepositStatus = 'none' | 'requested' | 'paid' | 'refund_due' | 'refunded' | 'forfeited';
+export type Agorot = number;
+export type AppointmentNote = string;
+export type DurationMinutes = number;
+export type ProcessingTime = {
+  offsetMinutes: DurationMinutes;
+  durationMinutes: DurationMinutes;
+};
+export type AppointmentItem = {
+  id: Id;
+  serviceId: Id;
+  serviceName: string;
+  staffId: Id;
+  startMinute: number;
+  durationMinutes: number;
+  bufferMinutes: number;
+  processingTime?: ProcessingTime;
+  priceAgorot: Agorot;
+};
+export type Appointment = {
+  id: Id;
+  version: AppointmentVersion;
+  clientId: Id;
+  clientName: string;
+  clientPhone?: Phone;
+  date: LocalDate;
+  startsAt: Instant;
+  endsAt: Instant;
+  status: AppointmentStatus;
+  /** The statuses it can change to. `completed` is reached by charging. */
+  allowedStatuses: AppointmentStatus[];
+  /** Whether it can be edited and moved. */
+  isEditable: boolean;
+  source: AppointmentSource;
+  cancellationReason?: CancellationReason;
+  depositStatus: DepositStatus;
+  depositAgorot: Agorot;
+  seriesId?: Id;
+  /** Set for an occurrence of a series. */
+  intervalWeeks?: number;
+  note: AppointmentNote;
+  items: AppointmentItem[];
+  isFirstVisit: boolean;
+  hasHealthAlert: boolean;
+  isFormMissing: boolean;
+};
+export type SkipReason = 'conflict' | 'time_off';
+export type SkippedDate = {
+  date: LocalDate;
+  reason: SkipReason;
+};
+export type BookingResult = {
+  appointment: Appointment;
+  /** How many appointments were booked or changed. */
+  appointmentCount: number;
+  skippedDates: SkippedDate[];
+};
+export type ErrorBody = {
+  /** Stable identifier to branch on, such as `slot_conflict`. */
+  code: string;
+  /** Text for the user. */
+  message: string;
+  /** Text for the user by field path, such as `items.0.serviceId`. */
+  fields?: {
+    [key: string]: string;
+  };
+  appointment?: Appointment;
+};
+export type AppointmentItemInput = {
+  serviceId: Id;
+  staffId: Id;
+  durationMinutes?: DurationMinutes;
+};
+export type AppointmentItemsInput = AppointmentItemInput[];
+export type Recurrence = {
+  intervalWeeks: number;
+  count?: number;
+  until?: LocalDate;
+};
+export type NewAppointmentInput = {
+  clientId: Id;
+  startsAt: Instant;
+  items: AppointmentItemsInput;
+  note?: AppointmentNote;
+  recurrence?: Recurrence;
+  allowOutsideHours?: boolean;
+  /** Holds the (first) appointment as `requested` and asks the client for the deposit. */
+  requestDeposit?: boolean;
+};
+export type SeriesScope = 'single' | 'following';
+export type AppointmentUpdateInput = {
+  version: AppointmentVersion;
+  startsAt: Instant;
+  items: AppointmentItemsInput;
+  note?: AppointmentNote;
+  scope: SeriesScope;
+  recurrence?: Recurrence;
+  allowOutsideHours?: boolean;
+};
+export type StatusUpdateInput = {
+  status: AppointmentStatus;
+};
+export type CancellationInput = {
+  /** Who asked for it. */
+  reason: 'client' | 'business';
+  scope: SeriesScope;
+};
+export type SeriesPreview = {
+  dates: LocalDate[];
+  skippedDates: SkippedDate[];
+};
+export type SeriesPreviewInput = {
+  startsAt: Instant;
+  items: AppointmentItemsInput;
+  recurrence: Recurrence;
+  excludeAppointmentId?: Id;
+};
+export type SkippedOccurrence = {
+  id: Id;
+  clientId: Id;
+  clientName: string;
+  date: LocalDate;
+  reason: SkipReason;
+};
+export type User = {
+  id: Id;
+  email?: string;
+  phone?: Phone;
+  isVerified: boolean;
+  hasPassword: boolean;
+};
+export type Permission = 'calendar.all' | 'register' | 'reports' | 'clients.delete' | 'settings';
+export type Membership = {
+  businessId: Id;
+  staffId: Id;
+  staffName: string;
+  roleId: Id;
+  permissions: Permission[];
+};
+export type BusinessSummary = {
+  id: Id;
+  name: string;
+};
+export type Session = {
+  user: User;
+  membership?: Membership;
+  businesses: BusinessSummary[];
+};
+export type SessionGrant = {
+  token: string;
+  session: Session;
+};
+export type Address = string;
+export type Password = string;
+export type SignUpInput = {
+  email: Address;
+  password: Password;
+};
+export type SignInInput = {
+  email: Address;
+  password: string;
+};
+export type CodePurpose = 'sign_in' | 'password_reset';
+export type CodeRequestInput = {
+  address: Address;
+  purpose: CodePurpose;
+};
+export type OneTimeCode = string;
+export type CodeVerificationInput = {
+  address: Address;
+  code: OneTimeCode;
+};
+export type PasswordResetInput = {
+  address: Address;
+  code: OneTimeCode;
+  password: Password;
+};
+export type MinuteOfDay = number;
+export type Slot = {
+  startsAt: Instant;
+  startMinute: MinuteOfDay;
+  durationMinutes: number;
+  priceAgorot: number;
+  /** One per item. */
+  staffIds: Id[];
+  /** It leaves no gap too short to sell. */
+  isRecommended: boolean;
+};
+export type StaffSlotQuery = {
+  date: LocalDate;
+  items: AppointmentItemsInput;
+  excludeAppointmentId?: Id;
+};
+export type Name = string;
+export type Language = 'en' | 'he';
+export type BusinessProfile = {
+  name: Name;
+  slug: string;
+  /** An IANA name. */
+  timeZone: string;
+  phone: Phone;
+  address: string;
+  language: Language;
+};
+export type BusinessKind = 'hair' | 'barber' | 'nails' | 'brows' | 'beauty';
+export type BookingRules = {
+  minLeadMinutes: number;
+  maxAdvanceDays: number;
+  cancelWindowHours: number;
+};
+export type MinuteRange = {
+  startMinute: MinuteOfDay;
+  endMinute: MinuteOfDay;
+};
+export type WorkingDay = {
+  /** 0 is Sunday. */
+  weekday: number;
+  startMinute: MinuteOfDay;
+  endMinute: MinuteOfDay;
+  breaks: MinuteRange[];
+};
+export type WeeklyHours = {
+  days: WorkingDay[];
+};
+export type SetupStep = 'services' | 'hours' | 'rules' | 'done';
+export type Business = {
+  id: Id;
+  profile: BusinessProfile;
+  kind: BusinessKind;
+  currency: string;
+  bookingUrl: string;
+  /** The public URL path of the logo. */
+  logoPath?: string;
+  bookingRules: BookingRules;
+  weeklyHours: WeeklyHours;
+  setupStep: SetupStep;
+};
+export type NewBusinessInput = {
+  profile: BusinessProfile;
+  kind: BusinessKind;
+  ownerName: Name;
+};
+export type SlugSuggestion = {
+  slug: string;
+};
+export type SetupStepInput = {
+  setupStep: SetupStep;
+};
+export type BlockedRange = {
+  startMinute: MinuteOfDay;
+  endMinute: MinuteOfDay;
+  timeOffId?: Id;
+  reason?: string;
+};
+export type StaffDay = {
+  staffId: Id;
+  /** Working hours less breaks and time off. */
+  openRanges: MinuteRange[];
+  blockedRanges: BlockedRange[];
+  openMinutes: number;
+  /** The occupied part of `openMinutes`. */
+  bookedMinutes: number;
+};
+export type CalendarDay = {
+  date: LocalDate;
+  /** One per active bookable member. */
+  staff: StaffDay[];
+};
+export type Calendar = {
+  days: CalendarDay[];
+  appointments: Appointment[];
+};
+export type TimeOffInput = {
+  staffId?: Id;
+  startsAt: Instant;
+  endsAt: Instant;
+  reason: string;
+};
+export type TimeOff = TimeOffInput & {
+  id: Id;
+};
+export type TimeOffResult = {
+  timeOff: TimeOff;
+  overlappingAppointments: Appointment[];
+};
+export type DateHoursInput = {
+  staffId?: Id;
+  date: LocalDate;
+  startMinute: MinuteOfDay;
+  endMinute: MinuteOfDay;
+};
+export type DateHours = DateHoursInput & {
+  id: Id;
+};
+export type ClientInput = {
+  name: Name;
+  phone?: Phone;
+  birthday?: LocalDate;
+  language: Language;
+  marketingOptIn: boolean;
+};
+export type Client = ClientInput & {
+  id: Id;
+  /** A blocked client cannot book online. */
+  isBlocked: boolean;
+};
+export type ClientPage = {
+  clients: Client[];
+  nextCursor?: Id;
+};
+export type ServiceStaff = {
+  staffId: Id;
+  priceAgorot?: Agorot;
+  durationMinutes?: DurationMinutes;
+};
+export type ServiceInput = {
+  name: Name;
+  category: string;
+  durationMinutes: DurationMinutes;
+  bufferMinutes: number;
+  priceAgorot: Agorot;
+  depositAgorot: Agorot;
+  requiresHealthForm: boolean;
+  processingTime?: ProcessingTime;
+  /** If false only those in `staff` perform it. */
+  isForAllStaff: boolean;
+  staff: ServiceStaff[];
+};
+export type Service = ServiceInput & {
+  id: Id;
+  isArchived: boolean;
+};
+export type StaffColor =
+  'violet' | 'blue' | 'rose' | 'teal' | 'orange' | 'indigo' | 'lime' | 'cyan';
+export type StaffMember = {
+  id: Id;
+  name: string;
+  roleId: Id;
+  color: StaffColor;
+  isBookable: boolean;
+  isActive: boolean;
+  hasLogin: boolean;
+  /** A pending invitation. Needs `settings`. */
+  invitedAddress?: string;
+};
+export type StaffMemberInput = {
+  name: Name;
+  roleId: Id;
+  color: StaffColor;
+  /** Whether the member has a calendar column. */
+  isBookable: boolean;
+  invitedAddress?: Address;
+};
+export type RoleKind = 'owner' | 'receptionist' | 'staff' | 'custom';
+export type Role = {
+  id: Id;
+  name: string;
+  kind: RoleKind;
+  permissions: Permission[];
+};
+export const {
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+  useUpdateAppointmentStatusMutation,
+  useCancelAppointmentMutation,
+  useReleaseRemainingTimeMutation,
+  usePreviewSeriesQuery,
+  useLazyPreviewSeriesQuery,
+  useListSkippedOccurrencesQuery,
+  useLazyListSkippedOccurrencesQuery,
+  useDismissSkippedOccurrenceMutation,
+  useListUsualItemsQuery,
+  useLazyListUsualItemsQuery,
+  useSignUpMutation,
+  useSignInMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useResetPasswordMutation,
+  useSignOutMutation,
+  useGetSessionQuery,
+  useLazyGetSessionQuery,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
+  useCreateBusinessMutation,
+  useSuggestSlugQuery,
+  useLazySuggestSlugQuery,
+  useGetBusinessQuery,
+  useLazyGetBusinessQuery,
+  useUpdateBusinessProfileMutation,
+  useUpdateBusinessHoursMutation,
+  useUpdateBookingRulesMutation,
+  useUpdateSetupStepMutation,
+  useGetCalendarQuery,
+  useLazyGetCalendarQuery,
+  useListTimeOffQuery,
+  useLazyListTimeOffQuery,
+  useCreateTimeOffMutation,
+  useDeleteTimeOffMutation,
+  useListDateHoursQuery,
+  useLazyListDateHoursQuery,
+  useSetDateHoursMutation,
+  useDeleteDateHoursMutation,
+  useListClientsQuery,
+  useLazyListClientsQuery,
+  useCreateClientMutation,
+  useListServicesQuery,
+  useLazyListServicesQuery,
+  useCreateServiceMutation,
+  useUpdateServiceMutation,
+  useDeleteServiceMutation,
+  useListStaffQuery,
+  useLazyListStaffQuery,
+  useCreateStaffMemberMutation,
+  useListRolesQuery,
+  useLazyListRolesQuery,
+} = injectedRtkApi;

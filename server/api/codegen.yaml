@@ -1,0 +1,5 @@
+package: api
+output: api/models.gen.go
+generate: { models: true }
+compatibility: { always-prefix-enum-values: true }
+output-options: { skip-prune: true, name-normalizer: ToCamelCaseWithInitialisms }

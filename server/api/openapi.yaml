@@ -1,0 +1,2661 @@
+# Code generated from spec/*.yaml by `go generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Kavua API
+  version: 1.0.0
+  description: |
+    Every operation declares `x-access-level`: `public`, `verified_phone` (a booking page token),
+    `user` (any session), `member` (a session in a business) or a `Permission`.
+    Money is integer agorot. Dates and minutes of the day are in the business's time zone.
+    `Accept-Language` selects the language of error messages.
+security:
+  - bearerToken: []
+paths:
+  /appointments:
+    post:
+      operationId: createAppointment
+      description: |
+        Fails with 409 `slot_conflict` on an overlap, and with 409 `outside_working_hours` unless
+        `allowOutsideHours` is set. With `recurrence`, an occurrence that overlaps another appointment
+        or time off is skipped.
+      tags:
+        - Appointments
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAppointmentInput'
+      responses:
+        '201':
+          description: The first appointment and the skipped dates.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingResult'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getAppointment
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateAppointment
+      description: |
+        Edits or moves the appointment. A new start time or staff member queues one "moved" message.
+        Fails like `createAppointment`, and with 409 `outdated_version` and the current appointment.
+        A following occurrence that cannot move keeps its time and is listed as skipped.
+      tags:
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentUpdateInput'
+      responses:
+        '200':
+          description: The updated appointment and the skipped dates.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingResult'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/status:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateAppointmentStatus
+      description: Sets `booked`, `confirmed`, `arrived` or `no_show`, if `allowedStatuses` lists it.
+      tags:
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatusUpdateInput'
+      responses:
+        '200':
+          description: The updated appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/cancellation:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelAppointment
+      tags:
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancellationInput'
+      responses:
+        '200':
+          description: The cancelled appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/remaining-time:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: releaseRemainingTime
+      description: Shortens a no-show to end now, so that the rest of its time can be booked.
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The shortened appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /series-preview:
+    post:
+      operationId: previewSeries
+      tags:
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesPreviewInput'
+      responses:
+        '200':
+          description: What saving the series would book and skip in the next 26 weeks.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeriesPreview'
+        default:
+          $ref: '#/components/responses/Error'
+  /skipped-occurrences:
+    get:
+      operationId: listSkippedOccurrences
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The next 100 occurrences that the nightly extension skipped.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SkippedOccurrence'
+        default:
+          $ref: '#/components/responses/Error'
+  /skipped-occurrences/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: dismissSkippedOccurrence
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '204':
+          description: The occurrence is no longer listed.
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/usual-items:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listUsualItems
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The still bookable items of the client's latest appointment.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AppointmentItemInput'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/signup:
+    post:
+      operationId: signUp
+      tags:
+        - Session
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpInput'
+      responses:
+        '201':
+          description: The new user's session, in no business yet.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionGrant'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/login:
+    post:
+      operationId: signIn
+      tags:
+        - Session
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInInput'
+      responses:
+        '200':
+          description: A new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionGrant'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/code/request:
+    post:
+      operationId: requestCode
+      tags:
+        - Codes
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequestInput'
+      responses:
+        '204':
+          description: The code is queued. Known and unknown addresses get the same response.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/code/verify:
+    post:
+      operationId: verifyCode
+      description: Signs in, creating the user if the address is new, and accepts its invitations.
+      tags:
+        - Session
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationInput'
+      responses:
+        '200':
+          description: A new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionGrant'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/password/reset:
+    post:
+      operationId: resetPassword
+      tags:
+        - Session
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetInput'
+      responses:
+        '200':
+          description: A new session. The user's other sessions are revoked.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionGrant'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/logout:
+    post:
+      operationId: signOut
+      tags:
+        - Codes
+      x-access-level: user
+      responses:
+        '204':
+          description: The session is revoked.
+        default:
+          $ref: '#/components/responses/Error'
+  /session:
+    get:
+      operationId: getSession
+      tags:
+        - Session
+      x-access-level: user
+      responses:
+        '200':
+          description: The caller's session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+  /slots:
+    post:
+      operationId: listSlots
+      description: Free times inside working hours. The lead time and advance limit do not bind staff.
+      tags:
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffSlotQuery'
+      responses:
+        '200':
+          description: The date's slots in time order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
+        default:
+          $ref: '#/components/responses/Error'
+  /businesses:
+    post:
+      operationId: createBusiness
+      description: Creates the business, its default roles and hours, and moves the session into it.
+      tags:
+        - Business
+        - Session
+      x-access-level: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBusinessInput'
+      responses:
+        '201':
+          description: The new business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+        default:
+          $ref: '#/components/responses/Error'
+  /slug-suggestion:
+    get:
+      operationId: suggestSlug
+      tags:
+        - Business
+      x-access-level: user
+      parameters:
+        - name: name
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Name'
+      responses:
+        '200':
+          description: An unused Latin slug for the name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlugSuggestion'
+        default:
+          $ref: '#/components/responses/Error'
+  /business:
+    get:
+      operationId: getBusiness
+      tags:
+        - Business
+      x-access-level: member
+      responses:
+        '200':
+          description: The session's business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+        default:
+          $ref: '#/components/responses/Error'
+  /business/profile:
+    put:
+      operationId: updateBusinessProfile
+      tags:
+        - Business
+        - Session
+        - Appointments
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BusinessProfile'
+      responses:
+        '200':
+          description: The updated business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+        default:
+          $ref: '#/components/responses/Error'
+  /business/hours:
+    put:
+      operationId: updateBusinessHours
+      tags:
+        - Business
+        - Appointments
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeeklyHours'
+      responses:
+        '200':
+          description: The updated business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+        default:
+          $ref: '#/components/responses/Error'
+  /business/booking-rules:
+    put:
+      operationId: updateBookingRules
+      tags:
+        - Business
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingRules'
+      responses:
+        '200':
+          description: The updated business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+        default:
+          $ref: '#/components/responses/Error'
+  /business/setup-step:
+    put:
+      operationId: updateSetupStep
+      tags:
+        - Business
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetupStepInput'
+      responses:
+        '200':
+          description: The updated business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+        default:
+          $ref: '#/components/responses/Error'
+  /calendar:
+    get:
+      operationId: getCalendar
+      description: At most 62 days. Without `calendar.all`, the caller's own calendar. Omits cancelled appointments.
+      tags:
+        - Appointments
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The appointments and each staff member's hours.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Calendar'
+        default:
+          $ref: '#/components/responses/Error'
+  /time-off:
+    get:
+      operationId: listTimeOff
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The next 500 periods that have not ended.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TimeOff'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTimeOff
+      description: Time off for another member or the whole business needs `calendar.all`. Cancels nothing.
+      tags:
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeOffInput'
+      responses:
+        '201':
+          description: The time off and the appointments that it overlaps.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOffResult'
+        default:
+          $ref: '#/components/responses/Error'
+  /time-off/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: deleteTimeOff
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '204':
+          description: The time off is deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /date-hours:
+    get:
+      operationId: listDateHours
+      tags:
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The next 500 dates with hours of their own.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DateHours'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: setDateHours
+      description: Replaces the hours of the same date and staff member.
+      tags:
+        - Appointments
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DateHoursInput'
+      responses:
+        '200':
+          description: The stored hours.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DateHours'
+        default:
+          $ref: '#/components/responses/Error'
+  /date-hours/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: deleteDateHours
+      tags:
+        - Appointments
+      x-access-level: settings
+      responses:
+        '204':
+          description: The date follows the weekly hours again.
+        default:
+          $ref: '#/components/responses/Error'
+  /clients:
+    get:
+      operationId: listClients
+      description: Without `calendar.all`, lists the caller's own clients; a full phone number finds any client.
+      tags:
+        - Clients
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Clients in name order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createClient
+      tags:
+        - Clients
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientInput'
+      responses:
+        '201':
+          description: The new client.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/businesses/{slug}:
+    parameters:
+      - $ref: '#/components/parameters/Slug'
+    get:
+      operationId: getPublicBusiness
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The business with its bookable services and staff.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicBusiness'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/businesses/{slug}/available-dates:
+    parameters:
+      - $ref: '#/components/parameters/Slug'
+    post:
+      operationId: listPublicDates
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublicDateQuery'
+      responses:
+        '200':
+          description: The dates that have a slot, in a range of at most 62 days.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LocalDate'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/businesses/{slug}/slots:
+    parameters:
+      - $ref: '#/components/parameters/Slug'
+    post:
+      operationId: listPublicSlots
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublicSlotQuery'
+      responses:
+        '200':
+          description: The date's slots in time order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/businesses/{slug}/codes:
+    parameters:
+      - $ref: '#/components/parameters/Slug'
+    post:
+      operationId: requestBookingCode
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingCodeInput'
+      responses:
+        '204':
+          description: The code is queued.
+        default:
+          $ref: '#/components/responses/Error'
+  /public/businesses/{slug}/verifications:
+    parameters:
+      - $ref: '#/components/parameters/Slug'
+    post:
+      operationId: verifyBookingCode
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneVerificationInput'
+      responses:
+        '201':
+          description: A bearer token for `verified_phone` operations in this business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneVerification'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/clients:
+    get:
+      operationId: listVerifiedClients
+      tags:
+        - Public
+      x-access-level: verified_phone
+      responses:
+        '200':
+          description: The clients who share the verified phone.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/VerifiedClient'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/bookings:
+    post:
+      operationId: createPublicBooking
+      description: Fails with 409 `slot_conflict`, 422 `health_form_required` or 403 `client_blocked`.
+      tags:
+        - Public
+      x-access-level: verified_phone
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublicBookingInput'
+      responses:
+        '201':
+          description: The token of the appointment's manage link.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicBookingResult'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLink
+      description: Every link operation fails with 404 `not_found` or 410 `link_expired`.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: What the page at `/m/{token}` shows.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Link'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/appointment:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getManagedAppointment
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The link's appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedAppointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/appointment.ics:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getCalendarFile
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The appointment as an iCalendar event.
+          content:
+            text/calendar:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/confirmation:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: confirmArrival
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The confirmed appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedAppointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/cancellation:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: cancelManagedAppointment
+      description: Fails with 409 `inside_cancel_window` when `canCancel` is false.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The cancelled appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedAppointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/available-dates:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: listRescheduleDates
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The dates that have a slot for the same services and staff.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LocalDate'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/slots:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: listRescheduleSlots
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      parameters:
+        - name: date
+          in: query
+          required: true
+          explode: false
+          schema:
+            $ref: '#/components/schemas/LocalDate'
+      responses:
+        '200':
+          description: The date's slots for the same services and staff.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/start-time:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    put:
+      operationId: rescheduleAppointment
+      description: Fails with 409 `inside_cancel_window` or 409 `slot_conflict`.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RescheduleInput'
+      responses:
+        '200':
+          description: The moved appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedAppointment'
+        default:
+          $ref: '#/components/responses/Error'
+  /services:
+    get:
+      operationId: listServices
+      tags:
+        - Services
+      x-access-level: member
+      responses:
+        '200':
+          description: The services, archived ones included, in creation order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Service'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createService
+      tags:
+        - Services
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServiceInput'
+      responses:
+        '201':
+          description: The new service.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+        default:
+          $ref: '#/components/responses/Error'
+  /services/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateService
+      description: Existing appointments keep their price and times. Restores an archived service.
+      tags:
+        - Services
+        - Appointments
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServiceInput'
+      responses:
+        '200':
+          description: The updated service.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteService
+      tags:
+        - Services
+      x-access-level: settings
+      responses:
+        '204':
+          description: The service is deleted, or archived if it is in use.
+        default:
+          $ref: '#/components/responses/Error'
+  /staff:
+    get:
+      operationId: listStaff
+      tags:
+        - Staff
+      x-access-level: member
+      responses:
+        '200':
+          description: The staff, deactivated members included, in creation order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffMember
+      tags:
+        - Staff
+        - Appointments
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffMemberInput'
+      responses:
+        '201':
+          description: The new staff member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Error'
+  /roles:
+    get:
+      operationId: listRoles
+      tags:
+        - Roles
+      x-access-level: member
+      responses:
+        '200':
+          description: The roles in creation order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Role'
+        default:
+          $ref: '#/components/responses/Error'
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ID'
+    From:
+      name: from
+      in: query
+      required: true
+      explode: false
+      schema:
+        $ref: '#/components/schemas/LocalDate'
+    To:
+      name: to
+      in: query
+      required: true
+      explode: false
+      description: Inclusive.
+      schema:
+        $ref: '#/components/schemas/LocalDate'
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        $ref: '#/components/schemas/ID'
+    Limit:
+      name: limit
+      in: query
+      description: Page size; 50 if omitted.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 1000
+    Search:
+      name: search
+      in: query
+      schema:
+        type: string
+        maxLength: 100
+    Slug:
+      name: slug
+      in: path
+      required: true
+      schema:
+        type: string
+        maxLength: 200
+    LinkToken:
+      name: token
+      in: path
+      required: true
+      schema:
+        type: string
+        maxLength: 200
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: One value per form. A retry with the same key and body returns the first result.
+      schema:
+        type: string
+        minLength: 16
+        maxLength: 100
+  responses:
+    Error:
+      description: The request failed and changed nothing.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/ErrorBody'
+  schemas:
+    ErrorBody:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: 'Stable identifier to branch on, such as `slot_conflict`.'
+        message:
+          type: string
+          description: Text for the user.
+        fields:
+          type: object
+          description: Text for the user by field path, such as `items.0.serviceId`.
+          additionalProperties:
+            type: string
+        appointment:
+          $ref: '#/components/schemas/Appointment'
+    ID:
+      type: string
+      format: uuid
+      pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
+    LocalDate:
+      type: string
+      format: date
+      x-go-type: civil.Date
+      x-go-type-import:
+        path: cloud.google.com/go/civil
+    Instant:
+      type: string
+      format: date-time
+    MinuteOfDay:
+      type: integer
+      minimum: 0
+      maximum: 1440
+      description: 'Wall-clock time: 570 is 09:30.'
+    MinuteRange:
+      type: object
+      required:
+        - startMinute
+        - endMinute
+      properties:
+        startMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        endMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+    Agorot:
+      type: integer
+      minimum: 0
+      maximum: 100000000
+    Name:
+      type: string
+      minLength: 1
+      maxLength: 100
+      pattern: '\S'
+    Phone:
+      type: string
+      maxLength: 40
+      description: Any spelling in a request; E.164 in a response.
+    OneTimeCode:
+      type: string
+      pattern: '^[0-9]{6}$'
+    Language:
+      type: string
+      enum:
+        - en
+        - he
+    Permission:
+      type: string
+      enum:
+        - calendar.all
+        - register
+        - reports
+        - clients.delete
+        - settings
+    AppointmentStatus:
+      type: string
+      enum:
+        - requested
+        - booked
+        - confirmed
+        - arrived
+        - completed
+        - cancelled
+        - no_show
+    AppointmentSource:
+      type: string
+      enum:
+        - staff
+        - online
+    DepositStatus:
+      type: string
+      enum:
+        - none
+        - requested
+        - paid
+        - refund_due
+        - refunded
+        - forfeited
+    CancellationReason:
+      type: string
+      enum:
+        - client
+        - business
+        - hold_expired
+    SeriesScope:
+      type: string
+      enum:
+        - single
+        - following
+    SkipReason:
+      type: string
+      enum:
+        - conflict
+        - time_off
+    Recurrence:
+      type: object
+      description: Set at most one of `count` and `until`. `count` includes skipped dates.
+      required:
+        - intervalWeeks
+      properties:
+        intervalWeeks:
+          type: integer
+          minimum: 1
+          maximum: 26
+        count:
+          type: integer
+          minimum: 2
+          maximum: 260
+        until:
+          $ref: '#/components/schemas/LocalDate'
+    AppointmentItemInput:
+      type: object
+      description: Items run one after another. `durationMinutes` replaces the service's duration.
+      required:
+        - serviceId
+        - staffId
+      properties:
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        staffId:
+          $ref: '#/components/schemas/ID'
+        durationMinutes:
+          $ref: '#/components/schemas/DurationMinutes'
+    AppointmentItemsInput:
+      type: array
+      minItems: 1
+      maxItems: 5
+      items:
+        $ref: '#/components/schemas/AppointmentItemInput'
+    AppointmentNote:
+      type: string
+      maxLength: 2000
+    NewAppointmentInput:
+      type: object
+      required:
+        - clientId
+        - startsAt
+        - items
+      properties:
+        clientId:
+          $ref: '#/components/schemas/ID'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        items:
+          $ref: '#/components/schemas/AppointmentItemsInput'
+        note:
+          $ref: '#/components/schemas/AppointmentNote'
+        recurrence:
+          $ref: '#/components/schemas/Recurrence'
+        allowOutsideHours:
+          type: boolean
+        requestDeposit:
+          type: boolean
+          description: Holds the (first) appointment as `requested` and asks the client for the deposit.
+    AppointmentUpdateInput:
+      type: object
+      description: An omitted `note` stays. `recurrence` starts a new series here, in place of the following occurrences.
+      required:
+        - version
+        - startsAt
+        - items
+        - scope
+      properties:
+        version:
+          $ref: '#/components/schemas/AppointmentVersion'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        items:
+          $ref: '#/components/schemas/AppointmentItemsInput'
+        note:
+          $ref: '#/components/schemas/AppointmentNote'
+        scope:
+          $ref: '#/components/schemas/SeriesScope'
+        recurrence:
+          $ref: '#/components/schemas/Recurrence'
+        allowOutsideHours:
+          type: boolean
+    AppointmentVersion:
+      type: integer
+      minimum: 1
+      maximum: 1000000
+    StatusUpdateInput:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          $ref: '#/components/schemas/AppointmentStatus'
+    CancellationInput:
+      type: object
+      required:
+        - reason
+        - scope
+      properties:
+        reason:
+          type: string
+          enum:
+            - client
+            - business
+          description: Who asked for it.
+        scope:
+          $ref: '#/components/schemas/SeriesScope'
+    AppointmentItem:
+      type: object
+      description: "`startMinute` counts from midnight of the appointment's `date`, so it can exceed 1440."
+      required:
+        - id
+        - serviceId
+        - serviceName
+        - staffId
+        - startMinute
+        - durationMinutes
+        - bufferMinutes
+        - priceAgorot
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        serviceName:
+          type: string
+        staffId:
+          $ref: '#/components/schemas/ID'
+        startMinute:
+          type: integer
+        durationMinutes:
+          type: integer
+        bufferMinutes:
+          type: integer
+        processingTime:
+          $ref: '#/components/schemas/ProcessingTime'
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+    Appointment:
+      type: object
+      required:
+        - id
+        - version
+        - clientId
+        - clientName
+        - date
+        - startsAt
+        - endsAt
+        - status
+        - allowedStatuses
+        - isEditable
+        - source
+        - depositStatus
+        - depositAgorot
+        - note
+        - items
+        - isFirstVisit
+        - hasHealthAlert
+        - isFormMissing
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        version:
+          $ref: '#/components/schemas/AppointmentVersion'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        clientName:
+          type: string
+        clientPhone:
+          $ref: '#/components/schemas/Phone'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        endsAt:
+          $ref: '#/components/schemas/Instant'
+        status:
+          $ref: '#/components/schemas/AppointmentStatus'
+        allowedStatuses:
+          description: The statuses it can change to. `completed` is reached by charging.
+          type: array
+          items:
+            $ref: '#/components/schemas/AppointmentStatus'
+        isEditable:
+          type: boolean
+          description: Whether it can be edited and moved.
+        source:
+          $ref: '#/components/schemas/AppointmentSource'
+        cancellationReason:
+          $ref: '#/components/schemas/CancellationReason'
+        depositStatus:
+          $ref: '#/components/schemas/DepositStatus'
+        depositAgorot:
+          $ref: '#/components/schemas/Agorot'
+        seriesId:
+          $ref: '#/components/schemas/ID'
+        intervalWeeks:
+          type: integer
+          description: Set for an occurrence of a series.
+        note:
+          $ref: '#/components/schemas/AppointmentNote'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppointmentItem'
+        isFirstVisit:
+          type: boolean
+        hasHealthAlert:
+          type: boolean
+        isFormMissing:
+          type: boolean
+    SkippedDate:
+      type: object
+      required:
+        - date
+        - reason
+      properties:
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        reason:
+          $ref: '#/components/schemas/SkipReason'
+    BookingResult:
+      type: object
+      required:
+        - appointment
+        - appointmentCount
+        - skippedDates
+      properties:
+        appointment:
+          $ref: '#/components/schemas/Appointment'
+        appointmentCount:
+          type: integer
+          description: How many appointments were booked or changed.
+        skippedDates:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedDate'
+    SeriesPreviewInput:
+      type: object
+      required:
+        - startsAt
+        - items
+        - recurrence
+      properties:
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        items:
+          $ref: '#/components/schemas/AppointmentItemsInput'
+        recurrence:
+          $ref: '#/components/schemas/Recurrence'
+        excludeAppointmentId:
+          $ref: '#/components/schemas/ID'
+    SeriesPreview:
+      type: object
+      required:
+        - dates
+        - skippedDates
+      properties:
+        dates:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocalDate'
+        skippedDates:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedDate'
+    SkippedOccurrence:
+      type: object
+      required:
+        - id
+        - clientId
+        - clientName
+        - date
+        - reason
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        clientName:
+          type: string
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        reason:
+          $ref: '#/components/schemas/SkipReason'
+    Address:
+      type: string
+      minLength: 1
+      maxLength: 254
+      description: An email address or a phone number.
+    Password:
+      type: string
+      minLength: 8
+      maxLength: 72
+    CodePurpose:
+      type: string
+      enum:
+        - sign_in
+        - password_reset
+    SignUpInput:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          $ref: '#/components/schemas/Address'
+        password:
+          $ref: '#/components/schemas/Password'
+    SignInInput:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          $ref: '#/components/schemas/Address'
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+    CodeRequestInput:
+      type: object
+      required:
+        - address
+        - purpose
+      properties:
+        address:
+          $ref: '#/components/schemas/Address'
+        purpose:
+          $ref: '#/components/schemas/CodePurpose'
+    CodeVerificationInput:
+      type: object
+      required:
+        - address
+        - code
+      properties:
+        address:
+          $ref: '#/components/schemas/Address'
+        code:
+          $ref: '#/components/schemas/OneTimeCode'
+    PasswordResetInput:
+      type: object
+      required:
+        - address
+        - code
+        - password
+      properties:
+        address:
+          $ref: '#/components/schemas/Address'
+        code:
+          $ref: '#/components/schemas/OneTimeCode'
+        password:
+          $ref: '#/components/schemas/Password'
+    SessionGrant:
+      type: object
+      required:
+        - token
+        - session
+      properties:
+        token:
+          type: string
+        session:
+          $ref: '#/components/schemas/Session'
+    Session:
+      type: object
+      required:
+        - user
+        - businesses
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        membership:
+          $ref: '#/components/schemas/Membership'
+        businesses:
+          type: array
+          items:
+            $ref: '#/components/schemas/BusinessSummary'
+    User:
+      type: object
+      required:
+        - id
+        - isVerified
+        - hasPassword
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        email:
+          type: string
+        phone:
+          $ref: '#/components/schemas/Phone'
+        isVerified:
+          type: boolean
+        hasPassword:
+          type: boolean
+    Membership:
+      type: object
+      required:
+        - businessId
+        - staffId
+        - staffName
+        - roleId
+        - permissions
+      properties:
+        businessId:
+          $ref: '#/components/schemas/ID'
+        staffId:
+          $ref: '#/components/schemas/ID'
+        staffName:
+          type: string
+        roleId:
+          $ref: '#/components/schemas/ID'
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+    BusinessSummary:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+    ServiceChoice:
+      type: object
+      description: Without `staffId`, anyone who performs the service.
+      required:
+        - serviceId
+      properties:
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        staffId:
+          $ref: '#/components/schemas/ID'
+    ServiceChoices:
+      type: array
+      minItems: 1
+      maxItems: 5
+      items:
+        $ref: '#/components/schemas/ServiceChoice'
+    StaffSlotQuery:
+      type: object
+      required:
+        - date
+        - items
+      properties:
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        items:
+          $ref: '#/components/schemas/AppointmentItemsInput'
+        excludeAppointmentId:
+          $ref: '#/components/schemas/ID'
+    Slot:
+      type: object
+      required:
+        - startsAt
+        - startMinute
+        - durationMinutes
+        - priceAgorot
+        - staffIds
+        - isRecommended
+      properties:
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        startMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        durationMinutes:
+          type: integer
+        priceAgorot:
+          type: integer
+        staffIds:
+          type: array
+          description: One per item.
+          items:
+            $ref: '#/components/schemas/ID'
+        isRecommended:
+          type: boolean
+          description: It leaves no gap too short to sell.
+    BusinessProfile:
+      type: object
+      required:
+        - name
+        - slug
+        - timeZone
+        - phone
+        - address
+        - language
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        slug:
+          type: string
+          minLength: 3
+          maxLength: 50
+          pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+          description: An IANA name.
+        phone:
+          $ref: '#/components/schemas/Phone'
+        address:
+          type: string
+          maxLength: 200
+        language:
+          $ref: '#/components/schemas/Language'
+    BusinessKind:
+      type: string
+      enum:
+        - hair
+        - barber
+        - nails
+        - brows
+        - beauty
+    NewBusinessInput:
+      type: object
+      required:
+        - profile
+        - kind
+        - ownerName
+      properties:
+        profile:
+          $ref: '#/components/schemas/BusinessProfile'
+        kind:
+          $ref: '#/components/schemas/BusinessKind'
+        ownerName:
+          $ref: '#/components/schemas/Name'
+    SlugSuggestion:
+      type: object
+      required:
+        - slug
+      properties:
+        slug:
+          type: string
+    BookingRules:
+      type: object
+      required:
+        - minLeadMinutes
+        - maxAdvanceDays
+        - cancelWindowHours
+      properties:
+        minLeadMinutes:
+          type: integer
+          minimum: 0
+          maximum: 10080
+        maxAdvanceDays:
+          type: integer
+          minimum: 1
+          maximum: 365
+        cancelWindowHours:
+          type: integer
+          minimum: 0
+          maximum: 336
+    WorkingDay:
+      type: object
+      required:
+        - weekday
+        - startMinute
+        - endMinute
+        - breaks
+      properties:
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        startMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        endMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        breaks:
+          type: array
+          maxItems: 4
+          items:
+            $ref: '#/components/schemas/MinuteRange'
+    WeeklyHours:
+      type: object
+      description: A weekday that `days` omits is closed.
+      required:
+        - days
+      properties:
+        days:
+          type: array
+          maxItems: 7
+          items:
+            $ref: '#/components/schemas/WorkingDay'
+    SetupStep:
+      type: string
+      enum:
+        - services
+        - hours
+        - rules
+        - done
+    SetupStepInput:
+      type: object
+      required:
+        - setupStep
+      properties:
+        setupStep:
+          $ref: '#/components/schemas/SetupStep'
+    Business:
+      type: object
+      required:
+        - id
+        - profile
+        - kind
+        - currency
+        - bookingUrl
+        - bookingRules
+        - weeklyHours
+        - setupStep
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        profile:
+          $ref: '#/components/schemas/BusinessProfile'
+        kind:
+          $ref: '#/components/schemas/BusinessKind'
+        currency:
+          type: string
+        bookingUrl:
+          type: string
+        logoPath:
+          type: string
+          description: The public URL path of the logo.
+        bookingRules:
+          $ref: '#/components/schemas/BookingRules'
+        weeklyHours:
+          $ref: '#/components/schemas/WeeklyHours'
+        setupStep:
+          $ref: '#/components/schemas/SetupStep'
+    Calendar:
+      type: object
+      required:
+        - days
+        - appointments
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarDay'
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+    CalendarDay:
+      type: object
+      required:
+        - date
+        - staff
+      properties:
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        staff:
+          type: array
+          description: One per active bookable member.
+          items:
+            $ref: '#/components/schemas/StaffDay'
+    StaffDay:
+      type: object
+      required:
+        - staffId
+        - openRanges
+        - blockedRanges
+        - openMinutes
+        - bookedMinutes
+      properties:
+        staffId:
+          $ref: '#/components/schemas/ID'
+        openRanges:
+          description: Working hours less breaks and time off.
+          type: array
+          items:
+            $ref: '#/components/schemas/MinuteRange'
+        blockedRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockedRange'
+        openMinutes:
+          type: integer
+        bookedMinutes:
+          type: integer
+          description: The occupied part of `openMinutes`.
+    BlockedRange:
+      type: object
+      description: Time off if it has `timeOffId`, else a break.
+      required:
+        - startMinute
+        - endMinute
+      properties:
+        startMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        endMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        timeOffId:
+          $ref: '#/components/schemas/ID'
+        reason:
+          type: string
+    TimeOffInput:
+      type: object
+      description: Without `staffId` it closes the whole business.
+      required:
+        - startsAt
+        - endsAt
+        - reason
+      properties:
+        staffId:
+          $ref: '#/components/schemas/ID'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        endsAt:
+          $ref: '#/components/schemas/Instant'
+        reason:
+          type: string
+          maxLength: 100
+    TimeOff:
+      allOf:
+        - $ref: '#/components/schemas/TimeOffInput'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              $ref: '#/components/schemas/ID'
+    TimeOffResult:
+      type: object
+      required:
+        - timeOff
+        - overlappingAppointments
+      properties:
+        timeOff:
+          $ref: '#/components/schemas/TimeOff'
+        overlappingAppointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+    DateHoursInput:
+      type: object
+      description: Without `staffId` they are the business's hours for the date.
+      required:
+        - date
+        - startMinute
+        - endMinute
+      properties:
+        staffId:
+          $ref: '#/components/schemas/ID'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        startMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        endMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+    DateHours:
+      allOf:
+        - $ref: '#/components/schemas/DateHoursInput'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              $ref: '#/components/schemas/ID'
+    ClientInput:
+      type: object
+      required:
+        - name
+        - language
+        - marketingOptIn
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/Phone'
+        birthday:
+          $ref: '#/components/schemas/LocalDate'
+        language:
+          $ref: '#/components/schemas/Language'
+        marketingOptIn:
+          type: boolean
+    Client:
+      allOf:
+        - $ref: '#/components/schemas/ClientInput'
+        - type: object
+          required:
+            - id
+            - isBlocked
+          properties:
+            id:
+              $ref: '#/components/schemas/ID'
+            isBlocked:
+              type: boolean
+              description: A blocked client cannot book online.
+    ClientPage:
+      type: object
+      required:
+        - clients
+      properties:
+        clients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Client'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
+    FormAnswer:
+      type: object
+      required:
+        - questionId
+        - isYes
+      properties:
+        questionId:
+          type: string
+          maxLength: 50
+        isYes:
+          type: boolean
+        details:
+          type: string
+          maxLength: 500
+    FormSubmission:
+      type: object
+      required:
+        - templateVersion
+        - answers
+      properties:
+        templateVersion:
+          type: integer
+          minimum: 1
+          maximum: 1000000
+        answers:
+          type: array
+          maxItems: 30
+          items:
+            $ref: '#/components/schemas/FormAnswer'
+    PublicProfile:
+      type: object
+      required:
+        - name
+        - slug
+        - phone
+        - address
+        - timeZone
+        - language
+        - today
+        - lastBookableDate
+        - cancelWindowHours
+      properties:
+        name:
+          type: string
+        slug:
+          type: string
+        phone:
+          $ref: '#/components/schemas/Phone'
+        address:
+          type: string
+        timeZone:
+          type: string
+        language:
+          $ref: '#/components/schemas/Language'
+        logoPath:
+          type: string
+        today:
+          $ref: '#/components/schemas/LocalDate'
+        lastBookableDate:
+          $ref: '#/components/schemas/LocalDate'
+        cancelWindowHours:
+          type: integer
+    PublicBusiness:
+      type: object
+      required:
+        - profile
+        - weeklyHours
+        - services
+        - staff
+      properties:
+        profile:
+          $ref: '#/components/schemas/PublicProfile'
+        openUntilMinute:
+          type: integer
+          description: Today's closing time if it is still ahead.
+        weeklyHours:
+          $ref: '#/components/schemas/WeeklyHours'
+        services:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicService'
+        staff:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicStaffMember'
+    PublicService:
+      type: object
+      required:
+        - id
+        - name
+        - category
+        - depositAgorot
+        - requiresHealthForm
+        - staff
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        category:
+          type: string
+        depositAgorot:
+          $ref: '#/components/schemas/Agorot'
+        requiresHealthForm:
+          type: boolean
+        staff:
+          type: array
+          minItems: 1
+          items:
+            $ref: '#/components/schemas/PublicServiceStaff'
+    PublicServiceStaff:
+      type: object
+      required:
+        - staffId
+        - priceAgorot
+        - durationMinutes
+      properties:
+        staffId:
+          $ref: '#/components/schemas/ID'
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+        durationMinutes:
+          $ref: '#/components/schemas/DurationMinutes'
+    PublicStaffMember:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+    PublicDateQuery:
+      type: object
+      required:
+        - from
+        - to
+        - items
+      properties:
+        from:
+          $ref: '#/components/schemas/LocalDate'
+        to:
+          $ref: '#/components/schemas/LocalDate'
+        items:
+          $ref: '#/components/schemas/ServiceChoices'
+    PublicSlotQuery:
+      type: object
+      required:
+        - date
+        - items
+      properties:
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        items:
+          $ref: '#/components/schemas/ServiceChoices'
+    BookingCodeInput:
+      type: object
+      required:
+        - phone
+      properties:
+        phone:
+          $ref: '#/components/schemas/Phone'
+    PhoneVerificationInput:
+      type: object
+      required:
+        - phone
+        - code
+      properties:
+        phone:
+          $ref: '#/components/schemas/Phone'
+        code:
+          $ref: '#/components/schemas/OneTimeCode'
+    PhoneVerification:
+      type: object
+      required:
+        - token
+        - phone
+        - expiresAt
+      properties:
+        token:
+          type: string
+        phone:
+          $ref: '#/components/schemas/Phone'
+        expiresAt:
+          $ref: '#/components/schemas/Instant'
+    VerifiedClient:
+      type: object
+      required:
+        - id
+        - name
+        - hasCurrentForm
+        - marketingOptIn
+        - usualItems
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        hasCurrentForm:
+          type: boolean
+        marketingOptIn:
+          type: boolean
+        usualItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceChoice'
+    PublicClientInput:
+      type: object
+      description: Selects the verified phone's client with this name, or creates one.
+      required:
+        - name
+        - marketingOptIn
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        marketingOptIn:
+          type: boolean
+          description: True opts in; false changes nothing.
+    PublicBookingInput:
+      type: object
+      required:
+        - client
+        - startsAt
+        - items
+      properties:
+        client:
+          $ref: '#/components/schemas/PublicClientInput'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        items:
+          $ref: '#/components/schemas/ServiceChoices'
+        form:
+          $ref: '#/components/schemas/FormSubmission'
+    PublicBookingResult:
+      type: object
+      required:
+        - linkToken
+      properties:
+        linkToken:
+          type: string
+    LinkKind:
+      type: string
+      enum:
+        - appointment
+        - waitlist_offer
+        - form
+        - receipt
+        - opt_out
+    Link:
+      type: object
+      required:
+        - kind
+        - language
+        - business
+      properties:
+        kind:
+          $ref: '#/components/schemas/LinkKind'
+        language:
+          $ref: '#/components/schemas/Language'
+        business:
+          $ref: '#/components/schemas/PublicProfile'
+    ManagedItem:
+      type: object
+      required:
+        - serviceId
+        - serviceName
+        - staffName
+        - durationMinutes
+        - priceAgorot
+      properties:
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        serviceName:
+          type: string
+        staffName:
+          type: string
+        durationMinutes:
+          type: integer
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+    ManagedAppointment:
+      type: object
+      required:
+        - clientName
+        - startsAt
+        - endsAt
+        - status
+        - isPast
+        - items
+        - depositStatus
+        - depositAgorot
+        - canConfirm
+        - canReschedule
+        - canCancel
+        - changeDeadline
+        - serverTime
+      properties:
+        clientName:
+          type: string
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        endsAt:
+          $ref: '#/components/schemas/Instant'
+        status:
+          $ref: '#/components/schemas/AppointmentStatus'
+        cancellationReason:
+          $ref: '#/components/schemas/CancellationReason'
+        isPast:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ManagedItem'
+        depositStatus:
+          $ref: '#/components/schemas/DepositStatus'
+        depositAgorot:
+          $ref: '#/components/schemas/Agorot'
+        holdExpiresAt:
+          $ref: '#/components/schemas/Instant'
+        canConfirm:
+          type: boolean
+        canReschedule:
+          type: boolean
+        canCancel:
+          type: boolean
+        changeDeadline:
+          $ref: '#/components/schemas/Instant'
+        serverTime:
+          $ref: '#/components/schemas/Instant'
+    RescheduleInput:
+      type: object
+      required:
+        - startsAt
+      properties:
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+    RealtimeAuthentication:
+      type: object
+      description: |
+        The first message on the WebSocket at `/events`. The server answers with a `ready` event, and
+        closes with code 4401 when the session is or becomes invalid.
+      required:
+        - token
+      properties:
+        token:
+          type: string
+    RealtimeEventType:
+      type: string
+      description: '`business.changed` covers settings and services; `access.changed` staff, roles and sessions.'
+      enum:
+        - ready
+        - appointment.changed
+        - waitlist.offer
+        - message.status
+        - client.changed
+        - payment.changed
+        - business.changed
+        - access.changed
+    RealtimeEvent:
+      type: object
+      description: Says what changed and carries no data, so the receiver refetches under its own permissions.
+      required:
+        - type
+      properties:
+        type:
+          $ref: '#/components/schemas/RealtimeEventType'
+        id:
+          $ref: '#/components/schemas/ID'
+    DurationMinutes:
+      type: integer
+      minimum: 5
+      maximum: 720
+    ProcessingTime:
+      type: object
+      description: A part of the service, `offsetMinutes` after its start, in which the staff member is free.
+      required:
+        - offsetMinutes
+        - durationMinutes
+      properties:
+        offsetMinutes:
+          $ref: '#/components/schemas/DurationMinutes'
+        durationMinutes:
+          $ref: '#/components/schemas/DurationMinutes'
+    ServiceStaff:
+      type: object
+      description: A staff member who performs the service, with their own price and duration if set.
+      required:
+        - staffId
+      properties:
+        staffId:
+          $ref: '#/components/schemas/ID'
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+        durationMinutes:
+          $ref: '#/components/schemas/DurationMinutes'
+    ServiceInput:
+      type: object
+      required:
+        - name
+        - category
+        - durationMinutes
+        - bufferMinutes
+        - priceAgorot
+        - depositAgorot
+        - requiresHealthForm
+        - isForAllStaff
+        - staff
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        category:
+          type: string
+          maxLength: 50
+        durationMinutes:
+          $ref: '#/components/schemas/DurationMinutes'
+        bufferMinutes:
+          type: integer
+          minimum: 0
+          maximum: 120
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+        depositAgorot:
+          $ref: '#/components/schemas/Agorot'
+        requiresHealthForm:
+          type: boolean
+        processingTime:
+          $ref: '#/components/schemas/ProcessingTime'
+        isForAllStaff:
+          type: boolean
+          description: If false only those in `staff` perform it.
+        staff:
+          type: array
+          maxItems: 200
+          items:
+            $ref: '#/components/schemas/ServiceStaff'
+    Service:
+      allOf:
+        - $ref: '#/components/schemas/ServiceInput'
+        - type: object
+          required:
+            - id
+            - isArchived
+          properties:
+            id:
+              $ref: '#/components/schemas/ID'
+            isArchived:
+              type: boolean
+    StaffColor:
+      type: string
+      enum:
+        - violet
+        - blue
+        - rose
+        - teal
+        - orange
+        - indigo
+        - lime
+        - cyan
+    StaffMemberInput:
+      type: object
+      required:
+        - name
+        - roleId
+        - color
+        - isBookable
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        roleId:
+          $ref: '#/components/schemas/ID'
+        color:
+          $ref: '#/components/schemas/StaffColor'
+        isBookable:
+          type: boolean
+          description: Whether the member has a calendar column.
+        invitedAddress:
+          $ref: '#/components/schemas/Address'
+    StaffMember:
+      type: object
+      required:
+        - id
+        - name
+        - roleId
+        - color
+        - isBookable
+        - isActive
+        - hasLogin
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        roleId:
+          $ref: '#/components/schemas/ID'
+        color:
+          $ref: '#/components/schemas/StaffColor'
+        isBookable:
+          type: boolean
+        isActive:
+          type: boolean
+        hasLogin:
+          type: boolean
+        invitedAddress:
+          type: string
+          description: A pending invitation. Needs `settings`.
+    RoleKind:
+      type: string
+      enum:
+        - owner
+        - receptionist
+        - staff
+        - custom
+    Role:
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - permissions
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/RoleKind'
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
