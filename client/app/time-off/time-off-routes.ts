@@ -1,0 +1,9 @@
+import type { FlowRoutes } from '@/navigation/flow-routes';
+
+export type TimeOffParamList = {
+  TimeOff: undefined;
+};
+
+export const timeOffRoutes: FlowRoutes = {
+  screens: [],
+};

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { sizes, type ToneName } from '@/theme';
+
+import { Icon, IconCircle, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+export interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: ToneName | 'primary';
+  isDisabled?: boolean;
+  /** Disables the button while offline. */
+  requiresConnection?: boolean;
+}
+
+/** A round button. `label` is its accessible name, and `isPlain` omits the circle. */
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  isPlain,
+  isDisabled,
+  requiresConnection,
+}: IconButtonProps & { isPlain?: boolean }): ReactNode {
+  const isOffline = useIsOffline();
+  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isUnavailable}
+      onPress={onPress}
+      style={[styles.button, isUnavailable && styles.disabled]}
+    >
+      {isPlain ? <Icon name={icon} size={22} /> : <IconCircle name={icon} tone={tone} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.4 },
+});

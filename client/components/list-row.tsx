@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type ToneName } from '@/theme';
+
+import { Icon, IconCircle, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Shown in a circle of `tone`. Use `leading` for anything else. */
+  icon?: IconName;
+  tone?: ToneName;
+  leading?: ReactNode;
+  /** Emphasized text at the end, such as a price. */
+  value?: string;
+  /** Static content at the end, such as a `Badge`. */
+  trailing?: ReactNode;
+  /** A control at the end. It stays outside the row's own touch target. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row with nothing else at its end. */
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  action,
+  onPress,
+  hasChevron = Boolean(onPress) && !value && !trailing && !action,
+  isSelected,
+  isDisabled,
+  isDestructive,
+}: ListRowProps): ReactNode {
+  const titleColor = isSelected ? 'primary' : 'text';
+  const content = (
+    <>
+      {icon && <IconCircle name={icon} tone={isDestructive ? 'danger' : tone} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text preset="label" color={isDestructive ? 'danger' : titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text preset="caption">{subtitle}</Text> : null}
+      </View>
+      {value ? <Text preset="label">{value}</Text> : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-selected={isSelected}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={[styles.content, isDisabled && styles.disabled]}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: spacing.gap,
+  },
+  texts: { flex: 1 },
+  disabled: { opacity: 0.4 },
+});

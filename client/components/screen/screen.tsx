@@ -1,0 +1,104 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from '../state/offline-banner';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useStyles } from './screen-styles';
+
+// Room under a focused field's caret for its border and its error.
+const fieldClearance = 48;
+
+interface ScreenProps extends Omit<ScreenHeaderProps, 'kind'> {
+  /** `tab` is a large title. `back` and `close` center the title beside that button. */
+  header?: ScreenHeaderProps['kind'] | 'none';
+  /** Pinned under the header, such as a search field. */
+  toolbar?: ReactNode;
+  /** Pinned at the bottom and above the keyboard, for the primary action. */
+  footer?: ReactNode;
+  /** Pass false if `children` is a list that scrolls itself. It then gets no padding. */
+  isScrollable?: boolean;
+  /** Uses a tablet's whole width instead of a centered column. */
+  isFullWidth?: boolean;
+  hasOfflineBanner?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header = 'back',
+  toolbar,
+  footer,
+  isScrollable = true,
+  isFullWidth,
+  hasOfflineBanner = true,
+  style,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const columnStyle = !isFullWidth && styles.column;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
+        style,
+      ]}
+    >
+      <View style={[styles.top, columnStyle]}>
+        {header !== 'none' && <ScreenHeader kind={header} {...headerProps} />}
+        {hasOfflineBanner && <OfflineBanner style={styles.toolbar} />}
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </View>
+
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + fieldClearance}
+          extraKeyboardSpace={-bottomInset}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View style={[styles.content, columnStyle, !footer && { marginBottom: bottomInset }]}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footerHeight}
+          style={[styles.fixedContent, columnStyle, !footer && { marginBottom: bottomInset }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      )}
+
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          <View
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footerContent, columnStyle]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

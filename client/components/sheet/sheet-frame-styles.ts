@@ -1,0 +1,36 @@
+import { createStyles, maxWidths, radii, spacing } from '@/theme';
+
+export const useStyles = createStyles(({ colors, getTone }) => ({
+  fill: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+  closeTarget: { outlineWidth: 0, outlineStyle: 'solid' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  tabletContainer: { justifyContent: 'center', paddingBottom: spacing.screen },
+  panel: {
+    width: '100%',
+    maxWidth: maxWidths.sheet,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  tabletPanel: { maxHeight: 720, borderRadius: radii.sheet },
+  header: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.screen,
+    paddingTop: 10,
+    paddingBottom: spacing.gap,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+    opacity: 0.5,
+    backgroundColor: getTone('neutral').accent,
+  },
+  section: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+  footer: { paddingTop: spacing.tiny },
+}));

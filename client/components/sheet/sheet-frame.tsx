@@ -1,0 +1,105 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useIsTablet } from '@/theme';
+
+import { Text } from '../text';
+import { useStyles } from './sheet-frame-styles';
+import { useSheetMotion } from './use-sheet-motion';
+
+export interface SheetFrameProps {
+  onClose: () => void;
+  title?: string;
+  /** Pinned under the title, such as a search field. */
+  toolbar?: ReactNode;
+  /** Pinned at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false if `children` is a list that scrolls itself. It then gets no padding. */
+  isScrollable?: boolean;
+  /** Takes all the height instead of fitting its content. A virtualized list needs this. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetFrame({
+  onClose,
+  title,
+  toolbar,
+  footer,
+  isScrollable = true,
+  isFullHeight,
+  children,
+}: SheetFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const { dragGesture, backdropStyle, panelStyle } = useSheetMotion(onClose);
+  const bottomInset = isTablet ? spacing.small : insets.bottom;
+
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View onAccessibilityEscape={onClose} style={styles.fill}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
+        <View
+          style={[
+            styles.container,
+            isTablet && styles.tabletContainer,
+            { paddingTop: insets.top + spacing.gap },
+          ]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={() => onClose()}
+            style={[StyleSheet.absoluteFill, styles.closeTarget]}
+          />
+          <Animated.View
+            style={[
+              styles.panel,
+              isTablet && styles.tabletPanel,
+              isFullHeight && styles.fill,
+              { paddingBottom: bottomInset },
+              panelStyle,
+            ]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                {title ? (
+                  <Text role="heading" preset="heading">
+                    {title}
+                  </Text>
+                ) : null}
+              </View>
+            </GestureDetector>
+            {toolbar ? <View style={styles.section}>{toolbar}</View> : null}
+            {isScrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.section}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={isFullHeight ? styles.fill : styles.shrinkable}>{children}</View>
+            )}
+            {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

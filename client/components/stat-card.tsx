@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Card } from './card';
+import { Text } from './text';
+
+/** A figure above its label. Several in a `Row` share its width. */
+export function StatCard({ value, label }: { value: string | number; label: string }): ReactNode {
+  return (
+    <Card accessible aria-label={`${label}: ${value}`} style={styles.card}>
+      <Text preset="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text preset="caption" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, alignSelf: 'stretch', gap: 0, padding: spacing.gap, paddingEnd: spacing.tiny },
+});

@@ -1,0 +1,21 @@
+export { useAppNavigation, useCanOpenRoute, useOpenRoute } from '@/navigation/navigation-hooks';
+
+export { useBusiness } from './use-business';
+export { useNow, useToday } from './use-clock';
+export { useDebouncedValue } from './use-debounced-value';
+export { useDevice } from './use-device';
+export { useDisclosure } from './use-disclosure';
+export { useFormatters, type Formatters } from './use-formatters';
+export { useIdempotencyKey } from './use-idempotency-key';
+export { useIsOffline } from './use-is-offline';
+export { useLanguage } from './use-language';
+export { useConfirm, useToast } from './use-overlays';
+export { usePhoneLinks } from './use-phone-links';
+export { useRemoteSource } from './use-remote-source';
+export { useServices } from './use-services';
+export { useHasPermission, useMembership, useSession } from './use-session';
+export { useSignOut } from './use-sign-out';
+export { useStaff } from './use-staff';
+export { useSubmit } from './use-submit';
+export { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
+export { useZodForm } from './use-zod-form';

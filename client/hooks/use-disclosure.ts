@@ -1,0 +1,16 @@
+import { useMemo, useState } from 'react';
+
+interface Disclosure {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** Holds the open state of a sheet or picker. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return useMemo(
+    () => ({ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }),
+    [isOpen],
+  );
+}

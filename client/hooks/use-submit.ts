@@ -1,0 +1,78 @@
+import { useRef, useState } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { isApiError, type ApiError } from '@/services/api/api-error';
+
+import { useToast } from './use-overlays';
+
+type ErrorTarget<Values extends FieldValues> = Pick<
+  UseFormReturn<Values>,
+  'getValues' | 'setError'
+>;
+
+interface SubmitOptions<Result, Values extends FieldValues> {
+  /** Receives the server's field errors. Its field names must match the request body's. */
+  form?: ErrorTarget<Values>;
+  successMessage?: string;
+  onSuccess?: (result: Result) => void;
+  /** Returns true if it presented `error` itself, which suppresses the error toast. */
+  onError?: (error: ApiError) => boolean | void;
+}
+
+interface Submission<Args extends unknown[]> {
+  /** Never rejects. A call made while another is running does nothing. */
+  submit: (...args: Args) => Promise<void>;
+  isSubmitting: boolean;
+}
+
+/** Sets the field errors that `form` has a field for, and reports whether there were any. */
+function applyFieldErrors<Values extends FieldValues>(
+  form: ErrorTarget<Values>,
+  error: ApiError,
+): boolean {
+  const values = form.getValues();
+  const fieldErrors = Object.entries(error.fields ?? {}).filter(
+    ([path]) => path.split('.')[0] in values,
+  );
+  fieldErrors.forEach(([path, message], index) =>
+    form.setError(path as Path<Values>, { message }, { shouldFocus: index === 0 }),
+  );
+  return fieldErrors.length > 0;
+}
+
+/** Runs a write with its feedback. `action` must reject on failure, so `unwrap()` each mutation. */
+export function useSubmit<Args extends unknown[], Result, Values extends FieldValues>(
+  action: (...args: Args) => Promise<Result>,
+  { form, successMessage, onSuccess, onError }: SubmitOptions<Result, Values> = {},
+): Submission<Args> {
+  const { t } = useTranslation();
+  const { showSuccess, showError } = useToast();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  // State alone would admit a second tap that arrives before the next render.
+  const isLocked = useRef(false);
+
+  function reportError(error: unknown): void {
+    if (!isApiError(error)) return showError(t('common.errors.unexpected'));
+    if (onError?.(error) || (form && applyFieldErrors(form, error))) return;
+    showError(Object.values(error.fields ?? {})[0] ?? error.message);
+  }
+
+  async function submit(...args: Args): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsSubmitting(true);
+    try {
+      const result = await action(...args);
+      if (successMessage) showSuccess(successMessage);
+      onSuccess?.(result);
+    } catch (error) {
+      reportError(error);
+    } finally {
+      isLocked.current = false;
+      setIsSubmitting(false);
+    }
+  }
+
+  return { submit, isSubmitting };
+}

@@ -1,0 +1,30 @@
+export const more = {
+  sections: { business: 'Business', booking: 'Online booking', clients: 'Clients' },
+  items: {
+    Waitlist: { title: 'Waitlist', subtitle: 'Who is waiting for a freed slot' },
+    Messages: { title: 'Messages', subtitle: 'What was sent, and what arrived' },
+    TimeOff: { title: 'Time off', subtitle: 'Vacations, holidays and special hours' },
+    Reports: { title: 'Reports', subtitle: 'Revenue, appointments and clients' },
+    Staff: { title: 'Staff and roles', subtitle: 'Your team and what each can do' },
+    Services: { title: 'Services', subtitle: 'Prices, durations and deposits' },
+    Products: { title: 'Products', subtitle: 'Retail and punch cards' },
+    Settings: { title: 'Settings', subtitle: 'Booking link, business and account' },
+    Assistant: { title: 'Assistant', subtitle: 'Ask how to do anything' },
+    BusinessProfile: { title: 'Business profile', subtitle: 'Name, logo, phone and address' },
+    BusinessHours: { title: 'Opening hours', subtitle: 'Working days and breaks' },
+    PaymentSettings: {
+      title: 'Payments and receipts',
+      subtitle: 'Tax details, Bit, PayBox and bank',
+    },
+    BookingLink: { title: 'Booking link', subtitle: 'Share it or show the QR code' },
+    BookingRules: { title: 'Booking rules', subtitle: 'Notice and cancellation window' },
+    MessageSettings: {
+      title: 'Reminders and messages',
+      subtitle: 'Timing, wording and birthday greetings',
+    },
+    FormQuestions: { title: 'Health declaration', subtitle: 'The questions clients sign' },
+    ImportClients: { title: 'Import clients', subtitle: 'From contacts or a file' },
+    ExportData: { title: 'Export data', subtitle: 'Clients and appointments as a spreadsheet' },
+    Account: { title: 'Account', subtitle: 'Language, password and sign-out' },
+  },
+} as const;

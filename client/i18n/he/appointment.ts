@@ -1,0 +1,4 @@
+import type { appointment as en } from '../en/appointment';
+import type { Translation } from '../translation';
+
+export const appointment: Translation<typeof en> = {};

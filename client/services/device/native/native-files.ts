@@ -1,0 +1,29 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Files } from '../files';
+
+export const nativeFiles: Files = {
+  pickDocument: async (mimeTypes) => {
+    const result = await getDocumentAsync({ type: mimeTypes });
+    if (result.canceled) return null;
+    const { uri, name, mimeType = 'application/octet-stream' } = result.assets[0];
+    return { uri, name, mimeType };
+  },
+
+  downloadFile: async ({ uri, headers }, target) => {
+    const file = await File.downloadFileAsync(uri, new File(Paths.cache, target.name), {
+      headers,
+      idempotent: true,
+    });
+    return { ...target, uri: file.uri };
+  },
+
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+
+  // React Native's FormData streams a part from its `uri`, which the DOM types do not describe.
+  appendToForm: async (formData, fieldName, { uri, name, mimeType }) => {
+    formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
+  },
+};

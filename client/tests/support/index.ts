@@ -1,0 +1,13 @@
+export * from '../../../dev/test-api';
+export { createFakeDevice, type FakeDevice } from './fakes/fake-device';
+export {
+  confirmDialog,
+  pickDate,
+  pickTime,
+  pressButton,
+  selectTab,
+  toggleSwitch,
+  typeText,
+} from './interactions';
+export { renderApp, renderComponent } from './render-app';
+export { setUpTestServer, testNow } from './test-server';

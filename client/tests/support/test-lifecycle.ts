@@ -1,0 +1,24 @@
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { format } from 'node:util';
+
+configure({ asyncUtilTimeout: 20_000 });
+Object.assign(axios.defaults, { adapter: 'http', proxy: false });
+
+let consoleMessages: string[] = [];
+
+function recordConsoleMessage(...args: unknown[]): void {
+  consoleMessages.push(format(...args));
+}
+
+beforeEach(() => {
+  // Responses from a real server arrive outside `act`, as they do on a device.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  consoleMessages = [];
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+});
+
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});

@@ -1,0 +1,13 @@
+export {
+  cardShadow,
+  fontSizes,
+  radii,
+  sizes,
+  spacing,
+  type ToneName,
+} from '@kavua/common/design-tokens';
+
+export { createStyles } from './create-styles';
+export type { FontWeight } from './fonts';
+export { maxWidths, useIsTablet } from './layout';
+export { useTheme, type ColorName, type Theme } from './theme';

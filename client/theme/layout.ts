@@ -1,0 +1,13 @@
+import { useWindowDimensions } from 'react-native';
+
+const minTabletWidth = 700;
+const minTabletHeight = 500;
+
+/** The widths at which content stops growing and is centered. */
+export const maxWidths = { dialog: 400, sheet: 520, content: 680 } as const;
+
+/** Reports whether the window fits two panes. A phone in landscape does not count. */
+export function useIsTablet(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= minTabletWidth && height >= minTabletHeight;
+}

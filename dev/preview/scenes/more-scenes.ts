@@ -1,0 +1,7 @@
+import type { Scene } from '../screenshots/scene';
+
+export const moreScenes: Scene[] = [
+  { name: 'menu', route: { name: 'More' } },
+  { name: 'menu-staff-role', login: 'staff', route: { name: 'More' } },
+  { name: 'settings', route: { name: 'Settings' } },
+];

@@ -1,0 +1,3 @@
+import type { Scene } from '../screenshots/scene';
+
+export const photosScenes: Scene[] = [];

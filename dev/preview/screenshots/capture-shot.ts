@@ -1,0 +1,87 @@
+import type { Browser } from '@playwright/test';
+import { join } from 'node:path';
+
+import { createI18n } from '@/i18n/create-i18n';
+
+import type { DevServer } from '../../test-server';
+import { buildLaunchUrl } from '../launch-options';
+import { devices } from './devices';
+import type { Shot } from './list-shots';
+import { createLoginClient } from './logins';
+import { createSceneActions } from './scene-actions';
+
+const actionTimeoutMs = 15_000;
+const navigationTimeoutMs = 60_000;
+
+export interface CaptureSession {
+  browser: Browser;
+  server: DevServer;
+  previewUrl: string;
+  outputDirectory: string;
+  now: string;
+}
+
+/** Writes the shot's PNG, also if a step fails. Returns the errors of the steps and the page. */
+export async function captureShot(
+  { browser, server, previewUrl, outputDirectory, now }: CaptureSession,
+  { name, scene, device, language, colorScheme }: Shot,
+): Promise<string[]> {
+  const { viewport, insets } = devices[device];
+  const page = await browser.newPage({
+    viewport,
+    colorScheme,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-write'],
+  });
+  page.setDefaultTimeout(actionTimeoutMs);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => {
+    const isNetworkError = message.args().length === 0;
+    if (message.type() === 'error' && !isNetworkError) errors.push(message.text());
+  });
+
+  try {
+    const api = await createLoginClient(server, scene.login ?? 'owner', language);
+    const context = {
+      ...createSceneActions(page),
+      page,
+      api,
+      server,
+      language,
+      device,
+      t: createI18n(language).t,
+    };
+    await scene.prepare?.(context);
+    const route = typeof scene.route === 'function' ? await scene.route(context) : scene.route;
+    const { deniesPermissions } = scene;
+    await page.goto(
+      buildLaunchUrl(previewUrl, {
+        serverUrl: server.url,
+        token: api.token,
+        language,
+        now,
+        route,
+        deniesPermissions,
+      }),
+      { timeout: navigationTimeoutMs },
+    );
+    await context.waitUntilIdle();
+    if (scene.steps) {
+      await scene.steps(context);
+      await context.waitUntilIdle();
+    }
+  } catch (error) {
+    errors.push(String(error));
+  }
+
+  await page
+    .screenshot({ path: join(outputDirectory, `${name}.png`) })
+    .catch((error) => errors.push(String(error)));
+  await page.close();
+  return errors;
+}

@@ -1,0 +1,56 @@
+import { chromium } from '@playwright/test';
+import { join, resolve } from 'node:path';
+
+import { findChromium } from '../../chromium';
+import { buildDevServer, startDevServer } from '../../test-server';
+import { captureShot, type CaptureSession } from './capture-shot';
+import { exportPreview } from './export-preview';
+import { listShots, type Shot } from './list-shots';
+
+const now = '2027-01-12T10:55:00+02:00';
+const workerCount = 3;
+const repositoryDirectory = resolve(__dirname, '../../..');
+const outputDirectory = join(repositoryDirectory, 'screenshots');
+
+async function drainQueue(session: CaptureSession, queue: Shot[]): Promise<void> {
+  for (let shot = queue.shift(); shot; shot = queue.shift()) {
+    const errors = await captureShot(session, shot);
+    console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} screenshots/${shot.name}.png`);
+    for (const error of new Set(errors)) console.error(`     ${error.slice(0, 600)}`);
+    if (errors.length > 0) process.exitCode = 1;
+  }
+}
+
+async function main(): Promise<void> {
+  const queue = listShots();
+  if (queue.length === 0) throw new Error('no scene matches the filters');
+
+  const [outDir, binaryPath] = await Promise.all([
+    exportPreview(repositoryDirectory),
+    buildDevServer(repositoryDirectory),
+  ]);
+  const { preview } = await import('vite');
+  const previewServer = await preview({
+    configFile: false,
+    build: { outDir },
+    preview: { host: '127.0.0.1', port: 0 },
+  });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--font-render-hinting=none'],
+  });
+  const server = await startDevServer({ binaryPath, now, seed: true });
+
+  try {
+    const previewUrl = previewServer.resolvedUrls?.local[0] ?? '';
+    const session = { browser, server, previewUrl, outputDirectory, now };
+    await Promise.all(Array.from({ length: workerCount }, () => drainQueue(session, queue)));
+  } finally {
+    await Promise.all([browser.close(), previewServer.close(), server.stop()]);
+  }
+}
+
+main().catch((error) => {
+  console.error(error);
+  process.exit(1);
+});

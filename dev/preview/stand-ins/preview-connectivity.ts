@@ -1,0 +1,14 @@
+import type { Connectivity } from '@/services/device/connectivity';
+
+export const previewConnectivity: Connectivity = {
+  subscribe: (listener) => {
+    const controller = new AbortController();
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), {
+        signal: controller.signal,
+      });
+    }
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};
