@@ -43,9 +43,10 @@ sql:
           - { column: links.kind, go_type: kavua/server/api.LinkKind }
           - { column: appointments.status, go_type: kavua/server/api.AppointmentStatus }
           - { column: appointment_items.status, go_type: kavua/server/api.AppointmentStatus }
-          - { column: appointments.source, go_type: kavua/server/api.AppointmentSource }
-          - { column: appointments.deposit_status, go_type: kavua/server/api.DepositStatus }
+          - { column: appointment_details.status, go_type: kavua/server/api.AppointmentStatus }
+          - { column: 'appointment*.source', go_type: kavua/server/api.AppointmentSource }
+          - { column: 'appointment*.deposit_status', go_type: kavua/server/api.DepositStatus }
           - {
-              column: appointments.cancellation_reason,
+              column: 'appointment*.cancellation_reason',
               go_type: { import: kavua/server/api, type: CancellationReason, pointer: true },
             }

@@ -16,7 +16,7 @@ paths:
       operationId: createAppointment
       description: |
         Fails with 409 `slot_conflict` on an overlap, and with 409 `outside_working_hours` unless
-        `allowOutsideHours` is set. With `recurrence`, an occurrence that overlaps another appointment
+        `allowOutsideHours` is set. With `recurrence`, a later occurrence that overlaps another appointment
         or time off is skipped.
       tags:
         - Appointments
@@ -544,7 +544,7 @@ paths:
       x-access-level: member
       responses:
         '200':
-          description: The next 500 periods that have not ended.
+          description: The periods of the next two years.
           content:
             application/json:
               schema:
@@ -595,7 +595,7 @@ paths:
       x-access-level: member
       responses:
         '200':
-          description: The next 500 dates with hours of their own.
+          description: The dates of the next two years that have hours of their own.
           content:
             application/json:
               schema:
@@ -1319,9 +1319,11 @@ components:
         - following
     SkipReason:
       type: string
+      description: '`unavailable`: the service is archived, or the staff member no longer performs it.'
       enum:
         - conflict
         - time_off
+        - unavailable
     Recurrence:
       type: object
       description: Set at most one of `count` and `until`. `count` includes skipped dates.
@@ -1519,6 +1521,11 @@ components:
           $ref: '#/components/schemas/Agorot'
         seriesId:
           $ref: '#/components/schemas/ID'
+        holdExpiresAt:
+          $ref: '#/components/schemas/Instant'
+        seriesIndex:
+          type: integer
+          description: 0 for the first occurrence.
         intervalWeeks:
           type: integer
           description: Set for an occurrence of a series.
@@ -2157,6 +2164,33 @@ components:
           maxItems: 30
           items:
             $ref: '#/components/schemas/FormAnswer'
+    MessageChannel:
+      type: string
+      enum:
+        - whatsapp
+        - sms
+    MessageStatus:
+      type: string
+      enum:
+        - queued
+        - sent
+        - delivered
+        - failed
+    MessageType:
+      type: string
+      enum:
+        - confirmation
+        - reminder
+        - moved
+        - cancelled
+        - waitlist_offer
+        - birthday
+        - rebooking
+        - receipt
+        - deposit_request
+        - form_request
+        - invitation
+        - otp
     PublicProfile:
       type: object
       required:

@@ -16,15 +16,14 @@ CREATE TABLE recurrence_series (
     FOREIGN KEY (business_id, client_id) REFERENCES clients (business_id, id)
 );
 CREATE INDEX ON recurrence_series (client_id);
-CREATE INDEX ON recurrence_series ((anchor_date + next_index * interval_weeks * 7))
-    WHERE occurrence_count IS NULL OR next_index < occurrence_count;
+CREATE INDEX ON recurrence_series (business_id) WHERE occurrence_count IS NULL OR next_index < occurrence_count;
 
 CREATE TABLE skipped_occurrences (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     business_id uuid NOT NULL,
     series_id uuid NOT NULL,
     date date NOT NULL,
-    reason text NOT NULL CHECK (reason IN ('conflict', 'time_off')),
+    reason text NOT NULL CHECK (reason IN ('conflict', 'time_off', 'unavailable')),
     FOREIGN KEY (business_id, series_id) REFERENCES recurrence_series (business_id, id)
 );
 CREATE INDEX ON skipped_occurrences (business_id, date);
@@ -101,3 +100,26 @@ CREATE TABLE links (
 );
 CREATE INDEX ON links (client_id);
 CREATE INDEX ON links (expires_at);
+
+-- One row per item, with all that the API says about its appointment.
+CREATE VIEW appointment_details AS
+SELECT appointments.id, appointments.business_id, appointments.client_id, appointments.version,
+    appointments.starts_at, appointments.ends_at, appointments.status, appointments.source,
+    appointments.note, appointments.series_id, appointments.series_index, appointments.deposit_status,
+    appointments.deposit_agorot, appointments.hold_expires_at, appointments.cancellation_reason,
+    clients.name AS client_name, clients.phone AS client_phone, clients.has_health_alert,
+    clients.signed_form_version,
+    coalesce((SELECT interval_weeks FROM recurrence_series WHERE recurrence_series.id = appointments.series_id), 0)::int
+        AS interval_weeks,
+    (NOT EXISTS (
+        SELECT FROM appointments AS earlier
+        WHERE earlier.client_id = appointments.client_id AND earlier.starts_at < appointments.starts_at
+            AND earlier.status NOT IN ('cancelled', 'no_show')))::boolean AS is_first_visit,
+    items.id AS item_id, items.service_id, items.staff_id, items.starts_at AS item_starts_at,
+    items.duration_minutes, items.buffer_minutes, items.processing_offset_minutes,
+    items.processing_minutes, items.price_agorot,
+    services.name AS service_name, services.requires_health_form
+FROM appointments
+JOIN clients ON clients.id = appointments.client_id
+JOIN appointment_items AS items ON items.appointment_id = appointments.id
+JOIN services ON services.id = items.service_id;

@@ -4,7 +4,7 @@ paths:
       operationId: createAppointment
       description: |
         Fails with 409 `slot_conflict` on an overlap, and with 409 `outside_working_hours` unless
-        `allowOutsideHours` is set. With `recurrence`, an occurrence that overlaps another appointment
+        `allowOutsideHours` is set. With `recurrence`, a later occurrence that overlaps another appointment
         or time off is skipped.
       tags: [Appointments]
       x-access-level: member
@@ -150,7 +150,10 @@ components:
     DepositStatus: { type: string, enum: [none, requested, paid, refund_due, refunded, forfeited] }
     CancellationReason: { type: string, enum: [client, business, hold_expired] }
     SeriesScope: { type: string, enum: [single, following] }
-    SkipReason: { type: string, enum: [conflict, time_off] }
+    SkipReason:
+      type: string
+      description: '`unavailable`: the service is archived, or the staff member no longer performs it.'
+      enum: [conflict, time_off, unavailable]
     Recurrence:
       type: object
       description: Set at most one of `count` and `until`. `count` includes skipped dates.
@@ -279,6 +282,8 @@ components:
         depositStatus: { $ref: '#/components/schemas/DepositStatus' }
         depositAgorot: { $ref: '#/components/schemas/Agorot' }
         seriesId: { $ref: '#/components/schemas/ID' }
+        holdExpiresAt: { $ref: '#/components/schemas/Instant' }
+        seriesIndex: { type: integer, description: 0 for the first occurrence. }
         intervalWeeks: { type: integer, description: Set for an occurrence of a series. }
         note: { $ref: '#/components/schemas/AppointmentNote' }
         items: { type: array, items: { $ref: '#/components/schemas/AppointmentItem' } }

@@ -18,7 +18,7 @@ paths:
       x-access-level: member
       responses:
         '200':
-          description: The next 500 periods that have not ended.
+          description: The periods of the next two years.
           content:
             application/json:
               schema: { type: array, items: { $ref: '#/components/schemas/TimeOff' } }
@@ -53,7 +53,7 @@ paths:
       x-access-level: member
       responses:
         '200':
-          description: The next 500 dates with hours of their own.
+          description: The dates of the next two years that have hours of their own.
           content:
             application/json:
               schema: { type: array, items: { $ref: '#/components/schemas/DateHours' } }

@@ -395,8 +395,7 @@ export type GetCalendarApiArg = {
   /** Inclusive. */
   to: LocalDate;
 };
-export type ListTimeOffApiResponse =
-  /** status 200 The next 500 periods that have not ended. */ TimeOff[];
+export type ListTimeOffApiResponse = /** status 200 The periods of the next two years. */ TimeOff[];
 export type ListTimeOffApiArg = void;
 export type CreateTimeOffApiResponse =
   /** status 201 The time off and the appointments that it overlaps. */ TimeOffResult;
@@ -408,7 +407,7 @@ export type DeleteTimeOffApiArg = {
   id: Id;
 };
 export type ListDateHoursApiResponse =
-  /** status 200 The next 500 dates with hours of their own. */ DateHours[];
+  /** status 200 The dates of the next two years that have hours of their own. */ DateHours[];
 export type ListDateHoursApiArg = void;
 export type SetDateHoursApiResponse = /** status 200 The stored hours. */ DateHours;
 export type SetDateHoursApiArg = {
@@ -502,6 +501,9 @@ export type Appointment = {
   depositStatus: DepositStatus;
   depositAgorot: Agorot;
   seriesId?: Id;
+  holdExpiresAt?: Instant;
+  /** 0 for the first occurrence. */
+  seriesIndex?: number;
   /** Set for an occurrence of a series. */
   intervalWeeks?: number;
   note: AppointmentNote;
@@ -510,7 +512,7 @@ export type Appointment = {
   hasHealthAlert: boolean;
   isFormMissing: boolean;
 };
-export type SkipReason = 'conflict' | 'time_off';
+export type SkipReason = 'conflict' | 'time_off' | 'unavailable';
 export type SkippedDate = {
   date: LocalDate;
   reason: SkipReason;

@@ -10,7 +10,7 @@ SELECT * FROM businesses WHERE id = $1;
 SELECT FROM businesses WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: GetBusinessBySlug :one
-SELECT * FROM businesses WHERE slug = $1;
+SELECT * FROM businesses WHERE slug = lower(@slug::text);
 
 -- name: ListSlugsWithPrefix :many
 SELECT slug FROM businesses WHERE starts_with(slug, @prefix::text);

@@ -24,3 +24,6 @@ WHERE clients.business_id = @business_id AND deleted_at IS NULL
         WHERE client_id = clients.id AND appointment_items.staff_id = sqlc.narg(staff_id)))
 ORDER BY name, id
 LIMIT @row_limit::int;
+
+-- name: OptClientInToMarketing :exec
+UPDATE clients SET marketing_opt_in = true WHERE business_id = $1 AND id = $2;

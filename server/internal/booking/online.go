@@ -1,0 +1,83 @@
+package booking
+
+import (
+	"context"
+	"time"
+
+	"kavua/server/api"
+	"kavua/server/internal/appointment"
+	"kavua/server/internal/auth"
+	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+	"kavua/server/internal/form"
+	"kavua/server/internal/idempotency"
+	"kavua/server/internal/link"
+)
+
+// CreateOnlineBooking books a listed slot for the visitor and returns a new manage link.
+func (s *Service) CreateOnlineBooking(ctx context.Context, visitor auth.VerifiedPhone, language api.Language, idempotencyKey string, input api.PublicBookingInput) (api.PublicBookingResult, error) {
+	request := idempotency.Request{Caller: visitor.GetCallerID(), Key: idempotencyKey, Payload: input}
+	target, err := idempotency.RunOnce(ctx, s.db, request, func(tx *database.Tx) (link.Target, error) {
+		if err := appointment.LockCalendar(ctx, tx, visitor.Business.ID); err != nil {
+			return link.Target{}, err
+		}
+		client, err := resolveOnlineClient(ctx, tx, visitor, input.Client, language)
+		if err != nil {
+			return link.Target{}, err
+		}
+		created, err := s.bookOnline(ctx, tx, visitor.Business, onlineBooking{
+			client: client, choices: input.Items, start: input.StartsAt, form: input.Form, language: language,
+		})
+		return getManageLinkTarget(visitor.Business, created), err
+	})
+	if err != nil {
+		return api.PublicBookingResult{}, err
+	}
+	token, err := link.Issue(ctx, s.db.Queries, target)
+	return api.PublicBookingResult{LinkToken: token}, err
+}
+
+type onlineBooking struct {
+	client   store.Client
+	choices  []api.ServiceChoice
+	start    time.Time
+	form     *api.FormSubmission
+	language api.Language
+}
+
+// bookOnline applies the rules for a client's own booking: a listed slot, the health form and the
+// deposit. The caller holds the calendar lock.
+func (s *Service) bookOnline(ctx context.Context, tx *database.Tx, business store.Business, request onlineBooking) (appointment.Appointment, error) {
+	finder, err := newChoiceFinder(ctx, tx.Queries, business, tx.Now, request.choices)
+	if err != nil {
+		return appointment.Appointment{}, err
+	}
+	items, err := finder.findItems(ctx, request.start)
+	if err != nil {
+		return appointment.Appointment{}, err
+	}
+	if finder.catalog.RequiresHealthForm(items) && request.client.SignedFormVersion != business.FormVersion {
+		if request.form == nil {
+			return appointment.Appointment{}, form.ErrFormRequired
+		}
+		signing := form.Signing{Business: business, Client: request.client, Submission: *request.form, Language: request.language}
+		if err := form.StoreSignedForm(ctx, tx, s.mediaStore, signing); err != nil {
+			return appointment.Appointment{}, err
+		}
+	}
+	created, err := appointment.Create(ctx, tx, business, appointment.CreateParams{
+		ClientID: request.client.ID, Items: items, Source: api.AppointmentSourceOnline,
+		DepositAgorot: finder.catalog.GetDepositAgorot(items), RequestsDeposit: true,
+	})
+	if err != nil {
+		return appointment.Appointment{}, err
+	}
+	return created, finishChange(ctx, tx, business, calendarChange{appointment: created, messageType: getBookingMessageType(created)})
+}
+
+func getManageLinkTarget(business store.Business, managed appointment.Appointment) link.Target {
+	return link.Target{
+		BusinessID: business.ID, ClientID: managed.ClientID, Kind: api.LinkKindAppointment,
+		ObjectID: managed.ID, ExpiresAt: link.GetAppointmentExpiry(managed.EndsAt),
+	}
+}

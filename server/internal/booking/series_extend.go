@@ -1,0 +1,124 @@
+package booking
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"kavua/server/api"
+	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
+	"kavua/server/internal/auth"
+	"kavua/server/internal/availability"
+	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+)
+
+// seriesResult is what a change did to the occurrences after the one that the user chose.
+type seriesResult struct {
+	OccurrenceCount int
+	SkippedDates    []api.SkippedDate
+	freedItems      []availability.Item
+}
+
+// startSeries makes first the first occurrence of a new series, and books the others up to the horizon.
+func startSeries(ctx context.Context, tx *database.Tx, business store.Business, first appointment.Appointment, recurrence api.Recurrence) (seriesResult, error) {
+	series, err := defineSeries(business, first.StartsAt, toItemInputs(first), recurrence)
+	if err != nil {
+		return seriesResult{}, err
+	}
+	series, err = tx.CreateSeries(ctx, store.CreateSeriesParams{
+		BusinessID: business.ID, ClientID: first.ClientID, AnchorDate: series.AnchorDate, StartMinute: series.StartMinute,
+		IntervalWeeks: series.IntervalWeeks, OccurrenceCount: series.OccurrenceCount, Items: series.Items, Note: first.Note,
+	})
+	if err != nil {
+		return seriesResult{}, fmt.Errorf("create series: %w", err)
+	}
+	if err := tx.SetFirstOccurrence(ctx, store.SetFirstOccurrenceParams{BusinessID: business.ID, ID: first.ID, SeriesID: series.ID}); err != nil {
+		return seriesResult{}, fmt.Errorf("attach appointment %s to series %s: %w", first.ID, series.ID, err)
+	}
+	return extendSeries(ctx, tx, business, series)
+}
+
+// extendSeries books or skips each occurrence that has come within the horizon.
+func extendSeries(ctx context.Context, tx *database.Tx, business store.Business, series store.RecurrenceSeries) (seriesResult, error) {
+	occurrences, err := planOccurrences(ctx, tx.Queries, business, series, tx.Now, nil)
+	if err != nil {
+		return seriesResult{}, err
+	}
+	var result seriesResult
+	for _, planned := range occurrences {
+		if planned.skipReason != "" {
+			result.SkippedDates = append(result.SkippedDates, api.SkippedDate{Date: planned.date, Reason: planned.skipReason})
+			continue
+		}
+		_, err := appointment.Create(ctx, tx, business, appointment.CreateParams{
+			ClientID: series.ClientID, Items: planned.items, Source: api.AppointmentSourceStaff, Note: series.Note,
+			DepositAgorot: planned.depositAgorot, SeriesID: &series.ID, SeriesIndex: &planned.index,
+		})
+		if err != nil {
+			return seriesResult{}, err
+		}
+		result.OccurrenceCount++
+	}
+	return result, tx.UpdateSeriesNextIndex(ctx, store.UpdateSeriesNextIndexParams{BusinessID: business.ID, ID: series.ID, NextIndex: series.NextIndex + len(occurrences)})
+}
+
+// extendAllSeries finds work just after each business's midnight, when its horizon moves by a day.
+func (s *Service) extendAllSeries(ctx context.Context) error {
+	dueSeries, err := s.db.ListSeriesToExtend(ctx, store.ListSeriesToExtendParams{Now: s.db.Now(), HorizonDays: seriesHorizonDays})
+	for _, due := range dueSeries {
+		err = errors.Join(err, s.runForBusiness(ctx, due.BusinessID, func(tx *database.Tx, business store.Business) error {
+			return extendAndRecordSkips(ctx, tx, business, due.ID)
+		}))
+	}
+	return err
+}
+
+func extendAndRecordSkips(ctx context.Context, tx *database.Tx, business store.Business, seriesID uuid.UUID) error {
+	series, err := tx.GetSeries(ctx, store.GetSeriesParams{BusinessID: business.ID, ID: seriesID})
+	if err != nil {
+		return fmt.Errorf("get series %s: %w", seriesID, err)
+	}
+	result, err := extendSeries(ctx, tx, business, series)
+	if err != nil {
+		return fmt.Errorf("extend series %s: %w", seriesID, err)
+	}
+	for _, skipped := range result.SkippedDates {
+		params := store.CreateSkippedOccurrenceParams{BusinessID: business.ID, SeriesID: seriesID, Date: skipped.Date, Reason: string(skipped.Reason)}
+		if err := tx.CreateSkippedOccurrence(ctx, params); err != nil {
+			return fmt.Errorf("record skipped occurrence of series %s: %w", seriesID, err)
+		}
+	}
+	return finishChange(ctx, tx, business, calendarChange{})
+}
+
+// ListSkippedOccurrences returns the future dates that the nightly extension could not book.
+func (s *Service) ListSkippedOccurrences(ctx context.Context, actor auth.Actor) ([]api.SkippedOccurrence, error) {
+	rows, err := s.db.ListSkippedOccurrences(ctx, store.ListSkippedOccurrencesParams{
+		BusinessID: actor.Business.ID, Today: actor.Business.GetDate(s.db.Now()), StaffID: actor.GetStaffFilter(),
+	})
+	return database.MapRows(rows, func(row store.ListSkippedOccurrencesRow) api.SkippedOccurrence {
+		return api.SkippedOccurrence{ID: row.ID, ClientID: row.ClientID, ClientName: row.ClientName, Date: row.Date, Reason: api.SkipReason(row.Reason)}
+	}), err
+}
+
+func (s *Service) DismissSkippedOccurrence(ctx context.Context, actor auth.Actor, occurrenceID uuid.UUID) error {
+	visible, err := s.ListSkippedOccurrences(ctx, actor)
+	if err != nil {
+		return err
+	}
+	if !lo.ContainsBy(visible, func(skipped api.SkippedOccurrence) bool { return skipped.ID == occurrenceID }) {
+		return apperror.ErrNotFound
+	}
+	return s.db.DeleteSkippedOccurrence(ctx, store.DeleteSkippedOccurrenceParams{BusinessID: actor.Business.ID, ID: occurrenceID})
+}
+
+func toItemInputs(source appointment.Appointment) []api.AppointmentItemInput {
+	return lo.Map(source.Items, func(item api.AppointmentItem, _ int) api.AppointmentItemInput {
+		return api.AppointmentItemInput{ServiceID: item.ServiceID, StaffID: item.StaffID, DurationMinutes: &item.DurationMinutes}
+	})
+}

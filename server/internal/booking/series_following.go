@@ -1,0 +1,132 @@
+package booking
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"kavua/server/api"
+	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
+	"kavua/server/internal/auth"
+	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+	"kavua/server/internal/schedule"
+	"kavua/server/internal/servicecatalog"
+)
+
+// listFollowingOccurrences returns the open occurrences after current in its series, if it has one. It
+// returns apperror.ErrForbidden if one of them is on a calendar that actor cannot access.
+func listFollowingOccurrences(ctx context.Context, queries *store.Queries, actor auth.Actor, current appointment.Appointment) ([]appointment.Appointment, error) {
+	if current.SeriesID == nil {
+		return nil, nil
+	}
+	rows, err := queries.ListFollowingOccurrenceDetails(ctx, store.ListFollowingOccurrenceDetailsParams{
+		BusinessID: actor.Business.ID, SeriesID: current.SeriesID, SeriesIndex: current.SeriesIndex,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list occurrences of series %s: %w", current.SeriesID, err)
+	}
+	following := appointment.GroupRows(actor.Business, rows)
+	if slices.ContainsFunc(following, func(next appointment.Appointment) bool { return !next.IsEditableBy(actor) }) {
+		return nil, apperror.ErrForbidden
+	}
+	return following, nil
+}
+
+// cancelFollowingOccurrences ends current's series, if it has one, and cancels the occurrences after it.
+func cancelFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, current appointment.Appointment, reason api.CancellationReason) (seriesResult, error) {
+	following, err := listFollowingOccurrences(ctx, tx.Queries, actor, current)
+	if err != nil || current.SeriesID == nil {
+		return seriesResult{}, err
+	}
+	err = tx.EndSeries(ctx, store.EndSeriesParams{
+		BusinessID: actor.Business.ID, ID: *current.SeriesID, OccurrenceCount: *current.SeriesIndex, FirstRemovedDate: current.Date,
+	})
+	if err != nil {
+		return seriesResult{}, fmt.Errorf("end series %s: %w", current.SeriesID, err)
+	}
+	freedItems, err := markAllCancelled(ctx, tx, actor.Business, following, reason)
+	return seriesResult{OccurrenceCount: len(following), freedItems: freedItems}, err
+}
+
+// moveFollowingOccurrences gives the rest of the series the weekday, time and items of updated. An
+// occurrence that cannot move stays where it is, and its new date is listed as skipped.
+func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, previous, updated appointment.Appointment) (seriesResult, error) {
+	business := actor.Business
+	series, err := updateSeriesTemplate(ctx, tx, business, previous, updated)
+	if err != nil {
+		return seriesResult{}, err
+	}
+	following, err := listFollowingOccurrences(ctx, tx.Queries, actor, updated)
+	if err != nil || len(following) == 0 {
+		return seriesResult{}, err
+	}
+	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
+	if err != nil {
+		return seriesResult{}, err
+	}
+	seriesSchedule, err := schedule.Load(ctx, tx.Queries, schedule.Query{
+		Business: business, Staff: catalog.Staff, ExcludedAppointmentIDs: listIDs(following),
+		From: updated.Date, To: getOccurrenceDate(series, *following[len(following)-1].SeriesIndex),
+	})
+	if err != nil {
+		return seriesResult{}, err
+	}
+	// An occurrence can take the old time of the next one, so a move to later dates starts with the last.
+	if updated.Date.After(previous.Date) {
+		slices.Reverse(following)
+	}
+
+	var result seriesResult
+	for _, current := range following {
+		day := seriesSchedule.GetDay(getOccurrenceDate(series, *current.SeriesIndex))
+		planned := planOccurrence(catalog, day, series, *current.SeriesIndex, current)
+		if updated.Note != previous.Note {
+			current.Note = updated.Note
+		}
+		skipReason, err := moveOccurrence(ctx, tx, business, current, planned)
+		if err != nil {
+			return seriesResult{}, err
+		}
+		if skipReason != "" {
+			result.SkippedDates = append(result.SkippedDates, api.SkippedDate{Date: planned.date, Reason: skipReason})
+			continue
+		}
+		result.OccurrenceCount++
+		result.freedItems = append(result.freedItems, current.ScheduledItems...)
+	}
+	slices.SortFunc(result.SkippedDates, func(a, b api.SkippedDate) int { return a.Date.Compare(b.Date) })
+	return result, nil
+}
+
+// moveOccurrence returns why current cannot take its planned time, or "" once it has moved.
+func moveOccurrence(ctx context.Context, tx *database.Tx, business store.Business, current appointment.Appointment, planned occurrence) (api.SkipReason, error) {
+	if planned.skipReason != "" {
+		return planned.skipReason, nil
+	}
+	err := tx.RunInSavepoint(ctx, func() error {
+		_, err := appointment.Update(ctx, tx, business, current, appointment.UpdateParams{Items: planned.items, Note: current.Note, DepositAgorot: planned.depositAgorot})
+		return err
+	})
+	if errors.Is(err, appointment.ErrSlotConflict) {
+		return api.SkipReasonConflict, nil
+	}
+	return "", err
+}
+
+func updateSeriesTemplate(ctx context.Context, tx *database.Tx, business store.Business, previous, updated appointment.Appointment) (store.RecurrenceSeries, error) {
+	series, err := tx.GetSeries(ctx, store.GetSeriesParams{BusinessID: business.ID, ID: *updated.SeriesID})
+	if err != nil {
+		return series, fmt.Errorf("get series %s: %w", updated.SeriesID, err)
+	}
+	series.AnchorDate = series.AnchorDate.AddDays(updated.Date.DaysSince(getOccurrenceDate(series, *updated.SeriesIndex)))
+	series.StartMinute, series.Items = updated.Items[0].StartMinute, toItemInputs(updated)
+	if updated.Note != previous.Note {
+		series.Note = updated.Note
+	}
+	return series, tx.UpdateSeriesTemplate(ctx, store.UpdateSeriesTemplateParams{
+		BusinessID: business.ID, ID: series.ID, AnchorDate: series.AnchorDate, StartMinute: series.StartMinute, Items: series.Items, Note: series.Note,
+	})
+}

@@ -1,0 +1,114 @@
+package booking
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"kavua/server/api"
+	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
+	"kavua/server/internal/auth"
+	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+	"kavua/server/internal/servicecatalog"
+)
+
+// UpdateAppointment edits or moves an appointment, and queues one "moved" message in the same
+// transaction if its start or staff changed. It returns appointment.ErrSlotConflict on an overlap.
+func (s *Service) UpdateAppointment(ctx context.Context, actor auth.Actor, appointmentID uuid.UUID, input api.AppointmentUpdateInput) (api.BookingResult, error) {
+	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.BookingResult, error) {
+		business := actor.Business
+		current, err := appointment.GetForUpdate(ctx, tx, business, appointmentID)
+		if err != nil {
+			return api.BookingResult{}, err
+		}
+		if err := validateUpdate(actor, current, input); err != nil {
+			return api.BookingResult{}, err
+		}
+		updated, err := applyUpdate(ctx, tx, business, current, input)
+		if err != nil {
+			return api.BookingResult{}, err
+		}
+		series, err := updateSeries(ctx, tx, actor, current, updated, input)
+		if err != nil {
+			return api.BookingResult{}, err
+		}
+
+		change := calendarChange{
+			appointment: updated,
+			isForSeries: series.OccurrenceCount > 0,
+			freedItems:  slices.Concat(current.ScheduledItems, series.freedItems),
+		}
+		if isMoved(current, updated) {
+			change.messageType = api.MessageTypeMoved
+		} else if input.Recurrence != nil {
+			change.messageType = api.MessageTypeConfirmation
+		}
+		if err := finishChange(ctx, tx, business, change); err != nil {
+			return api.BookingResult{}, err
+		}
+		updated, err = appointment.Get(ctx, tx.Queries, business, appointmentID)
+		return toBookingResult(updated, series), err
+	})
+}
+
+func validateUpdate(actor auth.Actor, current appointment.Appointment, input api.AppointmentUpdateInput) error {
+	switch {
+	case !current.IsEditableBy(actor):
+		return apperror.ErrForbidden
+	case input.Version != current.Version:
+		return &apperror.Error{Kind: apperror.KindConflict, Code: "outdated_version", Appointment: &current.Appointment}
+	case !current.IsEditable:
+		return appointment.ErrInvalidStatus
+	default:
+		return authorizeItems(actor, input.Items)
+	}
+}
+
+func applyUpdate(ctx context.Context, tx *database.Tx, business store.Business, current appointment.Appointment, input api.AppointmentUpdateInput) (appointment.Appointment, error) {
+	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
+	if err != nil {
+		return appointment.Appointment{}, err
+	}
+	items, err := scheduleItems(catalog, current, input.StartsAt, input.Items)
+	if err != nil {
+		return appointment.Appointment{}, err
+	}
+	updated, err := appointment.Update(ctx, tx, business, current, appointment.UpdateParams{
+		Items: items, Note: lo.FromPtrOr(input.Note, current.Note), DepositAgorot: catalog.GetDepositAgorot(items),
+	})
+	if err != nil {
+		return appointment.Appointment{}, err
+	}
+	takesNewTime := isMoved(current, updated) || updated.EndsAt.After(current.EndsAt)
+	if takesNewTime && !lo.FromPtr(input.AllowOutsideHours) {
+		return updated, validateWorkingHours(ctx, tx, business, catalog, updated)
+	}
+	return updated, nil
+}
+
+// updateSeries applies an edit's recurrence or scope to the occurrences after the edited one.
+func updateSeries(ctx context.Context, tx *database.Tx, actor auth.Actor, previous, updated appointment.Appointment, input api.AppointmentUpdateInput) (seriesResult, error) {
+	switch {
+	case input.Recurrence != nil:
+		ended, err := cancelFollowingOccurrences(ctx, tx, actor, previous, api.CancellationReasonBusiness)
+		if err != nil {
+			return seriesResult{}, err
+		}
+		started, err := startSeries(ctx, tx, actor.Business, updated, *input.Recurrence)
+		started.freedItems = ended.freedItems
+		return started, err
+	case input.Scope == api.SeriesScopeFollowing && updated.SeriesID != nil:
+		return moveFollowingOccurrences(ctx, tx, actor, previous, updated)
+	default:
+		return seriesResult{}, nil
+	}
+}
+
+// isMoved reports whether the client should hear of an edit: its start changed, or a staff member was replaced.
+func isMoved(previous, updated appointment.Appointment) bool {
+	return !updated.StartsAt.Equal(previous.StartsAt) || !lo.Every(previous.ListStaffIDs(), updated.ListStaffIDs())
+}

@@ -1,0 +1,41 @@
+package calendar
+
+// Time off and date hours are both exceptions to the weekly hours. In this file, a nil staffID means
+// an exception for the whole business.
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"kavua/server/api"
+	"kavua/server/internal/apperror"
+	"kavua/server/internal/auth"
+	"kavua/server/internal/database"
+	"kavua/server/internal/realtime"
+)
+
+// getPlanningHorizon bounds how far ahead an exception can be, and so the length of their lists.
+func getPlanningHorizon(now time.Time) time.Time {
+	return now.AddDate(2, 0, 0)
+}
+
+func isVisibleTo(actor auth.Actor, staffID *uuid.UUID) bool {
+	return staffID == nil || actor.CanAccessCalendar(*staffID)
+}
+
+func publishHoursChange(ctx context.Context, tx *database.Tx, businessID uuid.UUID, staffID *uuid.UUID) error {
+	notification := realtime.Notification{BusinessID: businessID, Event: api.RealtimeEvent{Type: api.RealtimeEventTypeAppointmentChanged}}
+	if staffID != nil {
+		notification.Permission, notification.StaffIDs = api.PermissionCalendarAll, []uuid.UUID{*staffID}
+	}
+	return realtime.Publish(ctx, tx, notification)
+}
+
+func mapUnknownStaffError(err error) error {
+	if database.IsForeignKeyViolation(err) {
+		return apperror.ErrNotFound
+	}
+	return err
+}
