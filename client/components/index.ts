@@ -6,11 +6,14 @@ export { Banner } from './banner';
 export { BrandMark } from './brand-mark';
 export { Button } from './button';
 export { Card, Divider, ListCard, RowList } from './card';
+export { Checkbox } from './checkbox';
 export { Chip, ChipGrid } from './chip';
 export { DateField, TimeField } from './form/date-time-fields';
+export { DurationField } from './form/duration-field';
 export { FieldError } from './form/field-frame';
 export {
   FormDateField,
+  FormDurationField,
   FormMoneyField,
   FormPasswordField,
   FormPhoneField,
@@ -31,6 +34,7 @@ export { ListRow } from './list-row';
 export { MonthPicker } from './month-picker';
 export { ProgressBar } from './progress-bar';
 export { Screen } from './screen/screen';
+export { ScreenIntro } from './screen/screen-intro';
 export { SplitView } from './screen/split-view';
 export { SectionHeader } from './section-header';
 export { SegmentedControl } from './segmented-control';

@@ -8,7 +8,7 @@ import { ListRow, type ListRowProps } from './list-row';
 
 export interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'tone' | 'leading' | 'onPress' | 'isDisabled'
+  'title' | 'subtitle' | 'icon' | 'tone' | 'leading' | 'trailing' | 'onPress' | 'isDisabled'
 > {
   value: boolean;
   onChange: (value: boolean) => void;

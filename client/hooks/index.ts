@@ -1,11 +1,13 @@
 export { useAppNavigation, useCanOpenRoute, useOpenRoute } from '@/navigation/navigation-hooks';
 
+export { useAndroidBack } from './use-android-back';
 export { useBusiness } from './use-business';
 export { useNow, useToday } from './use-clock';
 export { useDebouncedValue } from './use-debounced-value';
 export { useDevice } from './use-device';
 export { useDisclosure } from './use-disclosure';
 export { useFormatters, type Formatters } from './use-formatters';
+export { useGuardedClose } from './use-guarded-close';
 export { useIdempotencyKey } from './use-idempotency-key';
 export { useIsOffline } from './use-is-offline';
 export { useLanguage } from './use-language';

@@ -14,6 +14,10 @@ type ErrorTarget<Values extends FieldValues> = Pick<
 interface SubmitOptions<Result, Values extends FieldValues> {
   /** Receives the server's field errors. Its field names must match the request body's. */
   form?: ErrorTarget<Values>;
+  /** Removed from the server's field paths, where the body nests what the form has flat. */
+  fieldPrefix?: string;
+  /** The field of `form` that shows a 4xx error that names no field. */
+  errorField?: Path<NoInfer<Values>>;
   successMessage?: string;
   onSuccess?: (result: Result) => void;
   /** Returns true if it presented `error` itself, which suppresses the error toast. */
@@ -26,17 +30,21 @@ interface Submission<Args extends unknown[]> {
   isSubmitting: boolean;
 }
 
-/** Sets the field errors that `form` has a field for, and reports whether there were any. */
+/** Sets the errors that `form` has a field for, and reports whether there were any. */
 function applyFieldErrors<Values extends FieldValues>(
-  form: ErrorTarget<Values>,
   error: ApiError,
+  { form, fieldPrefix = '', errorField }: SubmitOptions<never, Values>,
 ): boolean {
+  if (!form) return false;
   const values = form.getValues();
-  const fieldErrors = Object.entries(error.fields ?? {}).filter(
-    ([path]) => path.split('.')[0] in values,
-  );
-  fieldErrors.forEach(([path, message], index) =>
-    form.setError(path as Path<Values>, { message }, { shouldFocus: index === 0 }),
+  const isClientError = error.status >= 400 && error.status < 500;
+  const fields =
+    error.fields ?? (errorField && isClientError ? { [errorField]: error.message } : {});
+  const fieldErrors = Object.entries(fields)
+    .map(([path, message]) => ({ path: path.replace(fieldPrefix, '') as Path<Values>, message }))
+    .filter(({ path }) => path.split('.')[0] in values);
+  fieldErrors.forEach(({ path, message }, index) =>
+    form.setError(path, { message }, { shouldFocus: index === 0 }),
   );
   return fieldErrors.length > 0;
 }
@@ -44,7 +52,7 @@ function applyFieldErrors<Values extends FieldValues>(
 /** Runs a write with its feedback. `action` must reject on failure, so `unwrap()` each mutation. */
 export function useSubmit<Args extends unknown[], Result, Values extends FieldValues>(
   action: (...args: Args) => Promise<Result>,
-  { form, successMessage, onSuccess, onError }: SubmitOptions<Result, Values> = {},
+  options: SubmitOptions<Result, Values> = {},
 ): Submission<Args> {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();
@@ -54,7 +62,7 @@ export function useSubmit<Args extends unknown[], Result, Values extends FieldVa
 
   function reportError(error: unknown): void {
     if (!isApiError(error)) return showError(t('common.errors.unexpected'));
-    if (onError?.(error) || (form && applyFieldErrors(form, error))) return;
+    if (options.onError?.(error) || applyFieldErrors(error, options)) return;
     showError(Object.values(error.fields ?? {})[0] ?? error.message);
   }
 
@@ -64,8 +72,8 @@ export function useSubmit<Args extends unknown[], Result, Values extends FieldVa
     setIsSubmitting(true);
     try {
       const result = await action(...args);
-      if (successMessage) showSuccess(successMessage);
-      onSuccess?.(result);
+      if (options.successMessage) showSuccess(options.successMessage);
+      options.onSuccess?.(result);
     } catch (error) {
       reportError(error);
     } finally {

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './use-overlays';
+import { useConfirmDiscard } from './use-guarded-close';
 
 interface UnsavedChangesGuard {
   /** Turns the guard off. Call it after saving, before navigating away. */
@@ -13,20 +12,9 @@ interface UnsavedChangesGuard {
 
 /** Asks before any navigation removes the screen while `hasUnsavedChanges` is true. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isExitAllowed = useRef(false);
-
-  function confirmDiscard(): Promise<boolean> {
-    return confirm({
-      title: t('common.unsavedChanges.title'),
-      message: t('common.unsavedChanges.message'),
-      confirmLabel: t('common.unsavedChanges.discard'),
-      cancelLabel: t('common.unsavedChanges.keepEditing'),
-      isDestructive: true,
-    });
-  }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isExitAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);

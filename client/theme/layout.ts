@@ -4,7 +4,7 @@ const minTabletWidth = 700;
 const minTabletHeight = 500;
 
 /** The widths at which content stops growing and is centered. */
-export const maxWidths = { dialog: 400, sheet: 520, content: 680 } as const;
+export const maxWidths = { dialog: 400, sheet: 520, card: 560, content: 680 } as const;
 
 /** Reports whether the window fits two panes. A phone in landscape does not count. */
 export function useIsTablet(): boolean {

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components';
+import { BusinessLogo } from '@/app/business/business-logo';
+import { useShareBookingLink } from '@/app/business/use-share-booking-link';
+import { Button, ListCard, ListRow, Screen } from '@/components';
+import { useBusiness } from '@/hooks';
+import type { TabScreenProps } from '@/navigation/param-lists';
+import { sizes } from '@/theme';
 
 import { MenuSection, type MenuItem } from './menu-section';
 
@@ -23,11 +28,30 @@ const appItems: MenuItem[] = [
   { route: 'Assistant', icon: 'help-circle', tone: 'neutral' },
 ];
 
-export function MoreScreen(): ReactNode {
+export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactNode {
   const { t } = useTranslation();
+  const { profile } = useBusiness();
+  const shareLink = useShareBookingLink();
 
   return (
     <Screen header="tab" title={t('common.tabs.More')}>
+      <ListCard>
+        <ListRow
+          leading={<BusinessLogo size={sizes.iconCircle} />}
+          title={profile.name}
+          subtitle={t('more.bookingLink')}
+          onPress={() => navigation.navigate('BookingLink')}
+          action={
+            <Button
+              variant="tinted"
+              isSmall
+              icon="share"
+              label={t('common.share')}
+              onPress={shareLink}
+            />
+          }
+        />
+      </ListCard>
       <MenuSection items={dailyItems} />
       <MenuSection items={catalogItems} />
       <MenuSection items={appItems} />

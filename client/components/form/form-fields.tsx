@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../icon-button';
 import { SwitchRow, type SwitchRowProps } from '../switch-row';
 import { DateField, TimeField, type DateFieldProps, type TimeFieldProps } from './date-time-fields';
+import { DurationField, type DurationFieldProps } from './duration-field';
 import { MoneyField, type MoneyFieldProps } from './money-field';
 import { SelectField, type SelectFieldProps } from './select-field';
 import { TextField, type TextFieldProps } from './text-field';
@@ -132,6 +133,22 @@ export function FormTimeField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   return (
     <TimeField
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function FormDurationField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Bound<DurationFieldProps, Values>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DurationField
       {...props}
       value={field.value}
       onChange={field.onChange}

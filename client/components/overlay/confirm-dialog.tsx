@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { createStyles, maxWidths, radii, spacing } from '@/theme';
 
 import { Button } from '../button';
@@ -19,15 +20,7 @@ export function ConfirmDialog({
 }: DialogRequest): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onResult(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onResult]);
+  useAndroidBack(() => onResult(false));
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>

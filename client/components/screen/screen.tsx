@@ -8,7 +8,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTablet } from '@/theme';
+
 import { OfflineBanner } from '../state/offline-banner';
+import { CardFrame } from './card-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useStyles } from './screen-styles';
 
@@ -26,6 +29,8 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'kind'> {
   isScrollable?: boolean;
   /** Uses a tablet's whole width instead of a centered column. */
   isFullWidth?: boolean;
+  /** On a tablet, shows the screen as a centered card. The default for a scrollable `close` screen. */
+  isCard?: boolean;
   hasOfflineBanner?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -37,13 +42,17 @@ export function Screen({
   footer,
   isScrollable = true,
   isFullWidth,
+  isCard = header === 'close' && isScrollable && !isFullWidth,
   hasOfflineBanner = true,
   style,
   children,
   ...headerProps
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const isInCardFrame = useIsTablet() && isCard;
+  const windowInsets = useSafeAreaInsets();
+  // The card frame keeps itself clear of the system bars and the keyboard.
+  const insets = isInCardFrame ? { top: 0, bottom: 0, left: 0, right: 0 } : windowInsets;
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
@@ -51,7 +60,7 @@ export function Screen({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const columnStyle = !isFullWidth && styles.column;
 
-  return (
+  const screen = (
     <View
       style={[
         styles.screen,
@@ -67,6 +76,7 @@ export function Screen({
 
       {isScrollable ? (
         <KeyboardAwareScrollView
+          enabled={!isInCardFrame}
           bottomOffset={footerHeight + fieldClearance}
           extraKeyboardSpace={-bottomInset}
           keyboardShouldPersistTaps="handled"
@@ -78,6 +88,7 @@ export function Screen({
         </KeyboardAwareScrollView>
       ) : (
         <KeyboardAvoidingView
+          enabled={!isInCardFrame}
           behavior="padding"
           keyboardVerticalOffset={footerHeight}
           style={[styles.fixedContent, columnStyle, !footer && { marginBottom: bottomInset }]}
@@ -88,6 +99,7 @@ export function Screen({
 
       {footer ? (
         <KeyboardStickyView
+          enabled={!isInCardFrame}
           offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
@@ -101,4 +113,6 @@ export function Screen({
       ) : null}
     </View>
   );
+
+  return isInCardFrame ? <CardFrame>{screen}</CardFrame> : screen;
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useOverlayState } from '../overlay/overlay-context';
 import { OverlayHost } from '../overlay/overlay-host';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
@@ -11,7 +12,11 @@ import { SheetFrame, type SheetFrameProps } from './sheet-frame';
  * iOS presents one modal per parent, so render a sheet that opens above another inside that one.
  */
 export function Sheet({ isOpen, ...frameProps }: SheetFrameProps & { isOpen: boolean }): ReactNode {
+  const { dialog } = useOverlayState();
   if (!isOpen) return null;
+
+  // A modal receives Android's back button instead of `BackHandler`, also for a dialog above it.
+  const onBack = dialog ? () => dialog.onResult(false) : frameProps.onClose;
 
   return (
     <Modal
@@ -19,7 +24,7 @@ export function Sheet({ isOpen, ...frameProps }: SheetFrameProps & { isOpen: boo
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={frameProps.onClose}
+      onRequestClose={onBack}
     >
       <GestureHandlerRootView>
         <OverlayHost>

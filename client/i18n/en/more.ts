@@ -1,4 +1,5 @@
 export const more = {
+  bookingLink: 'Booking link and QR code',
   sections: { business: 'Business', booking: 'Online booking', clients: 'Clients' },
   items: {
     Waitlist: { title: 'Waitlist', subtitle: 'Who is waiting for a freed slot' },

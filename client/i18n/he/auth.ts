@@ -1,4 +1,35 @@
 import type { auth as en } from '../en/auth';
 import type { Translation } from '../translation';
 
-export const auth: Translation<typeof en> = {};
+export const auth: Translation<typeof en> = {
+  tagline: 'הופכים לקוחות לקבועים',
+  description: 'היומן, הלקוחות, התזכורות והקופה במקום אחד.',
+  signIn: 'כניסה',
+  signUp: 'יצירת חשבון',
+  newHere: 'עוד אין לכם חשבון?',
+  openSignUp: 'הרשמה',
+  signUpTitle: 'פותחים חשבון',
+  signUpMessage: 'עוד שתי דקות יהיו לכם יומן וקישור לקביעת תורים.',
+  withPassword: 'עם סיסמה',
+  withCode: 'עם קוד',
+  email: 'מייל',
+  password: 'סיסמה',
+  passwordHint: 'לפחות 8 תווים',
+  address: 'טלפון או מייל',
+  addressHint: 'נשלח לכם קוד בן 6 ספרות.',
+  invitationHint: 'הוזמנתם לצוות? הקלידו את הטלפון או המייל שאליו הגיעה ההזמנה.',
+  sendCode: 'שליחת קוד',
+  code: 'קוד בן 6 ספרות',
+  codeTitle: 'מה הקוד שקיבלתם?',
+  codeSentTo: 'שלחנו אותו אל {{address}}. הוא תקף ל־10 דקות.',
+  resendCode: 'שליחת קוד חדש',
+  resendCodeIn: 'אפשר לשלוח שוב בעוד {{seconds}} שנ׳',
+  codeResent: 'קוד חדש בדרך',
+  forgotPassword: 'שכחתם את הסיסמה?',
+  forgotPasswordMessage: 'מאמתים עם קוד ובוחרים סיסמה חדשה.',
+  resetTitle: 'בוחרים סיסמה חדשה',
+  resetCodeSentTo: 'אם יש חשבון עבור {{address}}, הקוד כבר בדרך.',
+  newPassword: 'סיסמה חדשה',
+  savePassword: 'שמירה וכניסה',
+  passwordChanged: 'הסיסמה הוחלפה',
+};

@@ -2,6 +2,7 @@ import type { more as en } from '../en/more';
 import type { Translation } from '../translation';
 
 export const more: Translation<typeof en> = {
+  bookingLink: 'קישור לקביעת תור וקוד QR',
   sections: { business: 'העסק', booking: 'קביעת תור אונליין', clients: 'לקוחות' },
   items: {
     Waitlist: { title: 'רשימת המתנה', subtitle: 'מי מחכה לתור שיתפנה' },

@@ -1,0 +1,14 @@
+import { brandGradient } from '@kavua/common/design-tokens';
+import { createStyles, radii, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  card: {
+    gap: spacing.tiny,
+    marginVertical: spacing.small,
+    padding: spacing.screen,
+    borderRadius: radii.sheet,
+  },
+  text: { color: brandGradient.text },
+  name: { flex: 1 },
+  tagline: { marginTop: 28 },
+}));

@@ -1,0 +1,90 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FormProvider, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ProfileFields } from '@/app/business/profile-fields';
+import { createProfileSchema } from '@/app/business/profile-schema';
+import { Chip, ChipGrid, FormTextField } from '@/components';
+import { useDebouncedValue, useLanguage, useSubmit, useZodForm } from '@/hooks';
+import {
+  useCreateBusinessMutation,
+  useSuggestSlugQuery,
+  type BusinessProfile,
+} from '@/services/api/generated/api';
+
+import { StepScreen } from './step-screen';
+
+const businessKinds = ['hair', 'barber', 'nails', 'brows', 'beauty'] as const;
+
+const ownerSchema = z.object({
+  kind: z.enum(businessKinds),
+  ownerName: z.string().trim().min(1).max(100),
+});
+
+export function CreateBusinessScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const form = useZodForm(createProfileSchema(t).and(ownerSchema), {
+    kind: 'hair',
+    name: '',
+    ownerName: '',
+    phone: '',
+    address: '',
+    slug: '',
+    timeZone: 'Asia/Jerusalem',
+    language,
+  });
+  const { control, getValues, setValue } = form;
+  const { field: kindField } = useController({ control, name: 'kind' });
+
+  const name = useDebouncedValue(useWatch({ control, name: 'name' }).trim());
+  const suggestedSlug = useSuggestSlugQuery(name ? { name } : skipToken).data?.slug;
+  const appliedSuggestion = useRef('');
+
+  // The slug follows the name until the user edits it.
+  useEffect(() => {
+    if (!suggestedSlug || getValues('slug') !== appliedSuggestion.current) return;
+    appliedSuggestion.current = suggestedSlug;
+    setValue('slug', suggestedSlug, { shouldValidate: true });
+  }, [getValues, setValue, suggestedSlug]);
+
+  // The button stays busy after a success, until the refetched session replaces this screen.
+  const [createBusiness, { isSuccess }] = useCreateBusinessMutation();
+  const { submit, isSubmitting } = useSubmit(
+    ({ kind, ownerName, ...profile }: BusinessProfile & z.infer<typeof ownerSchema>) =>
+      createBusiness({ newBusinessInput: { kind, ownerName, profile } }).unwrap(),
+    { form, fieldPrefix: 'profile.' },
+  );
+
+  return (
+    <StepScreen
+      step="business"
+      isSubmitting={isSubmitting || isSuccess}
+      onContinue={form.handleSubmit(submit)}
+    >
+      <ChipGrid>
+        {businessKinds.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(`setup.kinds.${kind}`)}
+            isSelected={kind === kindField.value}
+            onPress={() => kindField.onChange(kind)}
+          />
+        ))}
+      </ChipGrid>
+      <FormProvider {...form}>
+        <ProfileFields>
+          <FormTextField
+            control={control}
+            name="ownerName"
+            label={t('setup.ownerName')}
+            autoCapitalize="words"
+            autoComplete="name"
+          />
+        </ProfileFields>
+      </FormProvider>
+    </StepScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Column,
+  IconButton,
+  ProgressBar,
+  Row,
+  Screen,
+  ScreenIntro,
+  Text,
+} from '@/components';
+import { useAndroidBack, useSignOut } from '@/hooks';
+
+import { useStyles } from './step-screen-styles';
+
+const steps = ['business', 'services', 'hours', 'rules', 'link'] as const;
+
+export type Step = (typeof steps)[number];
+
+export interface StepProps {
+  /** Advances the wizard. Call it once the step's data is saved. */
+  onComplete: () => Promise<unknown>;
+  onBack?: () => void;
+}
+
+interface StepScreenProps extends Pick<StepProps, 'onBack'> {
+  step: Step;
+  isSubmitting: boolean;
+  onContinue: () => void;
+  continueLabel?: string;
+  canContinue?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a Setup step: progress, title and the Continue button. */
+export function StepScreen({
+  step,
+  isSubmitting,
+  onContinue,
+  continueLabel,
+  canContinue = true,
+  onBack,
+  children,
+}: StepScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const signOut = useSignOut();
+  const stepNumber = steps.indexOf(step) + 1;
+  useAndroidBack(onBack);
+
+  const progress = (
+    <Column gap={0} style={styles.progress}>
+      <Row gap={0} style={styles.header}>
+        {onBack && (
+          <Row style={styles.backButton}>
+            <IconButton isPlain icon="arrow-left" label={t('common.back')} onPress={onBack} />
+          </Row>
+        )}
+        <Text preset="label" color="textSecondary" style={styles.stepLabel}>
+          {t('setup.progress', { number: String(stepNumber), total: String(steps.length) })}
+        </Text>
+        {!onBack && <Button variant="link" isSmall label={t('common.signOut')} onPress={signOut} />}
+      </Row>
+      <ProgressBar progress={stepNumber / steps.length} height={4} />
+    </Column>
+  );
+
+  return (
+    <Screen
+      header="none"
+      isCard
+      toolbar={progress}
+      footer={
+        <Button
+          label={continueLabel ?? t('common.continue')}
+          requiresConnection
+          isDisabled={!canContinue}
+          isLoading={isSubmitting}
+          onPress={onContinue}
+        />
+      }
+    >
+      <ScreenIntro
+        title={t(`setup.steps.${step}.title`)}
+        message={t(`setup.steps.${step}.message`)}
+      />
+      {children}
+    </Screen>
+  );
+}
