@@ -678,6 +678,490 @@ paths:
                 $ref: '#/components/schemas/Client'
         default:
           $ref: '#/components/responses/Error'
+  /appointments/{id}/billing:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getAppointmentBilling
+      description: Without `register`, it has no payments and no actions.
+      tags:
+        - Payments
+        - Appointments
+      x-access-level: member
+      responses:
+        '200':
+          description: The appointment's deposit and sale.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppointmentBilling'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/deposit-request:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: requestDeposit
+      description: |
+        Makes the appointment a 30-minute hold and asks the client to pay. Like every deposit operation, it
+        fails with 409 `invalid_status` unless `depositActions` lists it.
+      tags:
+        - Payments
+        - Appointments
+      x-access-level: register
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepositRequestInput'
+      responses:
+        '204':
+          description: The deposit is requested.
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: waiveDeposit
+      tags:
+        - Payments
+        - Appointments
+      x-access-level: register
+      responses:
+        '204':
+          description: The appointment is booked without a deposit.
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/deposit:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: recordDeposit
+      description: Marks the deposit paid, books a held appointment and sends the deposit's receipt.
+      tags:
+        - Payments
+        - Appointments
+        - Clients
+      x-access-level: register
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Tender'
+      responses:
+        '201':
+          description: The deposit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/restoration:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: restoreBooking
+      description: Books an expired hold again and records its deposit. Fails with 409 `slot_conflict`.
+      tags:
+        - Payments
+        - Appointments
+        - Clients
+      x-access-level: register
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Tender'
+      responses:
+        '201':
+          description: The deposit.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/deposit-refund:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: refundDeposit
+      description: Records that the deposit was sent back. For an unreviewed claim, it first records the deposit.
+      tags:
+        - Payments
+        - Appointments
+        - Clients
+      x-access-level: register
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Tender'
+      responses:
+        '201':
+          description: The refund.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{id}/deposit-claim:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: rejectDepositClaim
+      description: The money did not arrive. A hold that is still in effect gets 30 more minutes and a new request.
+      tags:
+        - Payments
+        - Appointments
+      x-access-level: register
+      responses:
+        '204':
+          description: The claim is no longer listed.
+        default:
+          $ref: '#/components/responses/Error'
+  /deposit-tasks:
+    get:
+      operationId: listDepositTasks
+      tags:
+        - Payments
+        - Appointments
+      x-access-level: register
+      responses:
+        '200':
+          description: The first 200 claims to review and refunds due, by appointment time.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DepositTask'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/deposit:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkedDeposit
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The deposit of the link's appointment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedDeposit'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/deposit-claim:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: claimDepositPaid
+      description: |
+        "I've paid": extends the hold and asks staff to review. Repeating it changes nothing. Fails with 409
+        `invalid_status` once the hold has ended, and `claim_pending` while the phone has another such hold.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The deposit with its extended hold.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedDeposit'
+        default:
+          $ref: '#/components/responses/Error'
+  /sale-preview:
+    post:
+      operationId: previewSale
+      description: Prices a sale exactly as `createSale` would, and stores nothing.
+      tags:
+        - Payments
+      x-access-level: register
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaleDraft'
+      responses:
+        '200':
+          description: The lines and totals.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalePreview'
+        default:
+          $ref: '#/components/responses/Error'
+  /sales:
+    post:
+      operationId: createSale
+      description: |
+        Records the sale, counts punch-card visits, completes the appointment and, if money was received,
+        issues the next receipt. Fails with 409 `already_charged`, and with 422 `tenders_mismatch` unless
+        the tenders match the current preview.
+      tags:
+        - Payments
+        - Appointments
+        - Clients
+      x-access-level: register
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaleInput'
+      responses:
+        '201':
+          description: The sale.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments:
+    get:
+      operationId: listPayments
+      description: '`search` matches part of a client name, a receipt number or a reference.'
+      tags:
+        - Payments
+      x-access-level: register
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The payments of a range of at most 5 years, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getPayment
+      tags:
+        - Payments
+      x-access-level: register
+      responses:
+        '200':
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}/void:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: voidPayment
+      description: |
+        Voids a sale or a deposit, and writes a refund of the money received. Voiding a sale restores its
+        deposit credit and redemptions, closes the cards that it sold and reopens its appointment.
+        Fails with 409 `not_voidable` or `deposit_in_use`.
+      tags:
+        - Payments
+        - Appointments
+        - Clients
+      x-access-level: register
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The voided payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/punch-cards:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listPunchCards
+      tags:
+        - Payments
+        - Clients
+      x-access-level: member
+      responses:
+        '200':
+          description: The client's latest 100 cards, newest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PunchCard'
+        default:
+          $ref: '#/components/responses/Error'
+  /products:
+    get:
+      operationId: listProducts
+      tags:
+        - Products
+      x-access-level: member
+      responses:
+        '200':
+          description: The products in name order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createProduct
+      tags:
+        - Products
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductInput'
+      responses:
+        '201':
+          description: The new product.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Error'
+  /products/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateProduct
+      tags:
+        - Products
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductInput'
+      responses:
+        '200':
+          description: The updated product.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteProduct
+      tags:
+        - Products
+      x-access-level: settings
+      responses:
+        '204':
+          description: The product is deleted. What was already sold stays as it is.
+        default:
+          $ref: '#/components/responses/Error'
+  /punch-card-packages:
+    get:
+      operationId: listPunchCardPackages
+      tags:
+        - Products
+      x-access-level: member
+      responses:
+        '200':
+          description: The packages in name order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PunchCardPackage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPunchCardPackage
+      tags:
+        - Products
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PunchCardPackageInput'
+      responses:
+        '201':
+          description: The new package.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PunchCardPackage'
+        default:
+          $ref: '#/components/responses/Error'
+  /punch-card-packages/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updatePunchCardPackage
+      tags:
+        - Products
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PunchCardPackageInput'
+      responses:
+        '200':
+          description: The updated package.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PunchCardPackage'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deletePunchCardPackage
+      tags:
+        - Products
+      x-access-level: settings
+      responses:
+        '204':
+          description: The package is deleted. What was already sold stays as it is.
+        default:
+          $ref: '#/components/responses/Error'
   /public/businesses/{slug}:
     parameters:
       - $ref: '#/components/parameters/Slug'
@@ -1001,6 +1485,121 @@ paths:
                 $ref: '#/components/schemas/ManagedAppointment'
         default:
           $ref: '#/components/responses/Error'
+  /payment-settings:
+    get:
+      operationId: getPaymentSettings
+      tags:
+        - Business
+      x-access-level: settings
+      responses:
+        '200':
+          description: The tax and payment details.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentSettings'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updatePaymentSettings
+      description: Issued documents keep the details that they were issued with.
+      tags:
+        - Business
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentSettingsInput'
+      responses:
+        '200':
+          description: The updated details.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentSettings'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}/receipt.pdf:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getReceiptCopy
+      tags:
+        - Payments
+      x-access-level: register
+      responses:
+        '200':
+          $ref: '#/components/responses/ReceiptDocument'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}/receipt-files:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: issueReceiptFile
+      description: Issues the original if it was neither sent nor issued before, and a copy otherwise.
+      tags:
+        - Payments
+      x-access-level: register
+      responses:
+        '200':
+          description: Where to download the PDF.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptFile'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}/receipt-messages:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendReceipt
+      description: Fails with 409 `receipt_not_sendable` unless the payment's `canSendReceipt` is true.
+      tags:
+        - Payments
+        - Messages
+      x-access-level: register
+      responses:
+        '204':
+          description: A message with the receipt's link is queued.
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/receipt:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkedReceipt
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The summary of the link's receipt.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedReceipt'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/receipt.pdf:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkedReceiptFile
+      description: The original if the receipt was sent before staff issued it as a file, and a copy otherwise.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          $ref: '#/components/responses/ReceiptDocument'
+        default:
+          $ref: '#/components/responses/Error'
   /services:
     get:
       operationId: listServices
@@ -1205,6 +1804,13 @@ components:
         application/json:
           schema:
             $ref: '#/components/schemas/ErrorBody'
+    ReceiptDocument:
+      description: The receipt as a PDF.
+      content:
+        application/pdf:
+          schema:
+            type: string
+            format: binary
   schemas:
     ErrorBody:
       type: object
@@ -2135,6 +2741,104 @@ components:
             $ref: '#/components/schemas/Client'
         nextCursor:
           $ref: '#/components/schemas/ID'
+    DepositAction:
+      type: string
+      enum:
+        - record
+        - request
+        - waive
+        - restore
+        - refund
+        - reject_claim
+    DepositRequestInput:
+      type: object
+      required:
+        - amountAgorot
+      properties:
+        amountAgorot:
+          $ref: '#/components/schemas/PositiveAgorot'
+    AppointmentBilling:
+      type: object
+      required:
+        - depositStatus
+        - depositAgorot
+        - isClaimed
+        - isLateToCancel
+        - depositActions
+        - dueAgorot
+        - usesPunchCard
+      description: '`depositAgorot` is what is left to refund when `depositStatus` is `refund_due`.'
+      properties:
+        depositStatus:
+          $ref: '#/components/schemas/DepositStatus'
+        depositAgorot:
+          $ref: '#/components/schemas/Agorot'
+        isClaimed:
+          type: boolean
+          description: Whether the client reported paying and staff have yet to review it.
+        isLateToCancel:
+          type: boolean
+          description: Whether a cancellation by the client now forfeits a paid deposit.
+        depositActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DepositAction'
+        dueAgorot:
+          type: integer
+          description: What charging the booked services would leave to pay.
+        usesPunchCard:
+          type: boolean
+        deposit:
+          $ref: '#/components/schemas/Payment'
+        sale:
+          $ref: '#/components/schemas/Payment'
+    DepositTask:
+      type: object
+      required:
+        - kind
+        - appointmentId
+        - clientId
+        - clientName
+        - startsAt
+        - amountAgorot
+      properties:
+        kind:
+          type: string
+          description: '`lapsed_claim`: the hold expired or was cancelled before staff reviewed the claim.'
+          enum:
+            - claim
+            - lapsed_claim
+            - refund_due
+        appointmentId:
+          $ref: '#/components/schemas/ID'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        clientName:
+          type: string
+        clientPhone:
+          $ref: '#/components/schemas/Phone'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        amountAgorot:
+          $ref: '#/components/schemas/Agorot'
+    LinkedDeposit:
+      type: object
+      required:
+        - status
+        - amountAgorot
+        - isClaimed
+        - paymentDetails
+      properties:
+        status:
+          $ref: '#/components/schemas/DepositStatus'
+        amountAgorot:
+          $ref: '#/components/schemas/Agorot'
+        holdExpiresAt:
+          $ref: '#/components/schemas/Instant'
+        isClaimed:
+          type: boolean
+        paymentDetails:
+          $ref: '#/components/schemas/PaymentDetails'
     FormAnswer:
       type: object
       required:
@@ -2191,6 +2895,366 @@ components:
         - form_request
         - invitation
         - otp
+    PaymentKind:
+      type: string
+      enum:
+        - deposit
+        - sale
+        - refund
+    PaymentMethod:
+      type: string
+      enum:
+        - cash
+        - bit
+        - paybox
+        - transfer
+        - card_terminal
+        - deposit_credit
+    PaymentReference:
+      type: string
+      maxLength: 60
+    PositiveAgorot:
+      type: integer
+      minimum: 1
+      maximum: 100000000
+    Tender:
+      type: object
+      required:
+        - method
+        - amountAgorot
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amountAgorot:
+          $ref: '#/components/schemas/PositiveAgorot'
+        reference:
+          $ref: '#/components/schemas/PaymentReference'
+    Discount:
+      type: object
+      required:
+        - type
+        - value
+      properties:
+        type:
+          type: string
+          enum:
+            - percent
+            - amount
+        value:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          description: A percent up to 100 or agorot.
+    SaleLineKind:
+      type: string
+      enum:
+        - service
+        - product
+        - punch_card
+    SaleLineInput:
+      type: object
+      required:
+        - kind
+        - itemId
+        - quantity
+        - unitPriceAgorot
+      description: '`itemId` is a service, product or package. `staffId` defaults to the caller.'
+      properties:
+        kind:
+          $ref: '#/components/schemas/SaleLineKind'
+        itemId:
+          $ref: '#/components/schemas/ID'
+        staffId:
+          $ref: '#/components/schemas/ID'
+        quantity:
+          type: integer
+          minimum: 1
+          maximum: 99
+          description: Above 1 only for a product.
+        unitPriceAgorot:
+          $ref: '#/components/schemas/Agorot'
+        skipPunchCard:
+          type: boolean
+          description: Charges for a service although the client has a card for it.
+    SaleDraft:
+      type: object
+      description: With `appointmentId`, the client is the appointment's. With neither ID, it is a walk-in.
+      required:
+        - lines
+      properties:
+        appointmentId:
+          $ref: '#/components/schemas/ID'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items:
+            $ref: '#/components/schemas/SaleLineInput'
+        discount:
+          $ref: '#/components/schemas/Discount'
+    SaleInput:
+      type: object
+      required:
+        - draft
+        - tenders
+        - sendReceipt
+      properties:
+        draft:
+          $ref: '#/components/schemas/SaleDraft'
+        tenders:
+          description: They sum to the total, and include the preview's deposit credit.
+          type: array
+          maxItems: 6
+          items:
+            $ref: '#/components/schemas/Tender'
+        sendReceipt:
+          type: boolean
+    PaymentLine:
+      type: object
+      required:
+        - kind
+        - description
+        - staffId
+        - quantity
+        - unitPriceAgorot
+      properties:
+        kind:
+          type: string
+          enum:
+            - service
+            - product
+            - punch_card
+            - deposit
+        description:
+          type: string
+        staffId:
+          $ref: '#/components/schemas/ID'
+        quantity:
+          type: integer
+        unitPriceAgorot:
+          $ref: '#/components/schemas/Agorot'
+        punchCardVisit:
+          type: integer
+          description: 'Set on a redemption: which visit of the card it is, from 1.'
+    SalePreview:
+      type: object
+      required:
+        - lines
+        - subtotalAgorot
+        - discountAgorot
+        - totalAgorot
+        - depositCreditAgorot
+        - dueAgorot
+        - refundDueAgorot
+      description: '`dueAgorot` is the total less the deposit credit; `refundDueAgorot` is the deposit left over.'
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentLine'
+        subtotalAgorot:
+          $ref: '#/components/schemas/Agorot'
+        discountAgorot:
+          $ref: '#/components/schemas/Agorot'
+        totalAgorot:
+          $ref: '#/components/schemas/Agorot'
+        depositCreditAgorot:
+          $ref: '#/components/schemas/Agorot'
+        dueAgorot:
+          $ref: '#/components/schemas/Agorot'
+        refundDueAgorot:
+          $ref: '#/components/schemas/Agorot'
+    Payment:
+      type: object
+      required:
+        - id
+        - kind
+        - date
+        - createdAt
+        - createdByStaffId
+        - lines
+        - subtotalAgorot
+        - discountAgorot
+        - totalAgorot
+        - tenders
+        - receivedAgorot
+        - isVoided
+        - canSendReceipt
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        createdByStaffId:
+          $ref: '#/components/schemas/ID'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        clientName:
+          type: string
+        appointmentId:
+          $ref: '#/components/schemas/ID'
+        refundedPaymentId:
+          $ref: '#/components/schemas/ID'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentLine'
+        subtotalAgorot:
+          $ref: '#/components/schemas/Agorot'
+        discountPercent:
+          type: integer
+        discountAgorot:
+          $ref: '#/components/schemas/Agorot'
+        totalAgorot:
+          $ref: '#/components/schemas/Agorot'
+        tenders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tender'
+        receivedAgorot:
+          type: integer
+          description: 'The money that moved: negative for a refund, and without deposit credit.'
+        isVoided:
+          type: boolean
+        receipt:
+          $ref: '#/components/schemas/Receipt'
+        canSendReceipt:
+          type: boolean
+          description: Whether it has a receipt and a client with a phone.
+    MethodTotal:
+      type: object
+      required:
+        - method
+        - receivedAgorot
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        receivedAgorot:
+          type: integer
+    PaymentPage:
+      type: object
+      description: The totals cover the whole range, whatever the search and the page.
+      required:
+        - payments
+        - receivedAgorot
+        - methodTotals
+      properties:
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
+        receivedAgorot:
+          type: integer
+        methodTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/MethodTotal'
+    PunchCardVisit:
+      type: object
+      required:
+        - paymentId
+        - date
+      properties:
+        paymentId:
+          $ref: '#/components/schemas/ID'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+    PunchCard:
+      type: object
+      required:
+        - id
+        - name
+        - serviceId
+        - paymentId
+        - totalVisits
+        - usedVisits
+        - status
+        - visits
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        paymentId:
+          $ref: '#/components/schemas/ID'
+        totalVisits:
+          type: integer
+        usedVisits:
+          type: integer
+        expiresOn:
+          $ref: '#/components/schemas/LocalDate'
+        status:
+          type: string
+          enum:
+            - active
+            - closed
+            - expired
+            - voided
+        visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/PunchCardVisit'
+    ProductInput:
+      type: object
+      required:
+        - name
+        - priceAgorot
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+    Product:
+      allOf:
+        - $ref: '#/components/schemas/ProductInput'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              $ref: '#/components/schemas/ID'
+    PunchCardPackageInput:
+      type: object
+      required:
+        - name
+        - serviceId
+        - visitCount
+        - priceAgorot
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        visitCount:
+          type: integer
+          minimum: 2
+          maximum: 50
+        priceAgorot:
+          $ref: '#/components/schemas/Agorot'
+        validityMonths:
+          type: integer
+          minimum: 1
+          maximum: 60
+          description: Its cards never expire if omitted.
+    PunchCardPackage:
+      allOf:
+        - $ref: '#/components/schemas/PunchCardPackageInput'
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              $ref: '#/components/schemas/ID'
     PublicProfile:
       type: object
       required:
@@ -2531,6 +3595,157 @@ components:
           $ref: '#/components/schemas/RealtimeEventType'
         id:
           $ref: '#/components/schemas/ID'
+    DealerType:
+      type: string
+      enum:
+        - exempt
+        - licensed
+    DocumentType:
+      type: string
+      description: An exempt dealer issues the first two, and a licensed dealer the last two.
+      enum:
+        - receipt
+        - refund_receipt
+        - tax_invoice_receipt
+        - credit_note
+    PaymentLink:
+      type: string
+      maxLength: 300
+      description: An https URL or empty.
+    PaymentDetails:
+      type: object
+      description: Where clients send a deposit. An empty value is not offered.
+      required:
+        - bitPhone
+        - bitLink
+        - payboxPhone
+        - payboxLink
+        - bankDetails
+      properties:
+        bitPhone:
+          $ref: '#/components/schemas/Phone'
+        bitLink:
+          $ref: '#/components/schemas/PaymentLink'
+        payboxPhone:
+          $ref: '#/components/schemas/Phone'
+        payboxLink:
+          $ref: '#/components/schemas/PaymentLink'
+        bankDetails:
+          type: string
+          maxLength: 200
+    PaymentSettingsInput:
+      type: object
+      required:
+        - dealerType
+        - taxId
+        - vatBasisPoints
+        - firstReceiptNumber
+        - paymentDetails
+      properties:
+        dealerType:
+          $ref: '#/components/schemas/DealerType'
+        taxId:
+          type: string
+          maxLength: 20
+          description: The 9-digit dealer number. An exempt dealer can leave it empty.
+        vatBasisPoints:
+          type: integer
+          minimum: 0
+          maximum: 10000
+          description: 1800 is 18%.
+        firstReceiptNumber:
+          type: integer
+          minimum: 1
+          maximum: 999999999
+          description: Fixed once a receipt exists.
+        paymentDetails:
+          $ref: '#/components/schemas/PaymentDetails'
+    PaymentSettings:
+      allOf:
+        - $ref: '#/components/schemas/PaymentSettingsInput'
+        - type: object
+          required:
+            - nextReceiptNumber
+          properties:
+            nextReceiptNumber:
+              type: integer
+    Receipt:
+      type: object
+      required:
+        - number
+        - documentType
+        - vatBasisPoints
+        - vatAgorot
+      properties:
+        number:
+          type: integer
+        documentType:
+          $ref: '#/components/schemas/DocumentType'
+        vatBasisPoints:
+          type: integer
+        vatAgorot:
+          type: integer
+          description: Included in the money received; negative for a refund.
+    ReceiptFile:
+      type: object
+      required:
+        - path
+        - isOriginal
+      properties:
+        path:
+          type: string
+          description: An API path to GET.
+        isOriginal:
+          type: boolean
+    LinkedReceiptLine:
+      type: object
+      required:
+        - description
+        - quantity
+        - amountAgorot
+      properties:
+        description:
+          type: string
+        quantity:
+          type: integer
+        amountAgorot:
+          $ref: '#/components/schemas/Agorot'
+    LinkedReceipt:
+      type: object
+      required:
+        - receipt
+        - date
+        - clientName
+        - lines
+        - discountAgorot
+        - totalAgorot
+        - tenders
+        - receivedAgorot
+        - isVoided
+      properties:
+        receipt:
+          $ref: '#/components/schemas/Receipt'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        clientName:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedReceiptLine'
+        discountAgorot:
+          $ref: '#/components/schemas/Agorot'
+        totalAgorot:
+          $ref: '#/components/schemas/Agorot'
+        tenders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tender'
+        receivedAgorot:
+          type: integer
+          description: Negative for a refund.
+        isVoided:
+          type: boolean
     DurationMinutes:
       type: integer
       minimum: 5

@@ -5,6 +5,9 @@ export const addTagTypes = [
   'Codes',
   'Business',
   'Clients',
+  'Payments',
+  'Products',
+  'Messages',
   'Services',
   'Staff',
   'Roles',
@@ -245,6 +248,201 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/clients`, method: 'POST', body: queryArg.clientInput }),
         invalidatesTags: ['Clients'],
       }),
+      getAppointmentBilling: build.query<
+        GetAppointmentBillingApiResponse,
+        GetAppointmentBillingApiArg
+      >({
+        query: (queryArg) => ({ url: `/appointments/${queryArg.id}/billing` }),
+        providesTags: ['Payments', 'Appointments'],
+      }),
+      requestDeposit: build.mutation<RequestDepositApiResponse, RequestDepositApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/deposit-request`,
+          method: 'POST',
+          body: queryArg.depositRequestInput,
+        }),
+        invalidatesTags: ['Payments', 'Appointments'],
+      }),
+      waiveDeposit: build.mutation<WaiveDepositApiResponse, WaiveDepositApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/deposit-request`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Payments', 'Appointments'],
+      }),
+      recordDeposit: build.mutation<RecordDepositApiResponse, RecordDepositApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/deposit`,
+          method: 'POST',
+          body: queryArg.tender,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Payments', 'Appointments', 'Clients'],
+      }),
+      restoreBooking: build.mutation<RestoreBookingApiResponse, RestoreBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/restoration`,
+          method: 'POST',
+          body: queryArg.tender,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Payments', 'Appointments', 'Clients'],
+      }),
+      refundDeposit: build.mutation<RefundDepositApiResponse, RefundDepositApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/deposit-refund`,
+          method: 'POST',
+          body: queryArg.tender,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Payments', 'Appointments', 'Clients'],
+      }),
+      rejectDepositClaim: build.mutation<RejectDepositClaimApiResponse, RejectDepositClaimApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.id}/deposit-claim`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Payments', 'Appointments'],
+      }),
+      listDepositTasks: build.query<ListDepositTasksApiResponse, ListDepositTasksApiArg>({
+        query: () => ({ url: `/deposit-tasks` }),
+        providesTags: ['Payments', 'Appointments'],
+      }),
+      previewSale: build.query<PreviewSaleApiResponse, PreviewSaleApiArg>({
+        query: (queryArg) => ({ url: `/sale-preview`, method: 'POST', body: queryArg.saleDraft }),
+        providesTags: ['Payments'],
+      }),
+      createSale: build.mutation<CreateSaleApiResponse, CreateSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          method: 'POST',
+          body: queryArg.saleInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Payments', 'Appointments', 'Clients'],
+      }),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Payments'],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg.id}` }),
+        providesTags: ['Payments'],
+      }),
+      voidPayment: build.mutation<VoidPaymentApiResponse, VoidPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.id}/void`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Payments', 'Appointments', 'Clients'],
+      }),
+      listPunchCards: build.query<ListPunchCardsApiResponse, ListPunchCardsApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}/punch-cards` }),
+        providesTags: ['Payments', 'Clients'],
+      }),
+      listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+        query: () => ({ url: `/products` }),
+        providesTags: ['Products'],
+      }),
+      createProduct: build.mutation<CreateProductApiResponse, CreateProductApiArg>({
+        query: (queryArg) => ({ url: `/products`, method: 'POST', body: queryArg.productInput }),
+        invalidatesTags: ['Products'],
+      }),
+      updateProduct: build.mutation<UpdateProductApiResponse, UpdateProductApiArg>({
+        query: (queryArg) => ({
+          url: `/products/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.productInput,
+        }),
+        invalidatesTags: ['Products'],
+      }),
+      deleteProduct: build.mutation<DeleteProductApiResponse, DeleteProductApiArg>({
+        query: (queryArg) => ({ url: `/products/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Products'],
+      }),
+      listPunchCardPackages: build.query<
+        ListPunchCardPackagesApiResponse,
+        ListPunchCardPackagesApiArg
+      >({
+        query: () => ({ url: `/punch-card-packages` }),
+        providesTags: ['Products'],
+      }),
+      createPunchCardPackage: build.mutation<
+        CreatePunchCardPackageApiResponse,
+        CreatePunchCardPackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/punch-card-packages`,
+          method: 'POST',
+          body: queryArg.punchCardPackageInput,
+        }),
+        invalidatesTags: ['Products'],
+      }),
+      updatePunchCardPackage: build.mutation<
+        UpdatePunchCardPackageApiResponse,
+        UpdatePunchCardPackageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/punch-card-packages/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.punchCardPackageInput,
+        }),
+        invalidatesTags: ['Products'],
+      }),
+      deletePunchCardPackage: build.mutation<
+        DeletePunchCardPackageApiResponse,
+        DeletePunchCardPackageApiArg
+      >({
+        query: (queryArg) => ({ url: `/punch-card-packages/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Products'],
+      }),
+      getPaymentSettings: build.query<GetPaymentSettingsApiResponse, GetPaymentSettingsApiArg>({
+        query: () => ({ url: `/payment-settings` }),
+        providesTags: ['Business'],
+      }),
+      updatePaymentSettings: build.mutation<
+        UpdatePaymentSettingsApiResponse,
+        UpdatePaymentSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-settings`,
+          method: 'PUT',
+          body: queryArg.paymentSettingsInput,
+        }),
+        invalidatesTags: ['Business'],
+      }),
+      getReceiptCopy: build.query<GetReceiptCopyApiResponse, GetReceiptCopyApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg.id}/receipt.pdf` }),
+        providesTags: ['Payments'],
+      }),
+      issueReceiptFile: build.mutation<IssueReceiptFileApiResponse, IssueReceiptFileApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg.id}/receipt-files`, method: 'POST' }),
+        invalidatesTags: ['Payments'],
+      }),
+      sendReceipt: build.mutation<SendReceiptApiResponse, SendReceiptApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg.id}/receipt-messages`, method: 'POST' }),
+        invalidatesTags: ['Payments', 'Messages'],
+      }),
       listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
         query: () => ({ url: `/services` }),
         providesTags: ['Services'],
@@ -428,6 +626,137 @@ export type ListClientsApiArg = {
 export type CreateClientApiResponse = /** status 201 The new client. */ Client;
 export type CreateClientApiArg = {
   clientInput: ClientInput;
+};
+export type GetAppointmentBillingApiResponse =
+  /** status 200 The appointment's deposit and sale. */ AppointmentBilling;
+export type GetAppointmentBillingApiArg = {
+  id: Id;
+};
+export type RequestDepositApiResponse = unknown;
+export type RequestDepositApiArg = {
+  id: Id;
+  depositRequestInput: DepositRequestInput;
+};
+export type WaiveDepositApiResponse = unknown;
+export type WaiveDepositApiArg = {
+  id: Id;
+};
+export type RecordDepositApiResponse = /** status 201 The deposit. */ Payment;
+export type RecordDepositApiArg = {
+  id: Id;
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  tender: Tender;
+};
+export type RestoreBookingApiResponse = /** status 201 The deposit. */ Payment;
+export type RestoreBookingApiArg = {
+  id: Id;
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  tender: Tender;
+};
+export type RefundDepositApiResponse = /** status 201 The refund. */ Payment;
+export type RefundDepositApiArg = {
+  id: Id;
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  tender: Tender;
+};
+export type RejectDepositClaimApiResponse = unknown;
+export type RejectDepositClaimApiArg = {
+  id: Id;
+};
+export type ListDepositTasksApiResponse =
+  /** status 200 The first 200 claims to review and refunds due, by appointment time. */ DepositTask[];
+export type ListDepositTasksApiArg = void;
+export type PreviewSaleApiResponse = /** status 200 The lines and totals. */ SalePreview;
+export type PreviewSaleApiArg = {
+  saleDraft: SaleDraft;
+};
+export type CreateSaleApiResponse = /** status 201 The sale. */ Payment;
+export type CreateSaleApiArg = {
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  saleInput: SaleInput;
+};
+export type ListPaymentsApiResponse =
+  /** status 200 The payments of a range of at most 5 years, newest first. */ PaymentPage;
+export type ListPaymentsApiArg = {
+  from: LocalDate;
+  /** Inclusive. */
+  to: LocalDate;
+  search?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type GetPaymentApiResponse = /** status 200 The payment. */ Payment;
+export type GetPaymentApiArg = {
+  id: Id;
+};
+export type VoidPaymentApiResponse = /** status 200 The voided payment. */ Payment;
+export type VoidPaymentApiArg = {
+  id: Id;
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+};
+export type ListPunchCardsApiResponse =
+  /** status 200 The client's latest 100 cards, newest first. */ PunchCard[];
+export type ListPunchCardsApiArg = {
+  id: Id;
+};
+export type ListProductsApiResponse = /** status 200 The products in name order. */ Product[];
+export type ListProductsApiArg = void;
+export type CreateProductApiResponse = /** status 201 The new product. */ Product;
+export type CreateProductApiArg = {
+  productInput: ProductInput;
+};
+export type UpdateProductApiResponse = /** status 200 The updated product. */ Product;
+export type UpdateProductApiArg = {
+  id: Id;
+  productInput: ProductInput;
+};
+export type DeleteProductApiResponse = unknown;
+export type DeleteProductApiArg = {
+  id: Id;
+};
+export type ListPunchCardPackagesApiResponse =
+  /** status 200 The packages in name order. */ PunchCardPackage[];
+export type ListPunchCardPackagesApiArg = void;
+export type CreatePunchCardPackageApiResponse = /** status 201 The new package. */ PunchCardPackage;
+export type CreatePunchCardPackageApiArg = {
+  punchCardPackageInput: PunchCardPackageInput;
+};
+export type UpdatePunchCardPackageApiResponse =
+  /** status 200 The updated package. */ PunchCardPackage;
+export type UpdatePunchCardPackageApiArg = {
+  id: Id;
+  punchCardPackageInput: PunchCardPackageInput;
+};
+export type DeletePunchCardPackageApiResponse = unknown;
+export type DeletePunchCardPackageApiArg = {
+  id: Id;
+};
+export type GetPaymentSettingsApiResponse =
+  /** status 200 The tax and payment details. */ PaymentSettings;
+export type GetPaymentSettingsApiArg = void;
+export type UpdatePaymentSettingsApiResponse =
+  /** status 200 The updated details. */ PaymentSettings;
+export type UpdatePaymentSettingsApiArg = {
+  paymentSettingsInput: PaymentSettingsInput;
+};
+export type GetReceiptCopyApiResponse = /** status 200 The receipt as a PDF. */ Blob;
+export type GetReceiptCopyApiArg = {
+  id: Id;
+};
+export type IssueReceiptFileApiResponse = /** status 200 Where to download the PDF. */ ReceiptFile;
+export type IssueReceiptFileApiArg = {
+  id: Id;
+};
+export type SendReceiptApiResponse = unknown;
+export type SendReceiptApiArg = {
+  id: Id;
 };
 export type ListServicesApiResponse =
   /** status 200 The services, archived ones included, in creation order. */ Service[];
@@ -776,6 +1105,191 @@ export type ClientPage = {
   clients: Client[];
   nextCursor?: Id;
 };
+export type DepositAction = 'record' | 'request' | 'waive' | 'restore' | 'refund' | 'reject_claim';
+export type PaymentKind = 'deposit' | 'sale' | 'refund';
+export type PaymentLine = {
+  kind: 'service' | 'product' | 'punch_card' | 'deposit';
+  description: string;
+  staffId: Id;
+  quantity: number;
+  unitPriceAgorot: Agorot;
+  /** Set on a redemption: which visit of the card it is, from 1. */
+  punchCardVisit?: number;
+};
+export type PaymentMethod =
+  'cash' | 'bit' | 'paybox' | 'transfer' | 'card_terminal' | 'deposit_credit';
+export type PositiveAgorot = number;
+export type PaymentReference = string;
+export type Tender = {
+  method: PaymentMethod;
+  amountAgorot: PositiveAgorot;
+  reference?: PaymentReference;
+};
+export type DocumentType = 'receipt' | 'refund_receipt' | 'tax_invoice_receipt' | 'credit_note';
+export type Receipt = {
+  number: number;
+  documentType: DocumentType;
+  vatBasisPoints: number;
+  /** Included in the money received; negative for a refund. */
+  vatAgorot: number;
+};
+export type Payment = {
+  id: Id;
+  kind: PaymentKind;
+  date: LocalDate;
+  createdAt: Instant;
+  createdByStaffId: Id;
+  clientId?: Id;
+  clientName?: string;
+  appointmentId?: Id;
+  refundedPaymentId?: Id;
+  lines: PaymentLine[];
+  subtotalAgorot: Agorot;
+  discountPercent?: number;
+  discountAgorot: Agorot;
+  totalAgorot: Agorot;
+  tenders: Tender[];
+  /** The money that moved: negative for a refund, and without deposit credit. */
+  receivedAgorot: number;
+  isVoided: boolean;
+  receipt?: Receipt;
+  /** Whether it has a receipt and a client with a phone. */
+  canSendReceipt: boolean;
+};
+export type AppointmentBilling = {
+  depositStatus: DepositStatus;
+  depositAgorot: Agorot;
+  /** Whether the client reported paying and staff have yet to review it. */
+  isClaimed: boolean;
+  /** Whether a cancellation by the client now forfeits a paid deposit. */
+  isLateToCancel: boolean;
+  depositActions: DepositAction[];
+  /** What charging the booked services would leave to pay. */
+  dueAgorot: number;
+  usesPunchCard: boolean;
+  deposit?: Payment;
+  sale?: Payment;
+};
+export type DepositRequestInput = {
+  amountAgorot: PositiveAgorot;
+};
+export type DepositTask = {
+  /** `lapsed_claim`: the hold expired or was cancelled before staff reviewed the claim. */
+  kind: 'claim' | 'lapsed_claim' | 'refund_due';
+  appointmentId: Id;
+  clientId: Id;
+  clientName: string;
+  clientPhone?: Phone;
+  startsAt: Instant;
+  amountAgorot: Agorot;
+};
+export type SalePreview = {
+  lines: PaymentLine[];
+  subtotalAgorot: Agorot;
+  discountAgorot: Agorot;
+  totalAgorot: Agorot;
+  depositCreditAgorot: Agorot;
+  dueAgorot: Agorot;
+  refundDueAgorot: Agorot;
+};
+export type SaleLineKind = 'service' | 'product' | 'punch_card';
+export type SaleLineInput = {
+  kind: SaleLineKind;
+  itemId: Id;
+  staffId?: Id;
+  /** Above 1 only for a product. */
+  quantity: number;
+  unitPriceAgorot: Agorot;
+  /** Charges for a service although the client has a card for it. */
+  skipPunchCard?: boolean;
+};
+export type Discount = {
+  type: 'percent' | 'amount';
+  /** A percent up to 100 or agorot. */
+  value: number;
+};
+export type SaleDraft = {
+  appointmentId?: Id;
+  clientId?: Id;
+  lines: SaleLineInput[];
+  discount?: Discount;
+};
+export type SaleInput = {
+  draft: SaleDraft;
+  /** They sum to the total, and include the preview's deposit credit. */
+  tenders: Tender[];
+  sendReceipt: boolean;
+};
+export type MethodTotal = {
+  method: PaymentMethod;
+  receivedAgorot: number;
+};
+export type PaymentPage = {
+  payments: Payment[];
+  nextCursor?: Id;
+  receivedAgorot: number;
+  methodTotals: MethodTotal[];
+};
+export type PunchCardVisit = {
+  paymentId: Id;
+  date: LocalDate;
+};
+export type PunchCard = {
+  id: Id;
+  name: string;
+  serviceId: Id;
+  paymentId: Id;
+  totalVisits: number;
+  usedVisits: number;
+  expiresOn?: LocalDate;
+  status: 'active' | 'closed' | 'expired' | 'voided';
+  visits: PunchCardVisit[];
+};
+export type ProductInput = {
+  name: Name;
+  priceAgorot: Agorot;
+};
+export type Product = ProductInput & {
+  id: Id;
+};
+export type PunchCardPackageInput = {
+  name: Name;
+  serviceId: Id;
+  visitCount: number;
+  priceAgorot: Agorot;
+  /** Its cards never expire if omitted. */
+  validityMonths?: number;
+};
+export type PunchCardPackage = PunchCardPackageInput & {
+  id: Id;
+};
+export type DealerType = 'exempt' | 'licensed';
+export type PaymentLink = string;
+export type PaymentDetails = {
+  bitPhone: Phone;
+  bitLink: PaymentLink;
+  payboxPhone: Phone;
+  payboxLink: PaymentLink;
+  bankDetails: string;
+};
+export type PaymentSettingsInput = {
+  dealerType: DealerType;
+  /** The 9-digit dealer number. An exempt dealer can leave it empty. */
+  taxId: string;
+  /** 1800 is 18%. */
+  vatBasisPoints: number;
+  /** Fixed once a receipt exists. */
+  firstReceiptNumber: number;
+  paymentDetails: PaymentDetails;
+};
+export type PaymentSettings = PaymentSettingsInput & {
+  nextReceiptNumber: number;
+};
+export type ReceiptFile = {
+  /** An API path to GET. */
+  path: string;
+  isOriginal: boolean;
+};
 export type ServiceStaff = {
   staffId: Id;
   priceAgorot?: Agorot;
@@ -873,6 +1387,43 @@ export const {
   useListClientsQuery,
   useLazyListClientsQuery,
   useCreateClientMutation,
+  useGetAppointmentBillingQuery,
+  useLazyGetAppointmentBillingQuery,
+  useRequestDepositMutation,
+  useWaiveDepositMutation,
+  useRecordDepositMutation,
+  useRestoreBookingMutation,
+  useRefundDepositMutation,
+  useRejectDepositClaimMutation,
+  useListDepositTasksQuery,
+  useLazyListDepositTasksQuery,
+  usePreviewSaleQuery,
+  useLazyPreviewSaleQuery,
+  useCreateSaleMutation,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
+  useVoidPaymentMutation,
+  useListPunchCardsQuery,
+  useLazyListPunchCardsQuery,
+  useListProductsQuery,
+  useLazyListProductsQuery,
+  useCreateProductMutation,
+  useUpdateProductMutation,
+  useDeleteProductMutation,
+  useListPunchCardPackagesQuery,
+  useLazyListPunchCardPackagesQuery,
+  useCreatePunchCardPackageMutation,
+  useUpdatePunchCardPackageMutation,
+  useDeletePunchCardPackageMutation,
+  useGetPaymentSettingsQuery,
+  useLazyGetPaymentSettingsQuery,
+  useUpdatePaymentSettingsMutation,
+  useGetReceiptCopyQuery,
+  useLazyGetReceiptCopyQuery,
+  useIssueReceiptFileMutation,
+  useSendReceiptMutation,
   useListServicesQuery,
   useLazyListServicesQuery,
   useCreateServiceMutation,
