@@ -638,6 +638,83 @@ paths:
           description: The date follows the weekly hours again.
         default:
           $ref: '#/components/responses/Error'
+  /clients/{id}/notes:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listTreatmentNotes
+      tags:
+        - Clients
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The client's notes, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TreatmentNotePage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTreatmentNote
+      tags:
+        - Clients
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTreatmentNoteInput'
+      responses:
+        '201':
+          description: The new note.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TreatmentNote'
+        default:
+          $ref: '#/components/responses/Error'
+  /notes/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateTreatmentNote
+      description: Only the author changes a note.
+      tags:
+        - Clients
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TreatmentNoteInput'
+      responses:
+        '200':
+          description: The updated note.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TreatmentNote'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTreatmentNote
+      description: Deleting another author's note needs `clients.delete`.
+      tags:
+        - Clients
+      x-access-level: member
+      responses:
+        '204':
+          description: The note is deleted.
+        default:
+          $ref: '#/components/responses/Error'
   /clients:
     get:
       operationId: listClients
@@ -676,6 +753,120 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Client'
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getClientFile
+      description: Without `calendar.all`, every operation on a client who is not the caller's own fails with 403.
+      tags:
+        - Clients
+        - Appointments
+        - Payments
+      x-access-level: member
+      responses:
+        '200':
+          description: The client with totals and health alerts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientFile'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateClient
+      tags:
+        - Clients
+        - Appointments
+      x-access-level: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientInput'
+      responses:
+        '200':
+          description: The updated client.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteClient
+      description: A soft delete. Cancels the client's future appointments without a message.
+      tags:
+        - Clients
+        - Appointments
+        - Waitlist
+      x-access-level: clients.delete
+      responses:
+        '204':
+          description: The client is deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/purge:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: purgeClient
+      description: |
+        A data deletion request, for a current or a deleted client. Deletes the client, then erases photos,
+        forms, notes, message bodies, phone and birthday. The name, payments and receipts remain.
+      tags:
+        - Clients
+        - Appointments
+        - Waitlist
+        - Messages
+      x-access-level: clients.delete
+      responses:
+        '204':
+          description: The client's data is erased.
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/history:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listClientHistory
+      description: Without `calendar.all`, the appointments on the caller's own calendar.
+      tags:
+        - Clients
+        - Appointments
+        - Payments
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The client's appointments, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /deleted-clients:
+    get:
+      operationId: listDeletedClients
+      tags:
+        - Clients
+      x-access-level: clients.delete
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The deleted clients whose data is not yet erased, in name order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientPage'
         default:
           $ref: '#/components/responses/Error'
   /appointments/{id}/billing:
@@ -885,6 +1076,280 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LinkedDeposit'
+        default:
+          $ref: '#/components/responses/Error'
+  /form-template:
+    get:
+      operationId: getFormTemplate
+      tags:
+        - Business
+      x-access-level: settings
+      responses:
+        '200':
+          description: The current questions, in both languages.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FormTemplate'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateFormTemplate
+      description: A change creates a new version, which every client then has to sign.
+      tags:
+        - Business
+        - Clients
+        - Appointments
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormTemplateInput'
+      responses:
+        '200':
+          description: The current questions.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FormTemplate'
+        default:
+          $ref: '#/components/responses/Error'
+  /blank-form:
+    get:
+      operationId: getBlankForm
+      tags:
+        - Business
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/FormLanguage'
+      responses:
+        '200':
+          description: The form to sign on the business's own device.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlankForm'
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/forms:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listSignedForms
+      tags:
+        - Clients
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The client's signed forms, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignedFormPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: signForm
+      tags:
+        - Clients
+        - Appointments
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/FormLanguage'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormSubmission'
+      responses:
+        '204':
+          description: The form is stored with its PDF.
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/form-request:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendFormRequest
+      description: Fails with 422 `form_request_needs_phone` for a client without a phone.
+      tags:
+        - Messages
+      x-access-level: member
+      responses:
+        '204':
+          description: A message with a link to the form is queued.
+        default:
+          $ref: '#/components/responses/Error'
+  /public/businesses/{slug}/form:
+    parameters:
+      - $ref: '#/components/parameters/Slug'
+    get:
+      operationId: getPublicForm
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The form in the request's language.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlankForm'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/form:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkForm
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The form in the request's language.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkForm'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: signLinkForm
+      description: Fails with 409 `form_already_signed` when `isSigned` is true.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormSubmission'
+      responses:
+        '204':
+          description: The form is stored with its PDF, in the request's language.
+        default:
+          $ref: '#/components/responses/Error'
+  /media:
+    post:
+      operationId: uploadPhoto
+      description: |
+        Adds a JPEG, PNG or WebP image of at most 50 megapixels to a client's file. It is stored as a JPEG
+        without metadata. Fails with 422 `invalid_image`, 422 `image_too_large` or 503 `storage_unavailable`.
+        The photo belongs to the client's appointment on the day of `takenAt`, if there is one.
+      tags:
+        - Clients
+      x-access-level: member
+      x-upload-megabytes: 15
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - name: clientId
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/ID'
+        - name: pairId
+          in: query
+          required: true
+          description: Chosen by the app and shared by a before and an after photo.
+          schema:
+            $ref: '#/components/schemas/ID'
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/PhotoKind'
+        - name: takenAt
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/Instant'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '201':
+          description: The stored photo.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedPhoto'
+        default:
+          $ref: '#/components/responses/Error'
+  /media/{key}:
+    parameters:
+      - name: key
+        in: path
+        required: true
+        schema:
+          $ref: '#/components/schemas/FileKey'
+    get:
+      operationId: getMedia
+      description: A client's file needs access to that client, and a receipt needs `register`.
+      tags:
+        - Clients
+      x-access-level: member
+      responses:
+        '200':
+          description: The file.
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
+  /clients/{id}/photos:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listPhotos
+      tags:
+        - Clients
+      x-access-level: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The client's photos, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /photos/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: deletePhoto
+      tags:
+        - Clients
+      x-access-level: member
+      responses:
+        '204':
+          description: The photo and its files are deleted.
         default:
           $ref: '#/components/responses/Error'
   /sale-preview:
@@ -1797,6 +2262,13 @@ components:
         type: string
         minLength: 16
         maxLength: 100
+    FormLanguage:
+      name: language
+      in: query
+      required: true
+      description: The language in which the client reads the form.
+      schema:
+        $ref: '#/components/schemas/Language'
   responses:
     Error:
       description: The request failed and changed nothing.
@@ -2700,6 +3172,75 @@ components:
           properties:
             id:
               $ref: '#/components/schemas/ID'
+    TreatmentNoteBody:
+      type: string
+      minLength: 1
+      maxLength: 4000
+      pattern: '\S'
+    TreatmentNoteInput:
+      type: object
+      required:
+        - body
+      properties:
+        body:
+          $ref: '#/components/schemas/TreatmentNoteBody'
+    NewTreatmentNoteInput:
+      type: object
+      required:
+        - body
+      properties:
+        body:
+          $ref: '#/components/schemas/TreatmentNoteBody'
+        appointmentId:
+          $ref: '#/components/schemas/ID'
+    TreatmentNote:
+      type: object
+      required:
+        - id
+        - body
+        - authorStaffId
+        - authorName
+        - date
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        body:
+          $ref: '#/components/schemas/TreatmentNoteBody'
+        authorStaffId:
+          $ref: '#/components/schemas/ID'
+        authorName:
+          type: string
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        appointment:
+          $ref: '#/components/schemas/AppointmentLabel'
+    AppointmentLabel:
+      type: object
+      description: The appointment that a note or a photo belongs to.
+      required:
+        - id
+        - date
+        - serviceNames
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        serviceNames:
+          type: array
+          items:
+            type: string
+    TreatmentNotePage:
+      type: object
+      required:
+        - notes
+      properties:
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TreatmentNote'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
     ClientInput:
       type: object
       required:
@@ -2739,6 +3280,60 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Client'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
+    ClientFile:
+      type: object
+      required:
+        - client
+        - visitCount
+        - noShowCount
+        - upcomingCount
+        - formStatus
+        - healthAlerts
+      properties:
+        client:
+          $ref: '#/components/schemas/Client'
+        visitCount:
+          type: integer
+          description: Completed appointments.
+        noShowCount:
+          type: integer
+        upcomingCount:
+          type: integer
+          description: The appointments that a delete would cancel.
+        lastVisitDate:
+          $ref: '#/components/schemas/LocalDate'
+        spentAgorot:
+          type: integer
+          description: Money received less money refunded. Needs `register`.
+        formStatus:
+          $ref: '#/components/schemas/FormStatus'
+        formSignedDate:
+          $ref: '#/components/schemas/LocalDate'
+        healthAlerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthAlert'
+    HistoryEntry:
+      type: object
+      required:
+        - appointment
+        - photoCount
+      properties:
+        appointment:
+          $ref: '#/components/schemas/Appointment'
+        photoCount:
+          type: integer
+    HistoryPage:
+      type: object
+      required:
+        - entries
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
         nextCursor:
           $ref: '#/components/schemas/ID'
     DepositAction:
@@ -2839,6 +3434,107 @@ components:
           type: boolean
         paymentDetails:
           $ref: '#/components/schemas/PaymentDetails'
+    BilingualText:
+      type: object
+      description: An empty text falls back to the other language.
+      required:
+        - en
+        - he
+      properties:
+        en:
+          type: string
+          maxLength: 300
+        he:
+          type: string
+          maxLength: 300
+    QuestionID:
+      type: string
+      minLength: 1
+      maxLength: 50
+    FormQuestion:
+      type: object
+      required:
+        - id
+        - text
+        - isFlagged
+        - alertLabel
+      properties:
+        id:
+          $ref: '#/components/schemas/QuestionID'
+        text:
+          $ref: '#/components/schemas/BilingualText'
+        isFlagged:
+          type: boolean
+          description: 'A "yes" shows an alert, named by `alertLabel` or else by `text`.'
+        alertLabel:
+          $ref: '#/components/schemas/BilingualText'
+    FormQuestions:
+      type: array
+      minItems: 1
+      maxItems: 30
+      items:
+        $ref: '#/components/schemas/FormQuestion'
+    FormTemplateInput:
+      type: object
+      required:
+        - questions
+      properties:
+        questions:
+          $ref: '#/components/schemas/FormQuestions'
+    FormTemplate:
+      type: object
+      required:
+        - version
+        - questions
+      properties:
+        version:
+          type: integer
+        questions:
+          $ref: '#/components/schemas/FormQuestions'
+    BlankQuestion:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          $ref: '#/components/schemas/QuestionID'
+        text:
+          type: string
+    BlankForm:
+      type: object
+      required:
+        - templateVersion
+        - questions
+        - declaration
+        - privacyNotice
+      properties:
+        templateVersion:
+          type: integer
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlankQuestion'
+        declaration:
+          type: string
+          description: What the signature affirms.
+        privacyNotice:
+          type: string
+          description: 'Who keeps the answers, why, and how to have them corrected or deleted.'
+    LinkForm:
+      type: object
+      required:
+        - clientName
+        - isSigned
+        - form
+      properties:
+        clientName:
+          type: string
+        isSigned:
+          type: boolean
+          description: The client has signed the current version since the latest request.
+        form:
+          $ref: '#/components/schemas/BlankForm'
     FormAnswer:
       type: object
       required:
@@ -2846,18 +3542,53 @@ components:
         - isYes
       properties:
         questionId:
-          type: string
-          maxLength: 50
+          $ref: '#/components/schemas/QuestionID'
         isYes:
           type: boolean
         details:
           type: string
           maxLength: 500
+          description: Kept only with a "yes".
+    SignaturePoint:
+      type: object
+      description: In any unit, with y growing downwards. The server scales the drawing to fit.
+      required:
+        - x
+        - 'y'
+      properties:
+        x:
+          type: number
+          minimum: -10000
+          maximum: 10000
+        'y':
+          type: number
+          minimum: -10000
+          maximum: 10000
+    SignatureStroke:
+      type: array
+      minItems: 1
+      maxItems: 3000
+      items:
+        $ref: '#/components/schemas/SignaturePoint'
+    Signature:
+      type: object
+      description: Needs `strokes`, or `typedName` as the keyboard alternative.
+      properties:
+        strokes:
+          type: array
+          maxItems: 200
+          items:
+            $ref: '#/components/schemas/SignatureStroke'
+        typedName:
+          type: string
+          maxLength: 100
     FormSubmission:
       type: object
+      description: Answers every question once. An old `templateVersion` fails with 409 `form_outdated`.
       required:
         - templateVersion
         - answers
+        - signature
       properties:
         templateVersion:
           type: integer
@@ -2868,6 +3599,127 @@ components:
           maxItems: 30
           items:
             $ref: '#/components/schemas/FormAnswer'
+        signature:
+          $ref: '#/components/schemas/Signature'
+    FormStatus:
+      type: string
+      description: '`outdated`: the latest signed form is of an earlier version.'
+      enum:
+        - missing
+        - outdated
+        - current
+    HealthAlert:
+      type: object
+      description: A "yes" to a flagged question.
+      required:
+        - label
+        - details
+      properties:
+        label:
+          $ref: '#/components/schemas/BilingualText'
+        details:
+          type: string
+    SignedAnswer:
+      type: object
+      required:
+        - question
+        - isYes
+        - details
+        - isAlert
+      properties:
+        question:
+          type: string
+          description: The wording that the client read.
+        isYes:
+          type: boolean
+        details:
+          type: string
+        isAlert:
+          type: boolean
+    SignedForm:
+      type: object
+      required:
+        - id
+        - templateVersion
+        - answers
+        - pdfKey
+        - signedAt
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        templateVersion:
+          type: integer
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignedAnswer'
+        pdfKey:
+          $ref: '#/components/schemas/FileKey'
+        signatureKey:
+          $ref: '#/components/schemas/FileKey'
+        signedAt:
+          $ref: '#/components/schemas/Instant'
+    SignedFormPage:
+      type: object
+      required:
+        - forms
+      properties:
+        forms:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignedForm'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
+    FileKey:
+      type: string
+      maxLength: 100
+      description: 'Names a file at `/media/{key}`.'
+    PhotoKind:
+      type: string
+      enum:
+        - before
+        - after
+    UploadedPhoto:
+      type: object
+      required:
+        - id
+        - fileKey
+        - thumbnailKey
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        fileKey:
+          $ref: '#/components/schemas/FileKey'
+        thumbnailKey:
+          $ref: '#/components/schemas/FileKey'
+    Photo:
+      allOf:
+        - $ref: '#/components/schemas/UploadedPhoto'
+        - type: object
+          required:
+            - pairId
+            - kind
+            - takenAt
+          properties:
+            pairId:
+              $ref: '#/components/schemas/ID'
+            kind:
+              $ref: '#/components/schemas/PhotoKind'
+            takenAt:
+              $ref: '#/components/schemas/Instant'
+            appointment:
+              $ref: '#/components/schemas/AppointmentLabel'
+    PhotoPage:
+      type: object
+      required:
+        - photos
+      properties:
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
     MessageChannel:
       type: string
       enum:

@@ -11,9 +11,13 @@ CREATE TABLE clients (
     -- Copied from the latest signed form, so that the calendar reads no health answers.
     signed_form_version int NOT NULL DEFAULT 0,
     has_health_alert boolean NOT NULL DEFAULT false,
+    -- True from a form request until the next signing, so that a link can replace a current form.
+    is_form_requested boolean NOT NULL DEFAULT false,
     created_by_staff_id uuid,
     created_at timestamptz NOT NULL,
     deleted_at timestamptz,
+    -- When a data deletion request was carried out.
+    purged_at timestamptz,
     UNIQUE (business_id, id),
     FOREIGN KEY (business_id, created_by_staff_id) REFERENCES staff_members (business_id, id)
 );

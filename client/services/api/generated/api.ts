@@ -6,8 +6,9 @@ export const addTagTypes = [
   'Business',
   'Clients',
   'Payments',
-  'Products',
+  'Waitlist',
   'Messages',
+  'Products',
   'Services',
   'Staff',
   'Roles',
@@ -233,6 +234,48 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/date-hours/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['Appointments'],
       }),
+      listTreatmentNotes: build.query<ListTreatmentNotesApiResponse, ListTreatmentNotesApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/notes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Clients'],
+      }),
+      createTreatmentNote: build.mutation<
+        CreateTreatmentNoteApiResponse,
+        CreateTreatmentNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/notes`,
+          method: 'POST',
+          body: queryArg.newTreatmentNoteInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['Clients'],
+      }),
+      updateTreatmentNote: build.mutation<
+        UpdateTreatmentNoteApiResponse,
+        UpdateTreatmentNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notes/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.treatmentNoteInput,
+        }),
+        invalidatesTags: ['Clients'],
+      }),
+      deleteTreatmentNote: build.mutation<
+        DeleteTreatmentNoteApiResponse,
+        DeleteTreatmentNoteApiArg
+      >({
+        query: (queryArg) => ({ url: `/notes/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Clients'],
+      }),
       listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
         query: (queryArg) => ({
           url: `/clients`,
@@ -247,6 +290,46 @@ const injectedRtkApi = api
       createClient: build.mutation<CreateClientApiResponse, CreateClientApiArg>({
         query: (queryArg) => ({ url: `/clients`, method: 'POST', body: queryArg.clientInput }),
         invalidatesTags: ['Clients'],
+      }),
+      getClientFile: build.query<GetClientFileApiResponse, GetClientFileApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}` }),
+        providesTags: ['Clients', 'Appointments', 'Payments'],
+      }),
+      updateClient: build.mutation<UpdateClientApiResponse, UpdateClientApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.clientInput,
+        }),
+        invalidatesTags: ['Clients', 'Appointments'],
+      }),
+      deleteClient: build.mutation<DeleteClientApiResponse, DeleteClientApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Clients', 'Appointments', 'Waitlist'],
+      }),
+      purgeClient: build.mutation<PurgeClientApiResponse, PurgeClientApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}/purge`, method: 'POST' }),
+        invalidatesTags: ['Clients', 'Appointments', 'Waitlist', 'Messages'],
+      }),
+      listClientHistory: build.query<ListClientHistoryApiResponse, ListClientHistoryApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/history`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Clients', 'Appointments', 'Payments'],
+      }),
+      listDeletedClients: build.query<ListDeletedClientsApiResponse, ListDeletedClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/deleted-clients`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Clients'],
       }),
       getAppointmentBilling: build.query<
         GetAppointmentBillingApiResponse,
@@ -313,6 +396,90 @@ const injectedRtkApi = api
       listDepositTasks: build.query<ListDepositTasksApiResponse, ListDepositTasksApiArg>({
         query: () => ({ url: `/deposit-tasks` }),
         providesTags: ['Payments', 'Appointments'],
+      }),
+      getFormTemplate: build.query<GetFormTemplateApiResponse, GetFormTemplateApiArg>({
+        query: () => ({ url: `/form-template` }),
+        providesTags: ['Business'],
+      }),
+      updateFormTemplate: build.mutation<UpdateFormTemplateApiResponse, UpdateFormTemplateApiArg>({
+        query: (queryArg) => ({
+          url: `/form-template`,
+          method: 'PUT',
+          body: queryArg.formTemplateInput,
+        }),
+        invalidatesTags: ['Business', 'Clients', 'Appointments'],
+      }),
+      getBlankForm: build.query<GetBlankFormApiResponse, GetBlankFormApiArg>({
+        query: (queryArg) => ({
+          url: `/blank-form`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ['Business'],
+      }),
+      listSignedForms: build.query<ListSignedFormsApiResponse, ListSignedFormsApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/forms`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Clients'],
+      }),
+      signForm: build.mutation<SignFormApiResponse, SignFormApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/forms`,
+          method: 'POST',
+          body: queryArg.formSubmission,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        invalidatesTags: ['Clients', 'Appointments'],
+      }),
+      sendFormRequest: build.mutation<SendFormRequestApiResponse, SendFormRequestApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg.id}/form-request`, method: 'POST' }),
+        invalidatesTags: ['Messages'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+          params: {
+            clientId: queryArg.clientId,
+            pairId: queryArg.pairId,
+            kind: queryArg.kind,
+            takenAt: queryArg.takenAt,
+          },
+        }),
+        invalidatesTags: ['Clients'],
+      }),
+      getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+        query: (queryArg) => ({ url: `/media/${queryArg.key}` }),
+        providesTags: ['Clients'],
+      }),
+      listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/photos`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Clients'],
+      }),
+      deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+        query: (queryArg) => ({ url: `/photos/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Clients'],
       }),
       previewSale: build.query<PreviewSaleApiResponse, PreviewSaleApiArg>({
         query: (queryArg) => ({ url: `/sale-preview`, method: 'POST', body: queryArg.saleDraft }),
@@ -615,6 +782,31 @@ export type DeleteDateHoursApiResponse = unknown;
 export type DeleteDateHoursApiArg = {
   id: Id;
 };
+export type ListTreatmentNotesApiResponse =
+  /** status 200 The client's notes, latest first. */ TreatmentNotePage;
+export type ListTreatmentNotesApiArg = {
+  id: Id;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type CreateTreatmentNoteApiResponse = /** status 201 The new note. */ TreatmentNote;
+export type CreateTreatmentNoteApiArg = {
+  id: Id;
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  newTreatmentNoteInput: NewTreatmentNoteInput;
+};
+export type UpdateTreatmentNoteApiResponse = /** status 200 The updated note. */ TreatmentNote;
+export type UpdateTreatmentNoteApiArg = {
+  id: Id;
+  treatmentNoteInput: TreatmentNoteInput;
+};
+export type DeleteTreatmentNoteApiResponse = unknown;
+export type DeleteTreatmentNoteApiArg = {
+  id: Id;
+};
 export type ListClientsApiResponse = /** status 200 Clients in name order. */ ClientPage;
 export type ListClientsApiArg = {
   search?: string;
@@ -626,6 +818,41 @@ export type ListClientsApiArg = {
 export type CreateClientApiResponse = /** status 201 The new client. */ Client;
 export type CreateClientApiArg = {
   clientInput: ClientInput;
+};
+export type GetClientFileApiResponse =
+  /** status 200 The client with totals and health alerts. */ ClientFile;
+export type GetClientFileApiArg = {
+  id: Id;
+};
+export type UpdateClientApiResponse = /** status 200 The updated client. */ Client;
+export type UpdateClientApiArg = {
+  id: Id;
+  clientInput: ClientInput;
+};
+export type DeleteClientApiResponse = unknown;
+export type DeleteClientApiArg = {
+  id: Id;
+};
+export type PurgeClientApiResponse = unknown;
+export type PurgeClientApiArg = {
+  id: Id;
+};
+export type ListClientHistoryApiResponse =
+  /** status 200 The client's appointments, latest first. */ HistoryPage;
+export type ListClientHistoryApiArg = {
+  id: Id;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type ListDeletedClientsApiResponse =
+  /** status 200 The deleted clients whose data is not yet erased, in name order. */ ClientPage;
+export type ListDeletedClientsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
 };
 export type GetAppointmentBillingApiResponse =
   /** status 200 The appointment's deposit and sale. */ AppointmentBilling;
@@ -669,6 +896,70 @@ export type RejectDepositClaimApiArg = {
 export type ListDepositTasksApiResponse =
   /** status 200 The first 200 claims to review and refunds due, by appointment time. */ DepositTask[];
 export type ListDepositTasksApiArg = void;
+export type GetFormTemplateApiResponse =
+  /** status 200 The current questions, in both languages. */ FormTemplate;
+export type GetFormTemplateApiArg = void;
+export type UpdateFormTemplateApiResponse = /** status 200 The current questions. */ FormTemplate;
+export type UpdateFormTemplateApiArg = {
+  formTemplateInput: FormTemplateInput;
+};
+export type GetBlankFormApiResponse =
+  /** status 200 The form to sign on the business's own device. */ BlankForm;
+export type GetBlankFormApiArg = {
+  /** The language in which the client reads the form. */
+  language: Language;
+};
+export type ListSignedFormsApiResponse =
+  /** status 200 The client's signed forms, latest first. */ SignedFormPage;
+export type ListSignedFormsApiArg = {
+  id: Id;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type SignFormApiResponse = unknown;
+export type SignFormApiArg = {
+  id: Id;
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  /** The language in which the client reads the form. */
+  language: Language;
+  formSubmission: FormSubmission;
+};
+export type SendFormRequestApiResponse = unknown;
+export type SendFormRequestApiArg = {
+  id: Id;
+};
+export type UploadPhotoApiResponse = /** status 201 The stored photo. */ UploadedPhoto;
+export type UploadPhotoApiArg = {
+  /** One value per form. A retry with the same key and body returns the first result. */
+  'Idempotency-Key': string;
+  clientId: Id;
+  /** Chosen by the app and shared by a before and an after photo. */
+  pairId: Id;
+  kind: PhotoKind;
+  takenAt: Instant;
+  body: {
+    file: Blob;
+  };
+};
+export type GetMediaApiResponse = /** status 200 The file. */ Blob;
+export type GetMediaApiArg = {
+  key: FileKey;
+};
+export type ListPhotosApiResponse = /** status 200 The client's photos, latest first. */ PhotoPage;
+export type ListPhotosApiArg = {
+  id: Id;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  id: Id;
+};
 export type PreviewSaleApiResponse = /** status 200 The lines and totals. */ SalePreview;
 export type PreviewSaleApiArg = {
   saleDraft: SaleDraft;
@@ -1089,6 +1380,31 @@ export type DateHoursInput = {
 export type DateHours = DateHoursInput & {
   id: Id;
 };
+export type TreatmentNoteBody = string;
+export type AppointmentLabel = {
+  id: Id;
+  date: LocalDate;
+  serviceNames: string[];
+};
+export type TreatmentNote = {
+  id: Id;
+  body: TreatmentNoteBody;
+  authorStaffId: Id;
+  authorName: string;
+  date: LocalDate;
+  appointment?: AppointmentLabel;
+};
+export type TreatmentNotePage = {
+  notes: TreatmentNote[];
+  nextCursor?: Id;
+};
+export type NewTreatmentNoteInput = {
+  body: TreatmentNoteBody;
+  appointmentId?: Id;
+};
+export type TreatmentNoteInput = {
+  body: TreatmentNoteBody;
+};
 export type ClientInput = {
   name: Name;
   phone?: Phone;
@@ -1103,6 +1419,37 @@ export type Client = ClientInput & {
 };
 export type ClientPage = {
   clients: Client[];
+  nextCursor?: Id;
+};
+export type FormStatus = 'missing' | 'outdated' | 'current';
+export type BilingualText = {
+  en: string;
+  he: string;
+};
+export type HealthAlert = {
+  label: BilingualText;
+  details: string;
+};
+export type ClientFile = {
+  client: Client;
+  /** Completed appointments. */
+  visitCount: number;
+  noShowCount: number;
+  /** The appointments that a delete would cancel. */
+  upcomingCount: number;
+  lastVisitDate?: LocalDate;
+  /** Money received less money refunded. Needs `register`. */
+  spentAgorot?: number;
+  formStatus: FormStatus;
+  formSignedDate?: LocalDate;
+  healthAlerts: HealthAlert[];
+};
+export type HistoryEntry = {
+  appointment: Appointment;
+  photoCount: number;
+};
+export type HistoryPage = {
+  entries: HistoryEntry[];
   nextCursor?: Id;
 };
 export type DepositAction = 'record' | 'request' | 'waive' | 'restore' | 'refund' | 'reject_claim';
@@ -1182,6 +1529,90 @@ export type DepositTask = {
   clientPhone?: Phone;
   startsAt: Instant;
   amountAgorot: Agorot;
+};
+export type QuestionId = string;
+export type FormQuestion = {
+  id: QuestionId;
+  text: BilingualText;
+  /** A "yes" shows an alert, named by `alertLabel` or else by `text`. */
+  isFlagged: boolean;
+  alertLabel: BilingualText;
+};
+export type FormQuestions = FormQuestion[];
+export type FormTemplate = {
+  version: number;
+  questions: FormQuestions;
+};
+export type FormTemplateInput = {
+  questions: FormQuestions;
+};
+export type BlankQuestion = {
+  id: QuestionId;
+  text: string;
+};
+export type BlankForm = {
+  templateVersion: number;
+  questions: BlankQuestion[];
+  /** What the signature affirms. */
+  declaration: string;
+  /** Who keeps the answers, why, and how to have them corrected or deleted. */
+  privacyNotice: string;
+};
+export type SignedAnswer = {
+  /** The wording that the client read. */
+  question: string;
+  isYes: boolean;
+  details: string;
+  isAlert: boolean;
+};
+export type FileKey = string;
+export type SignedForm = {
+  id: Id;
+  templateVersion: number;
+  answers: SignedAnswer[];
+  pdfKey: FileKey;
+  signatureKey?: FileKey;
+  signedAt: Instant;
+};
+export type SignedFormPage = {
+  forms: SignedForm[];
+  nextCursor?: Id;
+};
+export type FormAnswer = {
+  questionId: QuestionId;
+  isYes: boolean;
+  /** Kept only with a "yes". */
+  details?: string;
+};
+export type SignaturePoint = {
+  x: number;
+  y: number;
+};
+export type SignatureStroke = SignaturePoint[];
+export type Signature = {
+  strokes?: SignatureStroke[];
+  typedName?: string;
+};
+export type FormSubmission = {
+  templateVersion: number;
+  answers: FormAnswer[];
+  signature: Signature;
+};
+export type UploadedPhoto = {
+  id: Id;
+  fileKey: FileKey;
+  thumbnailKey: FileKey;
+};
+export type PhotoKind = 'before' | 'after';
+export type Photo = UploadedPhoto & {
+  pairId: Id;
+  kind: PhotoKind;
+  takenAt: Instant;
+  appointment?: AppointmentLabel;
+};
+export type PhotoPage = {
+  photos: Photo[];
+  nextCursor?: Id;
 };
 export type SalePreview = {
   lines: PaymentLine[];
@@ -1384,9 +1815,23 @@ export const {
   useLazyListDateHoursQuery,
   useSetDateHoursMutation,
   useDeleteDateHoursMutation,
+  useListTreatmentNotesQuery,
+  useLazyListTreatmentNotesQuery,
+  useCreateTreatmentNoteMutation,
+  useUpdateTreatmentNoteMutation,
+  useDeleteTreatmentNoteMutation,
   useListClientsQuery,
   useLazyListClientsQuery,
   useCreateClientMutation,
+  useGetClientFileQuery,
+  useLazyGetClientFileQuery,
+  useUpdateClientMutation,
+  useDeleteClientMutation,
+  usePurgeClientMutation,
+  useListClientHistoryQuery,
+  useLazyListClientHistoryQuery,
+  useListDeletedClientsQuery,
+  useLazyListDeletedClientsQuery,
   useGetAppointmentBillingQuery,
   useLazyGetAppointmentBillingQuery,
   useRequestDepositMutation,
@@ -1397,6 +1842,21 @@ export const {
   useRejectDepositClaimMutation,
   useListDepositTasksQuery,
   useLazyListDepositTasksQuery,
+  useGetFormTemplateQuery,
+  useLazyGetFormTemplateQuery,
+  useUpdateFormTemplateMutation,
+  useGetBlankFormQuery,
+  useLazyGetBlankFormQuery,
+  useListSignedFormsQuery,
+  useLazyListSignedFormsQuery,
+  useSignFormMutation,
+  useSendFormRequestMutation,
+  useUploadPhotoMutation,
+  useGetMediaQuery,
+  useLazyGetMediaQuery,
+  useListPhotosQuery,
+  useLazyListPhotosQuery,
+  useDeletePhotoMutation,
   usePreviewSaleQuery,
   useLazyPreviewSaleQuery,
   useCreateSaleMutation,
