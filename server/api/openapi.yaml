@@ -11,6 +11,110 @@ info:
 security:
   - bearerToken: []
 paths:
+  /session/business:
+    put:
+      operationId: switchBusiness
+      tags:
+        - Session
+      x-access-level: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BusinessSwitchInput'
+      responses:
+        '204':
+          description: The session is in that business, and the user's next sessions start there.
+        default:
+          $ref: '#/components/responses/Error'
+  /account/memberships:
+    post:
+      operationId: acceptInvitation
+      description: Takes an `invitation` code sent to the invited address, which need not be the user's own.
+      tags:
+        - Session
+      x-access-level: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationInput'
+      responses:
+        '204':
+          description: The address's invitations are accepted, and the session is in a business that sent one.
+        default:
+          $ref: '#/components/responses/Error'
+  /account/verification:
+    post:
+      operationId: verifyEmail
+      description: Takes an `email_verification` code sent to the user's address.
+      tags:
+        - Session
+      x-access-level: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailVerificationInput'
+      responses:
+        '204':
+          description: The user is verified, and keeps their password and sessions.
+        default:
+          $ref: '#/components/responses/Error'
+  /account/password:
+    put:
+      operationId: changePassword
+      tags:
+        - Session
+      x-access-level: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeInput'
+      responses:
+        '204':
+          description: The password is stored, and the user's other sessions are revoked.
+        default:
+          $ref: '#/components/responses/Error'
+  /account/deletion:
+    get:
+      operationId: previewAccountDeletion
+      tags:
+        - Staff
+        - Appointments
+      x-access-level: user
+      responses:
+        '200':
+          description: The businesses whose only owner is the user.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClosingBusiness'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: deleteAccount
+      tags:
+        - Codes
+      x-access-level: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionInput'
+      responses:
+        '204':
+          description: The user and their sessions are deleted, and the listed businesses are closed.
+        default:
+          $ref: '#/components/responses/Error'
   /appointments:
     post:
       operationId: createAppointment
@@ -2065,6 +2169,79 @@ paths:
           $ref: '#/components/responses/ReceiptDocument'
         default:
           $ref: '#/components/responses/Error'
+  /roles:
+    get:
+      operationId: listRoles
+      tags:
+        - Roles
+      x-access-level: member
+      responses:
+        '200':
+          description: The roles in creation order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Role'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createRole
+      tags:
+        - Roles
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoleInput'
+      responses:
+        '201':
+          description: The new role.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Role'
+        default:
+          $ref: '#/components/responses/Error'
+  /roles/{id}:
+    put:
+      operationId: updateRole
+      tags:
+        - Roles
+        - Session
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoleInput'
+      responses:
+        '200':
+          description: The updated role. Its members have these permissions from their next request.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Role'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteRole
+      tags:
+        - Roles
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: The role is deleted. A role that a member has gets 409.
+        default:
+          $ref: '#/components/responses/Error'
   /services:
     get:
       operationId: listServices
@@ -2175,21 +2352,171 @@ paths:
                 $ref: '#/components/schemas/StaffMember'
         default:
           $ref: '#/components/responses/Error'
-  /roles:
-    get:
-      operationId: listRoles
+  /staff/{id}:
+    put:
+      operationId: updateStaffMember
       tags:
-        - Roles
-      x-access-level: member
+        - Staff
+        - Appointments
+        - Session
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffProfileInput'
       responses:
         '200':
-          description: The roles in creation order.
+          description: The updated staff member.
           content:
             application/json:
               schema:
-                type: array
-                items:
-                  $ref: '#/components/schemas/Role'
+                $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{id}/status:
+    put:
+      operationId: updateStaffStatus
+      description: Deactivating ends the member's sessions and invitation, and cancels no appointment.
+      tags:
+        - Staff
+        - Appointments
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffStatusInput'
+      responses:
+        '200':
+          description: The updated staff member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{id}/access:
+    post:
+      operationId: inviteStaffMember
+      description: Sends an invitation, which replaces the member's pending one.
+      tags:
+        - Staff
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationInput'
+      responses:
+        '200':
+          description: The invited staff member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: revokeStaffAccess
+      description: Removes the member's pending invitation or login. Their calendar stays.
+      tags:
+        - Staff
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The staff member, without a login.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{id}/hours:
+    get:
+      operationId: getStaffHours
+      tags:
+        - Staff
+        - Business
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The member's own hours, or else the business's.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffHours'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateStaffHours
+      tags:
+        - Staff
+        - Appointments
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffHours'
+      responses:
+        '204':
+          description: The hours are stored. Without `hasOwnHours`, `days` is ignored.
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{id}/services:
+    put:
+      operationId: updateStaffServices
+      tags:
+        - Services
+        - Appointments
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffServicesInput'
+      responses:
+        '204':
+          description: The listed services are changed, and the others are not.
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{id}/appointments:
+    get:
+      operationId: listStaffAppointments
+      description: The member's upcoming appointments. Another member's also need `calendar.all`.
+      tags:
+        - Appointments
+      x-access-level: settings
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The earliest ones, by start time.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAppointments'
         default:
           $ref: '#/components/responses/Error'
 components:
@@ -2360,6 +2687,62 @@ components:
         - reports
         - clients.delete
         - settings
+    BusinessSwitchInput:
+      type: object
+      required:
+        - businessId
+      properties:
+        businessId:
+          $ref: '#/components/schemas/ID'
+    EmailVerificationInput:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          $ref: '#/components/schemas/OneTimeCode'
+    PasswordChangeInput:
+      type: object
+      required:
+        - password
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 200
+          description: Required if the user has a password.
+        password:
+          $ref: '#/components/schemas/Password'
+    ClosingBusiness:
+      type: object
+      required:
+        - id
+        - name
+        - upcomingAppointmentCount
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        upcomingAppointmentCount:
+          type: integer
+    AccountDeletionInput:
+      type: object
+      required:
+        - closingBusinessIds
+      properties:
+        password:
+          type: string
+          maxLength: 200
+        code:
+          $ref: '#/components/schemas/OneTimeCode'
+        closingBusinessIds:
+          type: array
+          description: The businesses that the user agrees to close. If another would close, the response is 409.
+          maxItems: 1000
+          items:
+            $ref: '#/components/schemas/ID'
+          x-go-name: ClosingBusinessIDs
+      description: Needs the user's password, or an `account_deletion` code sent to their address.
     AppointmentStatus:
       type: string
       enum:
@@ -2707,6 +3090,9 @@ components:
       enum:
         - sign_in
         - password_reset
+        - email_verification
+        - invitation
+        - account_deletion
     SignUpInput:
       type: object
       required:
@@ -4598,6 +4984,45 @@ components:
           description: Negative for a refund.
         isVoided:
           type: boolean
+    RoleKind:
+      type: string
+      enum:
+        - owner
+        - receptionist
+        - staff
+        - custom
+    Role:
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - permissions
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/RoleKind'
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+    RoleInput:
+      type: object
+      required:
+        - name
+        - permissions
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        permissions:
+          type: array
+          maxItems: 5
+          uniqueItems: true
+          items:
+            $ref: '#/components/schemas/Permission'
     DurationMinutes:
       type: integer
       minimum: 5
@@ -4735,28 +5160,76 @@ components:
         invitedAddress:
           type: string
           description: A pending invitation. Needs `settings`.
-    RoleKind:
-      type: string
-      enum:
-        - owner
-        - receptionist
-        - staff
-        - custom
-    Role:
+    StaffProfileInput:
       type: object
       required:
-        - id
         - name
-        - kind
-        - permissions
+        - roleId
+        - color
+        - isBookable
       properties:
-        id:
-          $ref: '#/components/schemas/ID'
         name:
-          type: string
-        kind:
-          $ref: '#/components/schemas/RoleKind'
-        permissions:
+          $ref: '#/components/schemas/Name'
+        roleId:
+          $ref: '#/components/schemas/ID'
+        color:
+          $ref: '#/components/schemas/StaffColor'
+        isBookable:
+          type: boolean
+    StaffStatusInput:
+      type: object
+      required:
+        - isActive
+      properties:
+        isActive:
+          type: boolean
+    InvitationInput:
+      type: object
+      required:
+        - invitedAddress
+      properties:
+        invitedAddress:
+          $ref: '#/components/schemas/Address'
+    StaffHours:
+      type: object
+      required:
+        - hasOwnHours
+        - days
+      properties:
+        hasOwnHours:
+          type: boolean
+        days:
+          type: array
+          maxItems: 7
+          items:
+            $ref: '#/components/schemas/WorkingDay'
+    StaffServicesInput:
+      type: object
+      required:
+        - addedServiceIds
+        - removedServiceIds
+      properties:
+        addedServiceIds:
+          type: array
+          maxItems: 1000
+          items:
+            $ref: '#/components/schemas/ID'
+          x-go-name: AddedServiceIDs
+        removedServiceIds:
+          type: array
+          maxItems: 1000
+          items:
+            $ref: '#/components/schemas/ID'
+          x-go-name: RemovedServiceIDs
+    StaffAppointments:
+      type: object
+      required:
+        - appointments
+        - totalCount
+      properties:
+        appointments:
           type: array
           items:
-            $ref: '#/components/schemas/Permission'
+            $ref: '#/components/schemas/Appointment'
+        totalCount:
+          type: integer

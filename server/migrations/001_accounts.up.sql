@@ -23,7 +23,9 @@ CREATE TABLE businesses (
     -- The current version of the health declaration.
     form_version int NOT NULL DEFAULT 1,
     setup_step text NOT NULL DEFAULT 'services',
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    -- Set when the only owner deletes their account. The slug stays taken.
+    closed_at timestamptz
 );
 
 CREATE TABLE users (
@@ -45,6 +47,7 @@ CREATE TABLE roles (
     permissions text[] NOT NULL,
     UNIQUE (business_id, id)
 );
+CREATE UNIQUE INDEX ON roles (business_id, lower(name));
 
 CREATE TABLE staff_members (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

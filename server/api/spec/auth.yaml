@@ -100,7 +100,11 @@ components:
         description: An email address or a phone number.,
       }
     Password: { type: string, minLength: 8, maxLength: 72 }
-    CodePurpose: { type: string, enum: [sign_in, password_reset] }
+    CodePurpose:
+      {
+        type: string,
+        enum: [sign_in, password_reset, email_verification, invitation, account_deletion],
+      }
     SignUpInput:
       type: object
       required: [email, password]

@@ -12,7 +12,6 @@ import (
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/messaging"
-	"kavua/server/internal/realtime"
 )
 
 // RequestCode queues a one-time code without looking the address up, so it reveals no account.
@@ -38,6 +37,25 @@ func (s *Service) ResetPassword(ctx context.Context, input api.PasswordResetInpu
 	return s.signInWithCode(ctx, verification, api.CodePurposePasswordReset, &input.Password)
 }
 
+// VerifyEmail keeps the password and sessions: the actor has proved that they hold both the account
+// and the address.
+func (s *Service) VerifyEmail(ctx context.Context, actor auth.Actor, code string) error {
+	user, err := s.getUser(ctx, actor)
+	if err != nil {
+		return err
+	}
+	return s.runWithCode(ctx, user.Address, api.CodePurposeEmailVerification, code, func(tx *database.Tx) error {
+		return tx.MarkUserVerified(ctx, store.MarkUserVerifiedParams{ID: user.ID, Address: user.Address})
+	})
+}
+
+// runWithCode is auth.RedeemCode for a function without a result.
+func (s *Service) runWithCode(ctx context.Context, address string, purpose api.CodePurpose, code string, run func(tx *database.Tx) error) error {
+	target := auth.CodeTarget{Address: address, Purpose: string(purpose)}
+	_, err := auth.RedeemCode(ctx, s.db, target, code, func(tx *database.Tx) (struct{}, error) { return struct{}{}, run(tx) })
+	return err
+}
+
 func (s *Service) signInWithCode(ctx context.Context, input api.CodeVerificationInput, purpose api.CodePurpose, newPassword *string) (api.SessionGrant, error) {
 	address, err := contact.ParseAddress("address", input.Address)
 	if err != nil {
@@ -55,7 +73,7 @@ func (s *Service) signInWithCode(ctx context.Context, input api.CodeVerification
 				return api.SessionGrant{}, err
 			}
 		}
-		joinedBusinessIDs, err := acceptInvitations(ctx, tx, user)
+		joinedBusinessIDs, err := acceptInvitations(ctx, tx, user.ID, address)
 		if err != nil {
 			return api.SessionGrant{}, err
 		}
@@ -75,22 +93,11 @@ func (s *Service) replaceCredentials(ctx context.Context, tx *database.Tx, userI
 			return store.User{}, err
 		}
 	}
-	if err := revokeSessions(ctx, tx, userID); err != nil {
+	if err := tx.DeleteUserSessions(ctx, userID); err != nil {
+		return store.User{}, fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	if err := refreshSockets(ctx, tx, userID); err != nil {
 		return store.User{}, err
 	}
 	return tx.VerifyUser(ctx, store.VerifyUserParams{ID: userID, PasswordHash: passwordHash})
-}
-
-// acceptInvitations must only follow a code sent to the user's address.
-func acceptInvitations(ctx context.Context, tx *database.Tx, user store.User) (businessIDs []uuid.UUID, err error) {
-	businessIDs, err = tx.AcceptInvitations(ctx, store.AcceptInvitationsParams{UserID: user.ID, Address: user.Address})
-	if err != nil {
-		return nil, fmt.Errorf("accept invitations of user %s: %w", user.ID, err)
-	}
-	for _, businessID := range businessIDs {
-		if err := realtime.Broadcast(ctx, tx, businessID, api.RealtimeEventTypeAccessChanged); err != nil {
-			return nil, err
-		}
-	}
-	return businessIDs, nil
 }

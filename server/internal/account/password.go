@@ -1,10 +1,12 @@
 package account
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
 
+	"github.com/samber/lo"
 	"golang.org/x/crypto/bcrypt"
 
 	"kavua/server/api"
@@ -53,8 +55,55 @@ func (s *Service) SignIn(ctx context.Context, requester auth.Requester, input ap
 		return api.SessionGrant{}, err
 	}
 	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.SessionGrant, error) {
-		return grantSession(ctx, tx, user)
+		// A concurrent password change has revoked the user's sessions, and must revoke this one too.
+		lockedUser, err := tx.LockUser(ctx, user.ID)
+		if err != nil {
+			return api.SessionGrant{}, fmt.Errorf("lock user %s: %w", user.ID, err)
+		}
+		if !bytes.Equal(lockedUser.PasswordHash, user.PasswordHash) {
+			return api.SessionGrant{}, ErrWrongCredentials
+		}
+		return grantSession(ctx, tx, lockedUser)
 	})
+}
+
+// ChangePassword sets the user's password and revokes their other sessions. A user who has a password
+// must send it.
+func (s *Service) ChangePassword(ctx context.Context, actor auth.Actor, requester auth.Requester, input api.PasswordChangeInput) error {
+	user, err := s.getUser(ctx, actor)
+	if err != nil {
+		return err
+	}
+	if user.PasswordHash != nil {
+		if err := s.confirmPassword(ctx, requester, user, "currentPassword", lo.FromPtr(input.CurrentPassword)); err != nil {
+			return err
+		}
+	}
+	passwordHash, err := s.hashPassword(input.Password)
+	if err != nil {
+		return err
+	}
+	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
+		if err := lockSessionUser(ctx, tx, actor); err != nil {
+			return err
+		}
+		if err := tx.UpdatePassword(ctx, store.UpdatePasswordParams{ID: user.ID, PasswordHash: passwordHash}); err != nil {
+			return fmt.Errorf("update password of user %s: %w", user.ID, err)
+		}
+		if err := tx.DeleteOtherSessions(ctx, store.DeleteOtherSessionsParams{UserID: user.ID, TokenHash: actor.TokenHash}); err != nil {
+			return fmt.Errorf("delete other sessions of user %s: %w", user.ID, err)
+		}
+		return refreshSockets(ctx, tx, user.ID)
+	})
+}
+
+// confirmPassword reports a signed-in user's wrong password at fieldPath, since a 401 would sign them out.
+func (s *Service) confirmPassword(ctx context.Context, requester auth.Requester, user store.User, fieldPath, password string) error {
+	_, err := s.verifyPassword(ctx, requester, user.Address, password)
+	if errors.Is(err, ErrWrongCredentials) {
+		return apperror.NewFieldError(fieldPath, "wrong_password", nil)
+	}
+	return err
 }
 
 // verifyPassword counts the attempt before it compares, so that concurrent attempts cannot exceed the

@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"kavua/server/api"
+	"kavua/server/internal/apperror"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/contact"
 	"kavua/server/internal/database"
@@ -16,9 +17,9 @@ import (
 )
 
 func (s *Service) GetSession(ctx context.Context, actor auth.Actor) (api.Session, error) {
-	user, err := s.db.GetUser(ctx, actor.UserID)
+	user, err := s.getUser(ctx, actor)
 	if err != nil {
-		return api.Session{}, fmt.Errorf("get user %s: %w", actor.UserID, err)
+		return api.Session{}, err
 	}
 	memberships, err := s.db.ListMemberships(ctx, user.ID)
 	return toAPISession(user, memberships, actor.StaffID), err
@@ -34,11 +35,24 @@ func (s *Service) SignOut(ctx context.Context, actor auth.Actor) error {
 	})
 }
 
+// SwitchBusiness moves the actor's session, and none of the user's others, to one of their businesses.
+func (s *Service) SwitchBusiness(ctx context.Context, actor auth.Actor, businessID uuid.UUID) error {
+	return s.db.RunInTx(ctx, func(tx *database.Tx) error { return moveSession(ctx, tx, actor, businessID) })
+}
+
+func (s *Service) getUser(ctx context.Context, actor auth.Actor) (store.User, error) {
+	user, err := s.db.GetUser(ctx, actor.UserID)
+	if err != nil {
+		return user, fmt.Errorf("get user %s: %w", actor.UserID, err)
+	}
+	return user, nil
+}
+
 // grantSession opens a session in the user's last business, or else in their first.
 func grantSession(ctx context.Context, tx *database.Tx, user store.User) (api.SessionGrant, error) {
-	memberships, err := tx.ListMemberships(ctx, user.ID)
+	memberships, err := listMemberships(ctx, tx, user.ID)
 	if err != nil {
-		return api.SessionGrant{}, fmt.Errorf("list memberships of user %s: %w", user.ID, err)
+		return api.SessionGrant{}, err
 	}
 	var staffID *uuid.UUID
 	for _, membership := range memberships {
@@ -50,18 +64,56 @@ func grantSession(ctx context.Context, tx *database.Tx, user store.User) (api.Se
 	return api.SessionGrant{Token: token, Session: toAPISession(user, memberships, lo.FromPtr(staffID))}, err
 }
 
-// revokeSessions ends every session of the user, and closes their sockets.
-func revokeSessions(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
-	memberships, err := tx.ListMemberships(ctx, userID)
+// moveSession returns apperror.ErrNotFound unless the user is an active member of the business. It
+// closes the session's sockets in the business that it leaves.
+func moveSession(ctx context.Context, tx *database.Tx, actor auth.Actor, businessID uuid.UUID) error {
+	memberships, err := listMemberships(ctx, tx, actor.UserID)
 	if err != nil {
-		return fmt.Errorf("list memberships of user %s: %w", userID, err)
+		return err
+	}
+	membership, ok := lo.Find(memberships, func(row store.ListMembershipsRow) bool { return row.BusinessID == businessID })
+	if !ok {
+		return apperror.ErrNotFound
+	}
+	if err := tx.UpdateSessionBusiness(ctx, store.UpdateSessionBusinessParams{TokenHash: actor.TokenHash, StaffID: membership.StaffID, BusinessID: businessID}); err != nil {
+		return fmt.Errorf("move session to business %s: %w", businessID, err)
+	}
+	return realtime.Broadcast(ctx, tx, actor.Business.ID, api.RealtimeEventTypeAccessChanged)
+}
+
+// lockSessionUser serializes changes to the actor's user. It returns apperror.ErrUnauthenticated if an
+// earlier holder of the lock, such as a password reset, has revoked the actor's session.
+func lockSessionUser(ctx context.Context, tx *database.Tx, actor auth.Actor) error {
+	if _, err := tx.LockUser(ctx, actor.UserID); err != nil {
+		return fmt.Errorf("lock user %s: %w", actor.UserID, err)
+	}
+	hasSession, err := tx.HasSession(ctx, actor.TokenHash)
+	if err == nil && !hasSession {
+		return apperror.ErrUnauthenticated
+	}
+	return err
+}
+
+// refreshSockets makes the sockets in each of the user's businesses authenticate again when tx commits.
+func refreshSockets(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	memberships, err := listMemberships(ctx, tx, userID)
+	if err != nil {
+		return err
 	}
 	for _, membership := range memberships {
 		if err := realtime.Broadcast(ctx, tx, membership.BusinessID, api.RealtimeEventTypeAccessChanged); err != nil {
 			return err
 		}
 	}
-	return tx.DeleteUserSessions(ctx, userID)
+	return nil
+}
+
+func listMemberships(ctx context.Context, tx *database.Tx, userID uuid.UUID) ([]store.ListMembershipsRow, error) {
+	memberships, err := tx.ListMemberships(ctx, userID)
+	if err != nil {
+		return nil, fmt.Errorf("list memberships of user %s: %w", userID, err)
+	}
+	return memberships, nil
 }
 
 func toAPISession(user store.User, memberships []store.ListMembershipsRow, currentStaffID uuid.UUID) api.Session {

@@ -12,11 +12,63 @@ func (h handlers) ListStaff(ctx context.Context, _ apiserver.ListStaffRequestObj
 }
 
 func (h handlers) CreateStaffMember(ctx context.Context, request apiserver.CreateStaffMemberRequestObject) (apiserver.CreateStaffMemberResponseObject, error) {
-	result, err := h.Staff.CreateStaffMember(ctx, getActor(ctx), *request.Body)
+	result, err := h.Staff.CreateStaffMember(ctx, getActor(ctx), getRequester(ctx), *request.Body)
 	return apiserver.CreateStaffMember201JSONResponse(result), err
 }
 
 func (h handlers) ListRoles(ctx context.Context, _ apiserver.ListRolesRequestObject) (apiserver.ListRolesResponseObject, error) {
 	result, err := h.Staff.ListRoles(ctx, getActor(ctx))
 	return apiserver.ListRoles200JSONResponse(result), err
+}
+
+func (h handlers) CreateRole(ctx context.Context, request apiserver.CreateRoleRequestObject) (apiserver.CreateRoleResponseObject, error) {
+	result, err := h.Staff.CreateRole(ctx, getActor(ctx), *request.Body)
+	return apiserver.CreateRole201JSONResponse(result), err
+}
+
+func (h handlers) UpdateRole(ctx context.Context, request apiserver.UpdateRoleRequestObject) (apiserver.UpdateRoleResponseObject, error) {
+	result, err := h.Staff.UpdateRole(ctx, getActor(ctx), request.ID, *request.Body)
+	return apiserver.UpdateRole200JSONResponse(result), err
+}
+
+func (h handlers) DeleteRole(ctx context.Context, request apiserver.DeleteRoleRequestObject) (apiserver.DeleteRoleResponseObject, error) {
+	return apiserver.DeleteRole204Response{}, h.Staff.DeleteRole(ctx, getActor(ctx), request.ID)
+}
+
+func (h handlers) UpdateStaffMember(ctx context.Context, request apiserver.UpdateStaffMemberRequestObject) (apiserver.UpdateStaffMemberResponseObject, error) {
+	result, err := h.Staff.UpdateStaffMember(ctx, getActor(ctx), request.ID, *request.Body)
+	return apiserver.UpdateStaffMember200JSONResponse(result), err
+}
+
+func (h handlers) UpdateStaffStatus(ctx context.Context, request apiserver.UpdateStaffStatusRequestObject) (apiserver.UpdateStaffStatusResponseObject, error) {
+	result, err := h.Staff.UpdateStatus(ctx, getActor(ctx), request.ID, request.Body.IsActive)
+	return apiserver.UpdateStaffStatus200JSONResponse(result), err
+}
+
+func (h handlers) InviteStaffMember(ctx context.Context, request apiserver.InviteStaffMemberRequestObject) (apiserver.InviteStaffMemberResponseObject, error) {
+	result, err := h.Staff.InviteStaffMember(ctx, getActor(ctx), getRequester(ctx), request.ID, *request.Body)
+	return apiserver.InviteStaffMember200JSONResponse(result), err
+}
+
+func (h handlers) RevokeStaffAccess(ctx context.Context, request apiserver.RevokeStaffAccessRequestObject) (apiserver.RevokeStaffAccessResponseObject, error) {
+	result, err := h.Staff.RevokeAccess(ctx, getActor(ctx), request.ID)
+	return apiserver.RevokeStaffAccess200JSONResponse(result), err
+}
+
+func (h handlers) GetStaffHours(ctx context.Context, request apiserver.GetStaffHoursRequestObject) (apiserver.GetStaffHoursResponseObject, error) {
+	result, err := h.Staff.GetHours(ctx, getActor(ctx), request.ID)
+	return apiserver.GetStaffHours200JSONResponse(result), err
+}
+
+func (h handlers) UpdateStaffHours(ctx context.Context, request apiserver.UpdateStaffHoursRequestObject) (apiserver.UpdateStaffHoursResponseObject, error) {
+	return apiserver.UpdateStaffHours204Response{}, h.Staff.UpdateHours(ctx, getActor(ctx), request.ID, *request.Body)
+}
+
+func (h handlers) UpdateStaffServices(ctx context.Context, request apiserver.UpdateStaffServicesRequestObject) (apiserver.UpdateStaffServicesResponseObject, error) {
+	return apiserver.UpdateStaffServices204Response{}, h.Staff.UpdateServices(ctx, getActor(ctx), request.ID, *request.Body)
+}
+
+func (h handlers) ListStaffAppointments(ctx context.Context, request apiserver.ListStaffAppointmentsRequestObject) (apiserver.ListStaffAppointmentsResponseObject, error) {
+	result, err := h.Staff.ListAppointments(ctx, getActor(ctx), request.ID, request.Params.Limit)
+	return apiserver.ListStaffAppointments200JSONResponse(result), err
 }

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
@@ -14,6 +13,11 @@ import (
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/i18n"
+)
+
+var (
+	ErrOwnerRoleFixed = apperror.New(apperror.KindConflict, "owner_role_fixed")
+	ErrRoleInUse      = apperror.New(apperror.KindConflict, "role_in_use")
 )
 
 var defaultRoles = []api.Role{
@@ -48,16 +52,70 @@ func (s *Service) ListRoles(ctx context.Context, actor auth.Actor) ([]api.Role, 
 	return database.MapRows(rows, toAPIRole), err
 }
 
-// authorizeRoleGrant enforces that nobody grants a permission they lack.
-func authorizeRoleGrant(ctx context.Context, tx *database.Tx, actor auth.Actor, roleID uuid.UUID) error {
+func (s *Service) CreateRole(ctx context.Context, actor auth.Actor, input api.RoleInput) (api.Role, error) {
+	if err := requirePermissions(actor, input.Permissions); err != nil {
+		return api.Role{}, err
+	}
+	return changeAccess(ctx, s.db, actor, func(tx *database.Tx) (api.Role, error) {
+		row, err := tx.CreateRole(ctx, store.CreateRoleParams{
+			BusinessID: actor.Business.ID, Name: contact.CleanText(input.Name), Kind: string(api.RoleKindCustom), Permissions: input.Permissions,
+		})
+		return toAPIRole(row), mapDuplicateRoleError(err)
+	})
+}
+
+// UpdateRole takes effect with the next request and event of each member who has the role.
+func (s *Service) UpdateRole(ctx context.Context, actor auth.Actor, roleID uuid.UUID, input api.RoleInput) (api.Role, error) {
+	if err := requirePermissions(actor, input.Permissions); err != nil {
+		return api.Role{}, err
+	}
+	return changeAccess(ctx, s.db, actor, func(tx *database.Tx) (api.Role, error) {
+		if err := authorizeRoleEdit(ctx, tx, actor, roleID); err != nil {
+			return api.Role{}, err
+		}
+		row, err := tx.UpdateRole(ctx, store.UpdateRoleParams{
+			BusinessID: actor.Business.ID, ID: roleID, Name: contact.CleanText(input.Name), Permissions: input.Permissions,
+		})
+		return toAPIRole(row), mapDuplicateRoleError(err)
+	})
+}
+
+// DeleteRole returns ErrRoleInUse if any member has the role, deactivated ones included.
+func (s *Service) DeleteRole(ctx context.Context, actor auth.Actor, roleID uuid.UUID) error {
+	_, err := changeAccess(ctx, s.db, actor, func(tx *database.Tx) (struct{}, error) {
+		if err := authorizeRoleEdit(ctx, tx, actor, roleID); err != nil {
+			return struct{}{}, err
+		}
+		return struct{}{}, tx.DeleteRole(ctx, store.DeleteRoleParams{BusinessID: actor.Business.ID, ID: roleID})
+	})
+	if database.IsForeignKeyViolation(err) {
+		return ErrRoleInUse
+	}
+	return err
+}
+
+// getGrantableRole returns apperror.ErrForbidden if the role has a permission that actor lacks.
+func getGrantableRole(ctx context.Context, tx *database.Tx, actor auth.Actor, roleID uuid.UUID) (store.Role, error) {
 	role, err := tx.GetRole(ctx, store.GetRoleParams{BusinessID: actor.Business.ID, ID: roleID})
 	if err != nil {
-		return fmt.Errorf("get role %s: %w", roleID, err)
+		return role, fmt.Errorf("get role %s: %w", roleID, err)
 	}
-	if !lo.Every(actor.Permissions, role.Permissions) {
-		return apperror.ErrForbidden
+	return role, requirePermissions(actor, role.Permissions)
+}
+
+func authorizeRoleEdit(ctx context.Context, tx *database.Tx, actor auth.Actor, roleID uuid.UUID) error {
+	role, err := getGrantableRole(ctx, tx, actor, roleID)
+	if err == nil && role.Kind == string(api.RoleKindOwner) {
+		return ErrOwnerRoleFixed
 	}
-	return nil
+	return err
+}
+
+func mapDuplicateRoleError(err error) error {
+	if database.IsUniqueViolation(err) {
+		return apperror.NewFieldError("name", "role_name_taken", nil)
+	}
+	return err
 }
 
 func toAPIRole(row store.Role) api.Role {

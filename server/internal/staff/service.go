@@ -3,15 +3,14 @@ package staff
 
 import (
 	"context"
-	"fmt"
+
+	"github.com/samber/lo"
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
-	"kavua/server/internal/contact"
 	"kavua/server/internal/database"
-	"kavua/server/internal/database/store"
-	"kavua/server/internal/messaging"
 	"kavua/server/internal/realtime"
 )
 
@@ -23,50 +22,24 @@ func NewService(db *database.DB) *Service {
 	return &Service{db: db}
 }
 
-func (s *Service) ListStaff(ctx context.Context, actor auth.Actor) ([]api.StaffMember, error) {
-	rows, err := s.db.ListStaffMembers(ctx, actor.Business.ID)
-	return database.MapRows(rows, func(row store.StaffMember) api.StaffMember { return toAPIStaffMember(actor, row) }), err
-}
-
-// CreateStaffMember adds a member, and queues an invitation if input has an address.
-func (s *Service) CreateStaffMember(ctx context.Context, actor auth.Actor, input api.StaffMemberInput) (api.StaffMember, error) {
-	if input.InvitedAddress != nil {
-		address, err := contact.ParseAddress("invitedAddress", *input.InvitedAddress)
-		if err != nil {
-			return api.StaffMember{}, err
+// changeAccess runs change under the business's lock, so that no concurrent change invalidates its
+// checks. The event that it publishes makes sockets authenticate again and apps refetch.
+func changeAccess[T any](ctx context.Context, db *database.DB, actor auth.Actor, change func(tx *database.Tx) (T, error)) (T, error) {
+	return database.QueryInTx(ctx, db, func(tx *database.Tx) (result T, err error) {
+		if err := appointment.LockCalendar(ctx, tx, actor.Business.ID); err != nil {
+			return result, err
 		}
-		input.InvitedAddress = &address
-	}
-	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.StaffMember, error) {
-		if err := authorizeRoleGrant(ctx, tx, actor, input.RoleID); err != nil {
-			return api.StaffMember{}, err
+		if result, err = change(tx); err != nil {
+			return result, err
 		}
-		row, err := tx.CreateStaffMember(ctx, store.CreateStaffMemberParams{
-			BusinessID: actor.Business.ID, RoleID: input.RoleID, Name: contact.CleanText(input.Name),
-			Color: string(input.Color), IsBookable: input.IsBookable, InvitedAddress: input.InvitedAddress,
-		})
-		if database.IsUniqueViolation(err) {
-			return api.StaffMember{}, apperror.NewFieldError("invitedAddress", "already_invited", nil)
-		}
-		if err != nil {
-			return api.StaffMember{}, fmt.Errorf("create staff member: %w", err)
-		}
-		if row.InvitedAddress != nil {
-			if err := messaging.QueueInvitation(ctx, tx, actor.Business, *row.InvitedAddress); err != nil {
-				return api.StaffMember{}, err
-			}
-		}
-		return toAPIStaffMember(actor, row), realtime.Broadcast(ctx, tx, actor.Business.ID, api.RealtimeEventTypeAccessChanged)
+		return result, realtime.Broadcast(ctx, tx, actor.Business.ID, api.RealtimeEventTypeAccessChanged)
 	})
 }
 
-func toAPIStaffMember(actor auth.Actor, row store.StaffMember) api.StaffMember {
-	member := api.StaffMember{
-		ID: row.ID, Name: row.Name, RoleID: row.RoleID, Color: api.StaffColor(row.Color),
-		IsBookable: row.IsBookable, IsActive: row.IsActive, HasLogin: row.UserID != nil,
+// requirePermissions enforces that nobody grants a permission they lack, or changes a holder of one.
+func requirePermissions(actor auth.Actor, permissions []api.Permission) error {
+	if !lo.Every(actor.Permissions, permissions) {
+		return apperror.ErrForbidden
 	}
-	if actor.HasPermission(api.PermissionSettings) {
-		member.InvitedAddress = row.InvitedAddress
-	}
-	return member
+	return nil
 }

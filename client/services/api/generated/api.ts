@@ -1,7 +1,8 @@
 import { baseApi as api } from '../base-api';
 export const addTagTypes = [
-  'Appointments',
   'Session',
+  'Staff',
+  'Appointments',
   'Codes',
   'Business',
   'Clients',
@@ -9,9 +10,8 @@ export const addTagTypes = [
   'Waitlist',
   'Messages',
   'Products',
-  'Services',
-  'Staff',
   'Roles',
+  'Services',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -19,6 +19,53 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      switchBusiness: build.mutation<SwitchBusinessApiResponse, SwitchBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/session/business`,
+          method: 'PUT',
+          body: queryArg.businessSwitchInput,
+        }),
+        invalidatesTags: ['Session'],
+      }),
+      acceptInvitation: build.mutation<AcceptInvitationApiResponse, AcceptInvitationApiArg>({
+        query: (queryArg) => ({
+          url: `/account/memberships`,
+          method: 'POST',
+          body: queryArg.codeVerificationInput,
+        }),
+        invalidatesTags: ['Session'],
+      }),
+      verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/account/verification`,
+          method: 'POST',
+          body: queryArg.emailVerificationInput,
+        }),
+        invalidatesTags: ['Session'],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/account/password`,
+          method: 'PUT',
+          body: queryArg.passwordChangeInput,
+        }),
+        invalidatesTags: ['Session'],
+      }),
+      previewAccountDeletion: build.query<
+        PreviewAccountDeletionApiResponse,
+        PreviewAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/account/deletion` }),
+        providesTags: ['Staff', 'Appointments'],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/account/deletion`,
+          method: 'POST',
+          body: queryArg.accountDeletionInput,
+        }),
+        invalidatesTags: ['Codes'],
+      }),
       createAppointment: build.mutation<CreateAppointmentApiResponse, CreateAppointmentApiArg>({
         query: (queryArg) => ({
           url: `/appointments`,
@@ -610,6 +657,26 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/payments/${queryArg.id}/receipt-messages`, method: 'POST' }),
         invalidatesTags: ['Payments', 'Messages'],
       }),
+      listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
+        query: () => ({ url: `/roles` }),
+        providesTags: ['Roles'],
+      }),
+      createRole: build.mutation<CreateRoleApiResponse, CreateRoleApiArg>({
+        query: (queryArg) => ({ url: `/roles`, method: 'POST', body: queryArg.roleInput }),
+        invalidatesTags: ['Roles'],
+      }),
+      updateRole: build.mutation<UpdateRoleApiResponse, UpdateRoleApiArg>({
+        query: (queryArg) => ({
+          url: `/roles/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.roleInput,
+        }),
+        invalidatesTags: ['Roles', 'Session'],
+      }),
+      deleteRole: build.mutation<DeleteRoleApiResponse, DeleteRoleApiArg>({
+        query: (queryArg) => ({ url: `/roles/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Roles'],
+      }),
       listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
         query: () => ({ url: `/services` }),
         providesTags: ['Services'],
@@ -638,14 +705,96 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/staff`, method: 'POST', body: queryArg.staffMemberInput }),
         invalidatesTags: ['Staff', 'Appointments'],
       }),
-      listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
-        query: () => ({ url: `/roles` }),
-        providesTags: ['Roles'],
+      updateStaffMember: build.mutation<UpdateStaffMemberApiResponse, UpdateStaffMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.staffProfileInput,
+        }),
+        invalidatesTags: ['Staff', 'Appointments', 'Session'],
+      }),
+      updateStaffStatus: build.mutation<UpdateStaffStatusApiResponse, UpdateStaffStatusApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}/status`,
+          method: 'PUT',
+          body: queryArg.staffStatusInput,
+        }),
+        invalidatesTags: ['Staff', 'Appointments'],
+      }),
+      inviteStaffMember: build.mutation<InviteStaffMemberApiResponse, InviteStaffMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}/access`,
+          method: 'POST',
+          body: queryArg.invitationInput,
+        }),
+        invalidatesTags: ['Staff'],
+      }),
+      revokeStaffAccess: build.mutation<RevokeStaffAccessApiResponse, RevokeStaffAccessApiArg>({
+        query: (queryArg) => ({ url: `/staff/${queryArg.id}/access`, method: 'DELETE' }),
+        invalidatesTags: ['Staff'],
+      }),
+      getStaffHours: build.query<GetStaffHoursApiResponse, GetStaffHoursApiArg>({
+        query: (queryArg) => ({ url: `/staff/${queryArg.id}/hours` }),
+        providesTags: ['Staff', 'Business'],
+      }),
+      updateStaffHours: build.mutation<UpdateStaffHoursApiResponse, UpdateStaffHoursApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}/hours`,
+          method: 'PUT',
+          body: queryArg.staffHours,
+        }),
+        invalidatesTags: ['Staff', 'Appointments'],
+      }),
+      updateStaffServices: build.mutation<
+        UpdateStaffServicesApiResponse,
+        UpdateStaffServicesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}/services`,
+          method: 'PUT',
+          body: queryArg.staffServicesInput,
+        }),
+        invalidatesTags: ['Services', 'Appointments'],
+      }),
+      listStaffAppointments: build.query<
+        ListStaffAppointmentsApiResponse,
+        ListStaffAppointmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}/appointments`,
+          params: {
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Appointments'],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type SwitchBusinessApiResponse = unknown;
+export type SwitchBusinessApiArg = {
+  businessSwitchInput: BusinessSwitchInput;
+};
+export type AcceptInvitationApiResponse = unknown;
+export type AcceptInvitationApiArg = {
+  codeVerificationInput: CodeVerificationInput;
+};
+export type VerifyEmailApiResponse = unknown;
+export type VerifyEmailApiArg = {
+  emailVerificationInput: EmailVerificationInput;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChangeInput: PasswordChangeInput;
+};
+export type PreviewAccountDeletionApiResponse =
+  /** status 200 The businesses whose only owner is the user. */ ClosingBusiness[];
+export type PreviewAccountDeletionApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  accountDeletionInput: AccountDeletionInput;
+};
 export type CreateAppointmentApiResponse =
   /** status 201 The first appointment and the skipped dates. */ BookingResult;
 export type CreateAppointmentApiArg = {
@@ -1049,6 +1198,22 @@ export type SendReceiptApiResponse = unknown;
 export type SendReceiptApiArg = {
   id: Id;
 };
+export type ListRolesApiResponse = /** status 200 The roles in creation order. */ Role[];
+export type ListRolesApiArg = void;
+export type CreateRoleApiResponse = /** status 201 The new role. */ Role;
+export type CreateRoleApiArg = {
+  roleInput: RoleInput;
+};
+export type UpdateRoleApiResponse =
+  /** status 200 The updated role. Its members have these permissions from their next request. */ Role;
+export type UpdateRoleApiArg = {
+  id: Id;
+  roleInput: RoleInput;
+};
+export type DeleteRoleApiResponse = unknown;
+export type DeleteRoleApiArg = {
+  id: Id;
+};
 export type ListServicesApiResponse =
   /** status 200 The services, archived ones included, in creation order. */ Service[];
 export type ListServicesApiArg = void;
@@ -1072,8 +1237,48 @@ export type CreateStaffMemberApiResponse = /** status 201 The new staff member. 
 export type CreateStaffMemberApiArg = {
   staffMemberInput: StaffMemberInput;
 };
-export type ListRolesApiResponse = /** status 200 The roles in creation order. */ Role[];
-export type ListRolesApiArg = void;
+export type UpdateStaffMemberApiResponse = /** status 200 The updated staff member. */ StaffMember;
+export type UpdateStaffMemberApiArg = {
+  id: Id;
+  staffProfileInput: StaffProfileInput;
+};
+export type UpdateStaffStatusApiResponse = /** status 200 The updated staff member. */ StaffMember;
+export type UpdateStaffStatusApiArg = {
+  id: Id;
+  staffStatusInput: StaffStatusInput;
+};
+export type InviteStaffMemberApiResponse = /** status 200 The invited staff member. */ StaffMember;
+export type InviteStaffMemberApiArg = {
+  id: Id;
+  invitationInput: InvitationInput;
+};
+export type RevokeStaffAccessApiResponse =
+  /** status 200 The staff member, without a login. */ StaffMember;
+export type RevokeStaffAccessApiArg = {
+  id: Id;
+};
+export type GetStaffHoursApiResponse =
+  /** status 200 The member's own hours, or else the business's. */ StaffHours;
+export type GetStaffHoursApiArg = {
+  id: Id;
+};
+export type UpdateStaffHoursApiResponse = unknown;
+export type UpdateStaffHoursApiArg = {
+  id: Id;
+  staffHours: StaffHours;
+};
+export type UpdateStaffServicesApiResponse = unknown;
+export type UpdateStaffServicesApiArg = {
+  id: Id;
+  staffServicesInput: StaffServicesInput;
+};
+export type ListStaffAppointmentsApiResponse =
+  /** status 200 The earliest ones, by start time. */ StaffAppointments;
+export type ListStaffAppointmentsApiArg = {
+  id: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
 export type Id = string;
 export type AppointmentVersion = number;
 export type Phone = string;
@@ -1132,17 +1337,6 @@ export type Appointment = {
   hasHealthAlert: boolean;
   isFormMissing: boolean;
 };
-export type SkipReason = 'conflict' | 'time_off' | 'unavailable';
-export type SkippedDate = {
-  date: LocalDate;
-  reason: SkipReason;
-};
-export type BookingResult = {
-  appointment: Appointment;
-  /** How many appointments were booked or changed. */
-  appointmentCount: number;
-  skippedDates: SkippedDate[];
-};
 export type ErrorBody = {
   /** Stable identifier to branch on, such as `slot_conflict`. */
   code: string;
@@ -1153,6 +1347,46 @@ export type ErrorBody = {
     [key: string]: string;
   };
   appointment?: Appointment;
+};
+export type BusinessSwitchInput = {
+  businessId: Id;
+};
+export type Address = string;
+export type OneTimeCode = string;
+export type CodeVerificationInput = {
+  address: Address;
+  code: OneTimeCode;
+};
+export type EmailVerificationInput = {
+  code: OneTimeCode;
+};
+export type Password = string;
+export type PasswordChangeInput = {
+  /** Required if the user has a password. */
+  currentPassword?: string;
+  password: Password;
+};
+export type ClosingBusiness = {
+  id: Id;
+  name: string;
+  upcomingAppointmentCount: number;
+};
+export type AccountDeletionInput = {
+  password?: string;
+  code?: OneTimeCode;
+  /** The businesses that the user agrees to close. If another would close, the response is 409. */
+  closingBusinessIds: Id[];
+};
+export type SkipReason = 'conflict' | 'time_off' | 'unavailable';
+export type SkippedDate = {
+  date: LocalDate;
+  reason: SkipReason;
+};
+export type BookingResult = {
+  appointment: Appointment;
+  /** How many appointments were booked or changed. */
+  appointmentCount: number;
+  skippedDates: SkippedDate[];
 };
 export type AppointmentItemInput = {
   serviceId: Id;
@@ -1238,8 +1472,6 @@ export type SessionGrant = {
   token: string;
   session: Session;
 };
-export type Address = string;
-export type Password = string;
 export type SignUpInput = {
   email: Address;
   password: Password;
@@ -1248,15 +1480,11 @@ export type SignInInput = {
   email: Address;
   password: string;
 };
-export type CodePurpose = 'sign_in' | 'password_reset';
+export type CodePurpose =
+  'sign_in' | 'password_reset' | 'email_verification' | 'invitation' | 'account_deletion';
 export type CodeRequestInput = {
   address: Address;
   purpose: CodePurpose;
-};
-export type OneTimeCode = string;
-export type CodeVerificationInput = {
-  address: Address;
-  code: OneTimeCode;
 };
 export type PasswordResetInput = {
   address: Address;
@@ -1721,6 +1949,17 @@ export type ReceiptFile = {
   path: string;
   isOriginal: boolean;
 };
+export type RoleKind = 'owner' | 'receptionist' | 'staff' | 'custom';
+export type Role = {
+  id: Id;
+  name: string;
+  kind: RoleKind;
+  permissions: Permission[];
+};
+export type RoleInput = {
+  name: Name;
+  permissions: Permission[];
+};
 export type ServiceStaff = {
   staffId: Id;
   priceAgorot?: Agorot;
@@ -1764,14 +2003,38 @@ export type StaffMemberInput = {
   isBookable: boolean;
   invitedAddress?: Address;
 };
-export type RoleKind = 'owner' | 'receptionist' | 'staff' | 'custom';
-export type Role = {
-  id: Id;
-  name: string;
-  kind: RoleKind;
-  permissions: Permission[];
+export type StaffProfileInput = {
+  name: Name;
+  roleId: Id;
+  color: StaffColor;
+  isBookable: boolean;
+};
+export type StaffStatusInput = {
+  isActive: boolean;
+};
+export type InvitationInput = {
+  invitedAddress: Address;
+};
+export type StaffHours = {
+  hasOwnHours: boolean;
+  days: WorkingDay[];
+};
+export type StaffServicesInput = {
+  addedServiceIds: Id[];
+  removedServiceIds: Id[];
+};
+export type StaffAppointments = {
+  appointments: Appointment[];
+  totalCount: number;
 };
 export const {
+  useSwitchBusinessMutation,
+  useAcceptInvitationMutation,
+  useVerifyEmailMutation,
+  useChangePasswordMutation,
+  usePreviewAccountDeletionQuery,
+  useLazyPreviewAccountDeletionQuery,
+  useDeleteAccountMutation,
   useCreateAppointmentMutation,
   useGetAppointmentQuery,
   useLazyGetAppointmentQuery,
@@ -1884,6 +2147,11 @@ export const {
   useLazyGetReceiptCopyQuery,
   useIssueReceiptFileMutation,
   useSendReceiptMutation,
+  useListRolesQuery,
+  useLazyListRolesQuery,
+  useCreateRoleMutation,
+  useUpdateRoleMutation,
+  useDeleteRoleMutation,
   useListServicesQuery,
   useLazyListServicesQuery,
   useCreateServiceMutation,
@@ -1892,6 +2160,14 @@ export const {
   useListStaffQuery,
   useLazyListStaffQuery,
   useCreateStaffMemberMutation,
-  useListRolesQuery,
-  useLazyListRolesQuery,
+  useUpdateStaffMemberMutation,
+  useUpdateStaffStatusMutation,
+  useInviteStaffMemberMutation,
+  useRevokeStaffAccessMutation,
+  useGetStaffHoursQuery,
+  useLazyGetStaffHoursQuery,
+  useUpdateStaffHoursMutation,
+  useUpdateStaffServicesMutation,
+  useListStaffAppointmentsQuery,
+  useLazyListStaffAppointmentsQuery,
 } = injectedRtkApi;
