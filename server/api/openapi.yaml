@@ -1345,6 +1345,46 @@ paths:
           description: The form is stored with its PDF, in the request's language.
         default:
           $ref: '#/components/responses/Error'
+  /gateway/statuses:
+    post:
+      operationId: reportMessageStatus
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GatewayTimestamp'
+        - $ref: '#/components/parameters/GatewaySignature'
+      requestBody:
+        required: true
+        description: A `GatewayStatus` as JSON. It is decoded only after its signature is verified.
+        content:
+          'application/*': {}
+      responses:
+        '204':
+          description: The report is applied, or was known already.
+        default:
+          $ref: '#/components/responses/Error'
+  /gateway/replies:
+    post:
+      operationId: reportMessageReply
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GatewayTimestamp'
+        - $ref: '#/components/parameters/GatewaySignature'
+      requestBody:
+        required: true
+        description: A `GatewayReply` as JSON. It is decoded only after its signature is verified.
+        content:
+          'application/*': {}
+      responses:
+        '204':
+          description: The reply is applied, was known already, or is not a keyword.
+        default:
+          $ref: '#/components/responses/Error'
   /media:
     post:
       operationId: uploadPhoto
@@ -1454,6 +1494,193 @@ paths:
       responses:
         '204':
           description: The photo and its files are deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /message-settings:
+    get:
+      operationId: getMessageSettings
+      tags:
+        - Business
+      x-access-level: settings
+      responses:
+        '200':
+          description: When automatic messages are sent.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageSettings'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateMessageSettings
+      tags:
+        - Business
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageSettings'
+      responses:
+        '204':
+          description: The settings are saved.
+        default:
+          $ref: '#/components/responses/Error'
+  /message-templates:
+    get:
+      operationId: listMessageTemplates
+      tags:
+        - Business
+      x-access-level: settings
+      responses:
+        '200':
+          description: The template of each client message in each language.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MessageTemplate'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateMessageTemplate
+      description: Saving `defaultBody` resets the template. An unknown placeholder is an error at `body`.
+      tags:
+        - Business
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageTemplateInput'
+      responses:
+        '204':
+          description: The template is saved.
+        default:
+          $ref: '#/components/responses/Error'
+  /message-templates/preview:
+    post:
+      operationId: previewMessageTemplate
+      tags:
+        - Business
+      x-access-level: settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageTemplateInput'
+      responses:
+        '200':
+          description: The template with sample values.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePreview'
+        default:
+          $ref: '#/components/responses/Error'
+  /messages:
+    get:
+      operationId: listMessages
+      description: With `status=failed`, lists only the failures that have no `resolution` yet.
+      tags:
+        - Messages
+      x-access-level: calendar.all
+      parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/MessageStatus'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Messages to clients, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{id}/retry:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: retryMessage
+      description: Fails with 409 `message_not_failed` or 409 `message_outdated`.
+      tags:
+        - Messages
+      x-access-level: calendar.all
+      responses:
+        '204':
+          description: A copy of the failed message is queued, once.
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{id}/draft:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: createMessageDraft
+      description: Fails like `retryMessage`. A receipt also needs the `register` permission.
+      tags:
+        - Messages
+      x-access-level: calendar.all
+      responses:
+        '201':
+          description: The failed message with a new link, for a staff member to send.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageDraft'
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{id}/dismissal:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: dismissMessage
+      tags:
+        - Messages
+      x-access-level: calendar.all
+      responses:
+        '204':
+          description: The failed message needs no more attention.
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/opt-out:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getMarketingConsent
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: Whether the link's phone receives marketing messages.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketingConsent'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: optOutOfMarketing
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The link's phone receives no more marketing messages from this business.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketingConsent'
         default:
           $ref: '#/components/responses/Error'
   /sale-preview:
@@ -2519,6 +2746,133 @@ paths:
                 $ref: '#/components/schemas/StaffAppointments'
         default:
           $ref: '#/components/responses/Error'
+  /waitlist:
+    get:
+      operationId: getWaitlist
+      tags:
+        - Waitlist
+      x-access-level: calendar.all
+      responses:
+        '200':
+          description: The entries in FIFO order, until a week after their last date.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Waitlist'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createWaitlistEntry
+      description: Repeating an active entry adds nothing.
+      tags:
+        - Waitlist
+      x-access-level: calendar.all
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WaitlistEntryInput'
+      responses:
+        '204':
+          description: The client is on the waitlist.
+        default:
+          $ref: '#/components/responses/Error'
+  /waitlist/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: removeWaitlistEntry
+      tags:
+        - Waitlist
+      x-access-level: calendar.all
+      responses:
+        '204':
+          description: The entry is removed, and its pending offer goes to the next entry.
+        default:
+          $ref: '#/components/responses/Error'
+  /public/waitlist:
+    post:
+      operationId: joinWaitlist
+      description: Repeating an active entry adds nothing. Fails with 403 `client_blocked` or 422 `waitlist_limit`.
+      tags:
+        - Public
+      x-access-level: verified_phone
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublicWaitlistInput'
+      responses:
+        '204':
+          description: The client is on the waitlist.
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/offer:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getOffer
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The link's offer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicOffer'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/offer/acceptance:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: acceptOffer
+      description: |
+        A repeat returns a new link to the same appointment. Fails with 409 `offer_ended`,
+        409 `slot_conflict`, 422 `health_form_required` or 403 `client_blocked`.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OfferAcceptanceInput'
+      responses:
+        '201':
+          description: The token of the appointment's manage link.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicBookingResult'
+        default:
+          $ref: '#/components/responses/Error'
+  /public/links/{token}/offer/decline:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: declineOffer
+      description: The entry keeps its position for other slots. An offer that has ended stays as it is.
+      tags:
+        - Public
+      x-access-level: public
+      security: []
+      responses:
+        '200':
+          description: The offer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicOffer'
+        default:
+          $ref: '#/components/responses/Error'
 components:
   securitySchemes:
     bearerToken:
@@ -2596,6 +2950,22 @@ components:
       description: The language in which the client reads the form.
       schema:
         $ref: '#/components/schemas/Language'
+    GatewayTimestamp:
+      name: Kavua-Timestamp
+      in: header
+      required: true
+      description: Unix seconds.
+      schema:
+        type: string
+        maxLength: 20
+    GatewaySignature:
+      name: Kavua-Signature
+      in: header
+      required: true
+      description: Lowercase hex HMAC-SHA256 of the timestamp, a period and the raw body.
+      schema:
+        type: string
+        maxLength: 200
   responses:
     Error:
       description: The request failed and changed nothing.
@@ -4056,6 +4426,37 @@ components:
             $ref: '#/components/schemas/SignedForm'
         nextCursor:
           $ref: '#/components/schemas/ID'
+    GatewayStatus:
+      type: object
+      description: '`status` is `sent`, `delivered` or `failed`.'
+      required:
+        - messageId
+        - channel
+        - status
+      properties:
+        messageId:
+          $ref: '#/components/schemas/ID'
+        channel:
+          $ref: '#/components/schemas/MessageChannel'
+        status:
+          $ref: '#/components/schemas/MessageStatus'
+    GatewayReply:
+      type: object
+      required:
+        - providerId
+        - from
+        - text
+      properties:
+        providerId:
+          type: string
+          description: 'Identifies the reply, so that a repeat has no effect.'
+        from:
+          $ref: '#/components/schemas/Phone'
+        text:
+          type: string
+        quotedProviderId:
+          type: string
+          description: The `providerId` of the message that it quotes.
     FileKey:
       type: string
       maxLength: 100
@@ -4106,6 +4507,69 @@ components:
             $ref: '#/components/schemas/Photo'
         nextCursor:
           $ref: '#/components/schemas/ID'
+    MessageSettings:
+      type: object
+      description: '`quietHours` runs past midnight if it ends before it starts.'
+      required:
+        - reminderHours
+        - birthdayOn
+      properties:
+        reminderHours:
+          type: integer
+          minimum: 1
+          maximum: 168
+        birthdayOn:
+          type: boolean
+        quietHours:
+          $ref: '#/components/schemas/MinuteRange'
+    MessageTemplateInput:
+      type: object
+      required:
+        - type
+        - language
+        - body
+      properties:
+        type:
+          $ref: '#/components/schemas/MessageType'
+        language:
+          $ref: '#/components/schemas/Language'
+        body:
+          type: string
+          minLength: 1
+          maxLength: 600
+          pattern: '\S'
+    MessageTemplate:
+      type: object
+      required:
+        - type
+        - language
+        - body
+        - defaultBody
+        - placeholders
+      properties:
+        type:
+          $ref: '#/components/schemas/MessageType'
+        language:
+          $ref: '#/components/schemas/Language'
+        body:
+          type: string
+        defaultBody:
+          type: string
+        placeholders:
+          type: array
+          description: The names that `body` can hold in braces, in the template's language.
+          items:
+            type: string
+    MessagePreview:
+      type: object
+      required:
+        - text
+        - smsSegmentCount
+      properties:
+        text:
+          type: string
+        smsSegmentCount:
+          type: integer
     MessageChannel:
       type: string
       enum:
@@ -4113,11 +4577,13 @@ components:
         - sms
     MessageStatus:
       type: string
+      description: '`skipped` means that the message was outdated when its turn came.'
       enum:
         - queued
         - sent
         - delivered
         - failed
+        - skipped
     MessageType:
       type: string
       enum:
@@ -4133,6 +4599,77 @@ components:
         - form_request
         - invitation
         - otp
+    MessageResolution:
+      type: string
+      description: What staff did about a failed message.
+      enum:
+        - retried
+        - drafted
+        - dismissed
+    Message:
+      type: object
+      required:
+        - id
+        - clientId
+        - clientName
+        - phone
+        - type
+        - channel
+        - status
+        - body
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        clientName:
+          type: string
+        phone:
+          $ref: '#/components/schemas/Phone'
+        appointmentId:
+          $ref: '#/components/schemas/ID'
+        type:
+          $ref: '#/components/schemas/MessageType'
+        channel:
+          $ref: '#/components/schemas/MessageChannel'
+        status:
+          $ref: '#/components/schemas/MessageStatus'
+        resolution:
+          $ref: '#/components/schemas/MessageResolution'
+        body:
+          type: string
+          description: Without link tokens. Empty before the first attempt and after a data deletion.
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    MessagePage:
+      type: object
+      required:
+        - messages
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          $ref: '#/components/schemas/ID'
+    MessageDraft:
+      type: object
+      required:
+        - phone
+        - text
+      properties:
+        phone:
+          $ref: '#/components/schemas/Phone'
+        text:
+          type: string
+    MarketingConsent:
+      type: object
+      required:
+        - marketingOptIn
+      properties:
+        marketingOptIn:
+          type: boolean
     PaymentKind:
       type: string
       enum:
@@ -5233,3 +5770,166 @@ components:
             $ref: '#/components/schemas/Appointment'
         totalCount:
           type: integer
+    WaitlistRequest:
+      type: object
+      description: Without `staffId`, any staff member matches. `dateTo` is inclusive.
+      required:
+        - serviceId
+        - dateFrom
+        - dateTo
+      properties:
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        staffId:
+          $ref: '#/components/schemas/ID'
+        dateFrom:
+          $ref: '#/components/schemas/LocalDate'
+        dateTo:
+          $ref: '#/components/schemas/LocalDate'
+    WaitlistEntryInput:
+      type: object
+      required:
+        - clientId
+        - request
+      properties:
+        clientId:
+          $ref: '#/components/schemas/ID'
+        request:
+          $ref: '#/components/schemas/WaitlistRequest'
+    PublicWaitlistInput:
+      type: object
+      required:
+        - client
+        - request
+      properties:
+        client:
+          $ref: '#/components/schemas/PublicClientInput'
+        request:
+          $ref: '#/components/schemas/WaitlistRequest'
+    WaitlistEntryStatus:
+      type: string
+      enum:
+        - waiting
+        - offered
+        - booked
+        - expired
+    OfferStatus:
+      type: string
+      description: '`expired` had no answer in time; `withdrawn` ended early, as when the slot was taken.'
+      enum:
+        - pending
+        - accepted
+        - declined
+        - expired
+        - withdrawn
+    WaitlistOffer:
+      type: object
+      required:
+        - id
+        - status
+        - date
+        - startMinute
+        - staffName
+        - createdAt
+        - expiresAt
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        status:
+          $ref: '#/components/schemas/OfferStatus'
+        date:
+          $ref: '#/components/schemas/LocalDate'
+        startMinute:
+          $ref: '#/components/schemas/MinuteOfDay'
+        staffName:
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        expiresAt:
+          $ref: '#/components/schemas/Instant'
+        appointmentId:
+          $ref: '#/components/schemas/ID'
+    WaitlistEntry:
+      type: object
+      required:
+        - id
+        - clientId
+        - clientName
+        - serviceId
+        - serviceName
+        - dateFrom
+        - dateTo
+        - status
+        - offers
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        clientId:
+          $ref: '#/components/schemas/ID'
+        clientName:
+          type: string
+        serviceId:
+          $ref: '#/components/schemas/ID'
+        serviceName:
+          type: string
+        staffId:
+          $ref: '#/components/schemas/ID'
+        staffName:
+          type: string
+        dateFrom:
+          $ref: '#/components/schemas/LocalDate'
+        dateTo:
+          $ref: '#/components/schemas/LocalDate'
+        status:
+          $ref: '#/components/schemas/WaitlistEntryStatus'
+        offers:
+          type: array
+          description: Newest first.
+          items:
+            $ref: '#/components/schemas/WaitlistOffer'
+    Waitlist:
+      type: object
+      required:
+        - entries
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitlistEntry'
+    PublicOffer:
+      type: object
+      required:
+        - status
+        - clientName
+        - item
+        - startsAt
+        - depositAgorot
+        - isFormRequired
+        - createdAt
+        - expiresAt
+        - serverTime
+      properties:
+        status:
+          $ref: '#/components/schemas/OfferStatus'
+        clientName:
+          type: string
+        item:
+          $ref: '#/components/schemas/ManagedItem'
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        depositAgorot:
+          $ref: '#/components/schemas/Agorot'
+        isFormRequired:
+          type: boolean
+          description: Whether accepting needs `form`.
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        expiresAt:
+          $ref: '#/components/schemas/Instant'
+        serverTime:
+          $ref: '#/components/schemas/Instant'
+    OfferAcceptanceInput:
+      type: object
+      properties:
+        form:
+          $ref: '#/components/schemas/FormSubmission'

@@ -528,6 +528,73 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/photos/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['Clients'],
       }),
+      getMessageSettings: build.query<GetMessageSettingsApiResponse, GetMessageSettingsApiArg>({
+        query: () => ({ url: `/message-settings` }),
+        providesTags: ['Business'],
+      }),
+      updateMessageSettings: build.mutation<
+        UpdateMessageSettingsApiResponse,
+        UpdateMessageSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings`,
+          method: 'PUT',
+          body: queryArg.messageSettings,
+        }),
+        invalidatesTags: ['Business'],
+      }),
+      listMessageTemplates: build.query<
+        ListMessageTemplatesApiResponse,
+        ListMessageTemplatesApiArg
+      >({
+        query: () => ({ url: `/message-templates` }),
+        providesTags: ['Business'],
+      }),
+      updateMessageTemplate: build.mutation<
+        UpdateMessageTemplateApiResponse,
+        UpdateMessageTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-templates`,
+          method: 'PUT',
+          body: queryArg.messageTemplateInput,
+        }),
+        invalidatesTags: ['Business'],
+      }),
+      previewMessageTemplate: build.query<
+        PreviewMessageTemplateApiResponse,
+        PreviewMessageTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-templates/preview`,
+          method: 'POST',
+          body: queryArg.messageTemplateInput,
+        }),
+        providesTags: ['Business'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/messages`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Messages'],
+      }),
+      retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>({
+        query: (queryArg) => ({ url: `/messages/${queryArg.id}/retry`, method: 'POST' }),
+        invalidatesTags: ['Messages'],
+      }),
+      createMessageDraft: build.mutation<CreateMessageDraftApiResponse, CreateMessageDraftApiArg>({
+        query: (queryArg) => ({ url: `/messages/${queryArg.id}/draft`, method: 'POST' }),
+        invalidatesTags: ['Messages'],
+      }),
+      dismissMessage: build.mutation<DismissMessageApiResponse, DismissMessageApiArg>({
+        query: (queryArg) => ({ url: `/messages/${queryArg.id}/dismissal`, method: 'POST' }),
+        invalidatesTags: ['Messages'],
+      }),
       previewSale: build.query<PreviewSaleApiResponse, PreviewSaleApiArg>({
         query: (queryArg) => ({ url: `/sale-preview`, method: 'POST', body: queryArg.saleDraft }),
         providesTags: ['Payments'],
@@ -767,6 +834,28 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['Appointments'],
+      }),
+      getWaitlist: build.query<GetWaitlistApiResponse, GetWaitlistApiArg>({
+        query: () => ({ url: `/waitlist` }),
+        providesTags: ['Waitlist'],
+      }),
+      createWaitlistEntry: build.mutation<
+        CreateWaitlistEntryApiResponse,
+        CreateWaitlistEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/waitlist`,
+          method: 'POST',
+          body: queryArg.waitlistEntryInput,
+        }),
+        invalidatesTags: ['Waitlist'],
+      }),
+      removeWaitlistEntry: build.mutation<
+        RemoveWaitlistEntryApiResponse,
+        RemoveWaitlistEntryApiArg
+      >({
+        query: (queryArg) => ({ url: `/waitlist/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Waitlist'],
       }),
     }),
     overrideExisting: false,
@@ -1109,6 +1198,47 @@ export type DeletePhotoApiResponse = unknown;
 export type DeletePhotoApiArg = {
   id: Id;
 };
+export type GetMessageSettingsApiResponse =
+  /** status 200 When automatic messages are sent. */ MessageSettings;
+export type GetMessageSettingsApiArg = void;
+export type UpdateMessageSettingsApiResponse = unknown;
+export type UpdateMessageSettingsApiArg = {
+  messageSettings: MessageSettings;
+};
+export type ListMessageTemplatesApiResponse =
+  /** status 200 The template of each client message in each language. */ MessageTemplate[];
+export type ListMessageTemplatesApiArg = void;
+export type UpdateMessageTemplateApiResponse = unknown;
+export type UpdateMessageTemplateApiArg = {
+  messageTemplateInput: MessageTemplateInput;
+};
+export type PreviewMessageTemplateApiResponse =
+  /** status 200 The template with sample values. */ MessagePreview;
+export type PreviewMessageTemplateApiArg = {
+  messageTemplateInput: MessageTemplateInput;
+};
+export type ListMessagesApiResponse =
+  /** status 200 Messages to clients, newest first. */ MessagePage;
+export type ListMessagesApiArg = {
+  status?: MessageStatus;
+  /** The `nextCursor` of the previous page. */
+  cursor?: Id;
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type RetryMessageApiResponse = unknown;
+export type RetryMessageApiArg = {
+  id: Id;
+};
+export type CreateMessageDraftApiResponse =
+  /** status 201 The failed message with a new link, for a staff member to send. */ MessageDraft;
+export type CreateMessageDraftApiArg = {
+  id: Id;
+};
+export type DismissMessageApiResponse = unknown;
+export type DismissMessageApiArg = {
+  id: Id;
+};
 export type PreviewSaleApiResponse = /** status 200 The lines and totals. */ SalePreview;
 export type PreviewSaleApiArg = {
   saleDraft: SaleDraft;
@@ -1278,6 +1408,17 @@ export type ListStaffAppointmentsApiArg = {
   id: Id;
   /** Page size; 50 if omitted. */
   limit?: number;
+};
+export type GetWaitlistApiResponse =
+  /** status 200 The entries in FIFO order, until a week after their last date. */ Waitlist;
+export type GetWaitlistApiArg = void;
+export type CreateWaitlistEntryApiResponse = unknown;
+export type CreateWaitlistEntryApiArg = {
+  waitlistEntryInput: WaitlistEntryInput;
+};
+export type RemoveWaitlistEntryApiResponse = unknown;
+export type RemoveWaitlistEntryApiArg = {
+  id: Id;
 };
 export type Id = string;
 export type AppointmentVersion = number;
@@ -1842,6 +1983,66 @@ export type PhotoPage = {
   photos: Photo[];
   nextCursor?: Id;
 };
+export type MessageSettings = {
+  reminderHours: number;
+  birthdayOn: boolean;
+  quietHours?: MinuteRange;
+};
+export type MessageType =
+  | 'confirmation'
+  | 'reminder'
+  | 'moved'
+  | 'cancelled'
+  | 'waitlist_offer'
+  | 'birthday'
+  | 'rebooking'
+  | 'receipt'
+  | 'deposit_request'
+  | 'form_request'
+  | 'invitation'
+  | 'otp';
+export type MessageTemplate = {
+  type: MessageType;
+  language: Language;
+  body: string;
+  defaultBody: string;
+  /** The names that `body` can hold in braces, in the template's language. */
+  placeholders: string[];
+};
+export type MessageTemplateInput = {
+  type: MessageType;
+  language: Language;
+  body: string;
+};
+export type MessagePreview = {
+  text: string;
+  smsSegmentCount: number;
+};
+export type MessageChannel = 'whatsapp' | 'sms';
+export type MessageStatus = 'queued' | 'sent' | 'delivered' | 'failed' | 'skipped';
+export type MessageResolution = 'retried' | 'drafted' | 'dismissed';
+export type Message = {
+  id: Id;
+  clientId: Id;
+  clientName: string;
+  phone: Phone;
+  appointmentId?: Id;
+  type: MessageType;
+  channel: MessageChannel;
+  status: MessageStatus;
+  resolution?: MessageResolution;
+  /** Without link tokens. Empty before the first attempt and after a data deletion. */
+  body: string;
+  createdAt: Instant;
+};
+export type MessagePage = {
+  messages: Message[];
+  nextCursor?: Id;
+};
+export type MessageDraft = {
+  phone: Phone;
+  text: string;
+};
 export type SalePreview = {
   lines: PaymentLine[];
   subtotalAgorot: Agorot;
@@ -2027,6 +2228,45 @@ export type StaffAppointments = {
   appointments: Appointment[];
   totalCount: number;
 };
+export type WaitlistEntryStatus = 'waiting' | 'offered' | 'booked' | 'expired';
+export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'expired' | 'withdrawn';
+export type WaitlistOffer = {
+  id: Id;
+  status: OfferStatus;
+  date: LocalDate;
+  startMinute: MinuteOfDay;
+  staffName: string;
+  createdAt: Instant;
+  expiresAt: Instant;
+  appointmentId?: Id;
+};
+export type WaitlistEntry = {
+  id: Id;
+  clientId: Id;
+  clientName: string;
+  serviceId: Id;
+  serviceName: string;
+  staffId?: Id;
+  staffName?: string;
+  dateFrom: LocalDate;
+  dateTo: LocalDate;
+  status: WaitlistEntryStatus;
+  /** Newest first. */
+  offers: WaitlistOffer[];
+};
+export type Waitlist = {
+  entries: WaitlistEntry[];
+};
+export type WaitlistRequest = {
+  serviceId: Id;
+  staffId?: Id;
+  dateFrom: LocalDate;
+  dateTo: LocalDate;
+};
+export type WaitlistEntryInput = {
+  clientId: Id;
+  request: WaitlistRequest;
+};
 export const {
   useSwitchBusinessMutation,
   useAcceptInvitationMutation,
@@ -2120,6 +2360,19 @@ export const {
   useListPhotosQuery,
   useLazyListPhotosQuery,
   useDeletePhotoMutation,
+  useGetMessageSettingsQuery,
+  useLazyGetMessageSettingsQuery,
+  useUpdateMessageSettingsMutation,
+  useListMessageTemplatesQuery,
+  useLazyListMessageTemplatesQuery,
+  useUpdateMessageTemplateMutation,
+  usePreviewMessageTemplateQuery,
+  useLazyPreviewMessageTemplateQuery,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useRetryMessageMutation,
+  useCreateMessageDraftMutation,
+  useDismissMessageMutation,
   usePreviewSaleQuery,
   useLazyPreviewSaleQuery,
   useCreateSaleMutation,
@@ -2170,4 +2423,8 @@ export const {
   useUpdateStaffServicesMutation,
   useListStaffAppointmentsQuery,
   useLazyListStaffAppointmentsQuery,
+  useGetWaitlistQuery,
+  useLazyGetWaitlistQuery,
+  useCreateWaitlistEntryMutation,
+  useRemoveWaitlistEntryMutation,
 } = injectedRtkApi;

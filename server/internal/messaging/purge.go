@@ -1,0 +1,19 @@
+package messaging
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+)
+
+// PurgeClientMessages erases the text and phone of a client's messages, and stops the queued ones.
+func PurgeClientMessages(ctx context.Context, tx *database.Tx, businessID, clientID uuid.UUID) error {
+	if err := tx.PurgeClientMessages(ctx, store.PurgeClientMessagesParams{BusinessID: businessID, ClientID: clientID}); err != nil {
+		return fmt.Errorf("purge messages of client %s: %w", clientID, err)
+	}
+	return nil
+}
