@@ -1,3 +1,35 @@
-import type { Scene } from '../screenshots/scene';
+import type { Scene, SceneContext } from '../screenshots/scene';
 
-export const setupScenes: Scene[] = [];
+function resumeAt(setupStep: string): (context: SceneContext) => Promise<unknown> {
+  return ({ api }) => api.put('/business/setup-step', { setupStep });
+}
+
+export const setupScenes: Scene[] = [
+  {
+    name: 'business',
+    login: 'noBusiness',
+    steps: async ({ fill, page, t, language }) => {
+      await fill(t('business.profile.name'), language === 'he' ? 'המספרה של מיכל' : 'Michal Hair');
+      await page.getByText('/book/').waitFor();
+    },
+  },
+  {
+    name: 'business-invalid',
+    login: 'noBusiness',
+    steps: ({ tap, t }) => tap(t('common.continue')),
+  },
+  { name: 'services', login: 'inSetup' },
+  {
+    name: 'services-edit',
+    login: 'inSetup',
+    steps: ({ tap, t }) => tap(t('setup.serviceNames.rootColor')),
+  },
+  { name: 'hours', login: 'inSetup', prepare: resumeAt('hours') },
+  { name: 'rules', login: 'inSetup', prepare: resumeAt('rules') },
+  {
+    name: 'link',
+    login: 'inSetup',
+    prepare: resumeAt('rules'),
+    steps: ({ tap, t }) => tap(t('common.continue')),
+  },
+];

@@ -6,6 +6,7 @@ import { buildDevServer, startDevServer } from '../../test-server';
 import { captureShot, type CaptureSession } from './capture-shot';
 import { exportPreview } from './export-preview';
 import { listShots, type Shot } from './list-shots';
+import { serveDirectory } from './serve-directory';
 
 const now = '2027-01-12T10:55:00+02:00';
 const workerCount = 3;
@@ -25,16 +26,11 @@ async function main(): Promise<void> {
   const queue = listShots();
   if (queue.length === 0) throw new Error('no scene matches the filters');
 
-  const [outDir, binaryPath] = await Promise.all([
+  const [bundleDirectory, binaryPath] = await Promise.all([
     exportPreview(repositoryDirectory),
     buildDevServer(repositoryDirectory),
   ]);
-  const { preview } = await import('vite');
-  const previewServer = await preview({
-    configFile: false,
-    build: { outDir },
-    preview: { host: '127.0.0.1', port: 0 },
-  });
+  const previewUrl = `${await serveDirectory(bundleDirectory)}/index.html`;
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: ['--font-render-hinting=none'],
@@ -42,11 +38,10 @@ async function main(): Promise<void> {
   const server = await startDevServer({ binaryPath, now, seed: true });
 
   try {
-    const previewUrl = previewServer.resolvedUrls?.local[0] ?? '';
     const session = { browser, server, previewUrl, outputDirectory, now };
     await Promise.all(Array.from({ length: workerCount }, () => drainQueue(session, queue)));
   } finally {
-    await Promise.all([browser.close(), previewServer.close(), server.stop()]);
+    await Promise.all([browser.close(), server.stop()]);
   }
 }
 

@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createTestBusiness,
+  createUniqueEmail,
+  pressButton,
+  renderApp,
+  selectTab,
+  setUpTestServer,
+  testPassword,
+  typeText,
+} from './support';
+
+const server = setUpTestServer();
+
+async function signInWithPassword(email: string, password: string) {
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await pressButton('Sign in');
+}
+
+async function requestSignInCode(address: string) {
+  await selectTab('With a code');
+  await typeText('Phone or email', address);
+  await pressButton('Send code');
+}
+
+test('signs in with a password', async () => {
+  const owner = await createTestBusiness(server);
+  await renderApp({ server });
+
+  await signInWithPassword(owner.email, testPassword);
+
+  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+});
+
+test('shows the error for a wrong password and keeps the email', async () => {
+  const owner = await createTestBusiness(server);
+  await renderApp({ server });
+
+  await signInWithPassword(owner.email, 'wrong-password');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/password/);
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(owner.email);
+});
+
+test('shows each sign-up error at its field', async () => {
+  await renderApp({ server });
+  await pressButton('Sign up');
+  await typeText('Email', 'dana@studio');
+  await typeText('Password', 'short');
+
+  await pressButton('Create account');
+
+  expect(await screen.findByHintText('Enter a valid email address')).toHaveAccessibleName('Email');
+  expect(screen.getByHintText('Use at least 8 characters')).toHaveAccessibleName('Password');
+});
+
+test('signs a new user up with a code sent to a phone', async () => {
+  await renderApp({ server });
+  await requestSignInCode('052-345-6789');
+
+  await typeText('6-digit code', await server.waitForCode('+972523456789'));
+
+  expect(await screen.findByText('Tell us about your business')).toBeOnTheScreen();
+});
+
+test('shows the error for a wrong code', async () => {
+  const email = createUniqueEmail();
+  await renderApp({ server });
+  await requestSignInCode(email);
+  const code = await server.waitForCode(email);
+
+  await typeText('6-digit code', code === '000000' ? '111111' : '000000');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/code/);
+});
+
+test('resets a forgotten password', async () => {
+  const owner = await createTestBusiness(server);
+  await renderApp({ server });
+  await typeText('Email', owner.email);
+  await pressButton('Forgot your password?');
+  await pressButton('Send code');
+
+  await typeText('6-digit code', await server.waitForCode(owner.email));
+  await typeText('New password', 'another-password');
+  await pressButton('Save and sign in');
+
+  await screen.findByRole('tab', { name: 'More' });
+  await expect(
+    owner.post('/auth/login', { email: owner.email, password: 'another-password' }),
+  ).resolves.toHaveProperty('token');
+});
+
+test('stays signed in after a restart', async () => {
+  const owner = await createTestBusiness(server);
+  const app = await renderApp({ server });
+  await signInWithPassword(owner.email, testPassword);
+  await screen.findByRole('tab', { name: 'More' });
+
+  await app.restart();
+
+  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+});
+
+test('returns to Sign in when the session was revoked', async () => {
+  const owner = await createTestBusiness(server);
+  await owner.post('/auth/logout');
+
+  await renderApp({ server, user: owner });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

@@ -1,0 +1,114 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Service } from '@/services/api/generated/api';
+
+import {
+  createApiClient,
+  createTestBusiness,
+  createTestUser,
+  createUniqueEmail,
+  pressButton,
+  renderApp,
+  setUpTestServer,
+  testPassword,
+  typeText,
+} from './support';
+
+const server = setUpTestServer();
+
+const suggestedNames = ["Women's cut", "Men's cut", 'Blow-dry', 'Root color', 'Highlights'];
+
+async function continueTo(title: string) {
+  await pressButton('Continue');
+  await screen.findByText(title);
+}
+
+async function fillBusinessForm(name: string, phone: string) {
+  await typeText('Business name', name);
+  await typeText('Your name', 'Michal');
+  await typeText('Business phone', phone);
+  await screen.findByText(/Your link ends in/);
+}
+
+async function renderServicesStep() {
+  const owner = await createTestBusiness(server, { setupStep: 'services' });
+  const app = await renderApp({ server, user: owner });
+  await screen.findByText('Highlights');
+  return { owner, app };
+}
+
+test('a new owner gets a calendar and a booking page that lists the services', async () => {
+  await renderApp({ server });
+  await pressButton('Sign up');
+  await typeText('Email', createUniqueEmail());
+  await typeText('Password', testPassword);
+  await pressButton('Create account');
+
+  await fillBusinessForm('Michal Hair', '050-2345678');
+  await continueTo('Highlights');
+  await continueTo('When are you open?');
+  await continueTo('Set your booking rules');
+  await continueTo('Your booking page is live');
+  await pressButton('Open my calendar');
+
+  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  const { services } = await createApiClient(server).get<{ services: Service[] }>(
+    '/public/businesses/michal-hair',
+  );
+  expect(services.map((service) => service.name)).toEqual(suggestedNames);
+});
+
+test('shows an invalid business phone at its field and creates nothing', async () => {
+  const user = await createTestUser(server);
+  await renderApp({ server, user });
+  await fillBusinessForm('Short Phone', '050-234567');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByHintText(/phone number/)).toHaveAccessibleName('Business phone');
+  expect(await user.get('/session')).toMatchObject({ businesses: [] });
+});
+
+test('resumes at the interrupted step', async () => {
+  const { app } = await renderServicesStep();
+  await continueTo('When are you open?');
+
+  await app.restart();
+
+  expect(await screen.findByText('When are you open?')).toBeOnTheScreen();
+});
+
+test('saves an edited suggestion', async () => {
+  const { owner } = await renderServicesStep();
+  await pressButton(/Root color/);
+  await typeText('Price', '279.90');
+  await typeText('Deposit', '50');
+  await pressButton('Done');
+  await screen.findByText('₪279.90');
+
+  await continueTo('When are you open?');
+
+  expect(await owner.get('/services')).toContainEqual(
+    expect.objectContaining({ name: 'Root color', priceAgorot: 27_990, depositAgorot: 5000 }),
+  );
+});
+
+test('going back to deselect a service removes it and duplicates no other', async () => {
+  const { owner } = await renderServicesStep();
+  await continueTo('When are you open?');
+  await pressButton('Back');
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Highlights', checked: true }));
+  await continueTo('When are you open?');
+
+  const services = await owner.get<Service[]>('/services');
+  expect(services.map((service) => service.name)).toEqual(suggestedNames.slice(0, -1));
+});
+
+test("suggests services in the clients' language", async () => {
+  const owner = await createTestBusiness(server, { setupStep: 'services', language: 'he' });
+
+  await renderApp({ server, user: owner, language: 'en' });
+
+  expect(await screen.findByText('צבע שורשים')).toBeOnTheScreen();
+});
