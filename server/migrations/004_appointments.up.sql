@@ -62,6 +62,8 @@ CREATE INDEX ON appointments (business_id, starts_at);
 CREATE INDEX ON appointments (client_id, starts_at) INCLUDE (status);
 CREATE UNIQUE INDEX ON appointments (series_id, series_index) WHERE series_id IS NOT NULL;
 CREATE INDEX ON appointments (hold_expires_at) WHERE status = 'requested';
+CREATE INDEX ON appointments (business_id, created_at) WHERE source = 'online';
+CREATE INDEX ON appointments (business_id, cancelled_at) WHERE cancellation_reason = 'client';
 
 CREATE TABLE appointment_items (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

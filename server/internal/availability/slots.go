@@ -15,6 +15,11 @@ import (
 // StepMinutes is the distance between slots. They start on the quarter hours of the local clock.
 const StepMinutes = 15
 
+// TruncateToStep returns the start of the quarter hour that contains instant.
+func TruncateToStep(instant time.Time) time.Time {
+	return instant.Truncate(StepMinutes * time.Minute)
+}
+
 // Query describes the visit to find slots for.
 type Query struct {
 	// Candidates has, for each service in order, one offering per acceptable staff member.

@@ -18,15 +18,6 @@ import (
 	"kavua/server/internal/servicecatalog"
 )
 
-// GetPublicProfile returns what the booking page's HTML says about the business at slug.
-func (s *Service) GetPublicProfile(ctx context.Context, slug string) (api.PublicProfile, error) {
-	row, err := s.getBusinessBySlug(ctx, slug)
-	if err != nil {
-		return api.PublicProfile{}, err
-	}
-	return business.ToPublicProfile(row, s.db.Now()), nil
-}
-
 // GetPublicBusiness returns the business at slug with the services that someone performs.
 func (s *Service) GetPublicBusiness(ctx context.Context, slug string) (api.PublicBusiness, error) {
 	row, err := s.getBusinessBySlug(ctx, slug)

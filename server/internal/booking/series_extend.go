@@ -26,7 +26,7 @@ type seriesResult struct {
 
 // startSeries makes first the first occurrence of a new series, and books the others up to the horizon.
 func startSeries(ctx context.Context, tx *database.Tx, business store.Business, first appointment.Appointment, recurrence api.Recurrence) (seriesResult, error) {
-	series, err := defineSeries(business, first.StartsAt, toItemInputs(first), recurrence)
+	series, err := defineSeries(business, first.StartsAt, toItemInputs(first.ScheduledItems), recurrence)
 	if err != nil {
 		return seriesResult{}, err
 	}
@@ -117,8 +117,8 @@ func (s *Service) DismissSkippedOccurrence(ctx context.Context, actor auth.Actor
 	return s.db.DeleteSkippedOccurrence(ctx, store.DeleteSkippedOccurrenceParams{BusinessID: actor.Business.ID, ID: occurrenceID})
 }
 
-func toItemInputs(source appointment.Appointment) []api.AppointmentItemInput {
-	return lo.Map(source.Items, func(item api.AppointmentItem, _ int) api.AppointmentItemInput {
+func toItemInputs(items []availability.Item) []api.AppointmentItemInput {
+	return lo.Map(items, func(item availability.Item, _ int) api.AppointmentItemInput {
 		return api.AppointmentItemInput{ServiceID: item.ServiceID, StaffID: item.StaffID, DurationMinutes: &item.DurationMinutes}
 	})
 }

@@ -12,6 +12,7 @@ import (
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
+	"kavua/server/internal/localtime"
 	"kavua/server/internal/schedule"
 	"kavua/server/internal/servicecatalog"
 )
@@ -51,31 +52,32 @@ func cancelFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth
 	return seriesResult{OccurrenceCount: len(following), freedItems: freedItems}, err
 }
 
-// moveFollowingOccurrences gives the rest of the series the weekday, time and items of updated. An
+// moveFollowingOccurrences gives the rest of the series the weekday, time and items of edit. An
 // occurrence that cannot move stays where it is, and its new date is listed as skipped.
-func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, previous, updated appointment.Appointment) (seriesResult, error) {
+func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, catalog servicecatalog.Catalog, edited appointment.Appointment, edit appointment.UpdateParams) (seriesResult, error) {
 	business := actor.Business
-	series, err := updateSeriesTemplate(ctx, tx, business, previous, updated)
+	series, err := updateSeriesTemplate(ctx, tx, business, edited, edit)
 	if err != nil {
 		return seriesResult{}, err
 	}
-	following, err := listFollowingOccurrences(ctx, tx.Queries, actor, updated)
+	following, err := listFollowingOccurrences(ctx, tx.Queries, actor, edited)
 	if err != nil || len(following) == 0 {
 		return seriesResult{}, err
 	}
-	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
-	if err != nil {
-		return seriesResult{}, err
+	// The caller writes the edited occurrence's new items. Its old time is free for the next one.
+	if err := tx.DeleteAppointmentItems(ctx, store.DeleteAppointmentItemsParams{BusinessID: business.ID, AppointmentID: edited.ID}); err != nil {
+		return seriesResult{}, fmt.Errorf("delete items of appointment %s: %w", edited.ID, err)
 	}
+	newDate := business.GetDate(edit.Items[0].Start)
 	seriesSchedule, err := schedule.Load(ctx, tx.Queries, schedule.Query{
 		Business: business, Staff: catalog.Staff, ExcludedAppointmentIDs: listIDs(following),
-		From: updated.Date, To: getOccurrenceDate(series, *following[len(following)-1].SeriesIndex),
+		From: newDate, To: getOccurrenceDate(series, *following[len(following)-1].SeriesIndex),
 	})
 	if err != nil {
 		return seriesResult{}, err
 	}
 	// An occurrence can take the old time of the next one, so a move to later dates starts with the last.
-	if updated.Date.After(previous.Date) {
+	if newDate.After(edited.Date) {
 		slices.Reverse(following)
 	}
 
@@ -83,8 +85,8 @@ func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.A
 	for _, current := range following {
 		day := seriesSchedule.GetDay(getOccurrenceDate(series, *current.SeriesIndex))
 		planned := planOccurrence(catalog, day, series, *current.SeriesIndex, current)
-		if updated.Note != previous.Note {
-			current.Note = updated.Note
+		if edit.Note != edited.Note {
+			current.Note = edit.Note
 		}
 		skipReason, err := moveOccurrence(ctx, tx, business, current, planned)
 		if err != nil {
@@ -116,15 +118,16 @@ func moveOccurrence(ctx context.Context, tx *database.Tx, business store.Busines
 	return "", err
 }
 
-func updateSeriesTemplate(ctx context.Context, tx *database.Tx, business store.Business, previous, updated appointment.Appointment) (store.RecurrenceSeries, error) {
-	series, err := tx.GetSeries(ctx, store.GetSeriesParams{BusinessID: business.ID, ID: *updated.SeriesID})
+func updateSeriesTemplate(ctx context.Context, tx *database.Tx, business store.Business, edited appointment.Appointment, edit appointment.UpdateParams) (store.RecurrenceSeries, error) {
+	series, err := tx.GetSeries(ctx, store.GetSeriesParams{BusinessID: business.ID, ID: *edited.SeriesID})
 	if err != nil {
-		return series, fmt.Errorf("get series %s: %w", updated.SeriesID, err)
+		return series, fmt.Errorf("get series %s: %w", edited.SeriesID, err)
 	}
-	series.AnchorDate = series.AnchorDate.AddDays(updated.Date.DaysSince(getOccurrenceDate(series, *updated.SeriesIndex)))
-	series.StartMinute, series.Items = updated.Items[0].StartMinute, toItemInputs(updated)
-	if updated.Note != previous.Note {
-		series.Note = updated.Note
+	newStart := edit.Items[0].Start
+	series.AnchorDate = business.GetDate(newStart).AddDays(-*edited.SeriesIndex * series.IntervalWeeks * 7)
+	series.StartMinute, series.Items = localtime.GetMinute(newStart, business.Location()), toItemInputs(edit.Items)
+	if edit.Note != edited.Note {
+		series.Note = edit.Note
 	}
 	return series, tx.UpdateSeriesTemplate(ctx, store.UpdateSeriesTemplateParams{
 		BusinessID: business.ID, ID: series.ID, AnchorDate: series.AnchorDate, StartMinute: series.StartMinute, Items: series.Items, Note: series.Note,

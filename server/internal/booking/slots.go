@@ -39,7 +39,7 @@ func (s *Service) ListStaffSlots(ctx context.Context, actor auth.Actor, input ap
 	}
 	finder.query.Candidates = lo.Chunk(offerings, 1)
 	finder.query.StartWindow = availability.Interval{
-		Start: now.Truncate(availability.StepMinutes * time.Minute),
+		Start: availability.TruncateToStep(now),
 		End:   input.Date.AddDays(1).In(actor.Business.Location()),
 	}
 	finder.excludedAppointmentIDs = []uuid.UUID{edited.ID}

@@ -36,7 +36,7 @@ func (s *Service) UpdateStatus(ctx context.Context, actor auth.Actor, appointmen
 	})
 }
 
-// ReleaseRemainingTime shortens a no-show to end now, so that a walk-in can have the rest of its time.
+// ReleaseRemainingTime ends a no-show at the start of the current quarter hour, for a walk-in.
 func (s *Service) ReleaseRemainingTime(ctx context.Context, actor auth.Actor, appointmentID uuid.UUID) (api.Appointment, error) {
 	return s.changeAsStaff(ctx, actor, appointmentID, func(tx *database.Tx, current appointment.Appointment) (appointment.Appointment, error) {
 		if !current.IsEditableBy(actor) {
@@ -45,7 +45,7 @@ func (s *Service) ReleaseRemainingTime(ctx context.Context, actor auth.Actor, ap
 		if current.Status != api.AppointmentStatusNoShow {
 			return current, appointment.ErrInvalidStatus
 		}
-		elapsedItems := availability.TruncateItems(current.ScheduledItems, tx.Now)
+		elapsedItems := availability.TruncateItems(current.ScheduledItems, availability.TruncateToStep(tx.Now))
 		shortened, err := appointment.Update(ctx, tx, actor.Business, current, appointment.UpdateParams{Items: elapsedItems, Note: current.Note})
 		if err != nil {
 			return current, err

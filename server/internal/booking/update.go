@@ -12,7 +12,6 @@ import (
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
-	"kavua/server/internal/database/store"
 	"kavua/server/internal/servicecatalog"
 )
 
@@ -28,11 +27,7 @@ func (s *Service) UpdateAppointment(ctx context.Context, actor auth.Actor, appoi
 		if err := validateUpdate(actor, current, input); err != nil {
 			return api.BookingResult{}, err
 		}
-		updated, err := applyUpdate(ctx, tx, business, current, input)
-		if err != nil {
-			return api.BookingResult{}, err
-		}
-		series, err := updateSeries(ctx, tx, actor, current, updated, input)
+		updated, series, err := applyUpdate(ctx, tx, actor, current, input)
 		if err != nil {
 			return api.BookingResult{}, err
 		}
@@ -68,44 +63,41 @@ func validateUpdate(actor auth.Actor, current appointment.Appointment, input api
 	}
 }
 
-func applyUpdate(ctx context.Context, tx *database.Tx, business store.Business, current appointment.Appointment, input api.AppointmentUpdateInput) (appointment.Appointment, error) {
+// applyUpdate changes the following occurrences first, because the edited one can take their time.
+func applyUpdate(ctx context.Context, tx *database.Tx, actor auth.Actor, current appointment.Appointment, input api.AppointmentUpdateInput) (updated appointment.Appointment, series seriesResult, err error) {
+	business := actor.Business
 	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
 	if err != nil {
-		return appointment.Appointment{}, err
+		return updated, series, err
 	}
 	items, err := scheduleItems(catalog, current, input.StartsAt, input.Items)
 	if err != nil {
-		return appointment.Appointment{}, err
+		return updated, series, err
 	}
-	updated, err := appointment.Update(ctx, tx, business, current, appointment.UpdateParams{
-		Items: items, Note: lo.FromPtrOr(input.Note, current.Note), DepositAgorot: catalog.GetDepositAgorot(items),
-	})
+	edit := appointment.UpdateParams{Items: items, Note: lo.FromPtrOr(input.Note, current.Note), DepositAgorot: catalog.GetDepositAgorot(items)}
+
+	if input.Recurrence != nil {
+		series, err = cancelFollowingOccurrences(ctx, tx, actor, current, api.CancellationReasonBusiness)
+	} else if input.Scope == api.SeriesScopeFollowing && current.SeriesID != nil {
+		series, err = moveFollowingOccurrences(ctx, tx, actor, catalog, current, edit)
+	}
 	if err != nil {
-		return appointment.Appointment{}, err
+		return updated, series, err
+	}
+
+	if updated, err = appointment.Update(ctx, tx, business, current, edit); err != nil {
+		return updated, series, err
 	}
 	takesNewTime := isMoved(current, updated) || updated.EndsAt.After(current.EndsAt)
 	if takesNewTime && !lo.FromPtr(input.AllowOutsideHours) {
-		return updated, validateWorkingHours(ctx, tx, business, catalog, updated)
+		err = validateWorkingHours(ctx, tx, business, catalog, updated)
 	}
-	return updated, nil
-}
-
-// updateSeries applies an edit's recurrence or scope to the occurrences after the edited one.
-func updateSeries(ctx context.Context, tx *database.Tx, actor auth.Actor, previous, updated appointment.Appointment, input api.AppointmentUpdateInput) (seriesResult, error) {
-	switch {
-	case input.Recurrence != nil:
-		ended, err := cancelFollowingOccurrences(ctx, tx, actor, previous, api.CancellationReasonBusiness)
-		if err != nil {
-			return seriesResult{}, err
-		}
-		started, err := startSeries(ctx, tx, actor.Business, updated, *input.Recurrence)
-		started.freedItems = ended.freedItems
-		return started, err
-	case input.Scope == api.SeriesScopeFollowing && updated.SeriesID != nil:
-		return moveFollowingOccurrences(ctx, tx, actor, previous, updated)
-	default:
-		return seriesResult{}, nil
+	if err != nil || input.Recurrence == nil {
+		return updated, series, err
 	}
+	started, err := startSeries(ctx, tx, business, updated, *input.Recurrence)
+	started.freedItems = series.freedItems
+	return updated, started, err
 }
 
 // isMoved reports whether the client should hear of an edit: its start changed, or a staff member was replaced.

@@ -29,6 +29,8 @@ type pageData struct {
 	Description string
 	// ImageURL is empty for a business without a logo.
 	ImageURL string
+	// Business saves the booking page a round trip before it shows the services. It is nil on other pages.
+	Business *api.PublicBusiness
 }
 
 func (p pageHandlers) addRoutes(router chi.Router) {
@@ -40,14 +42,15 @@ func (p pageHandlers) addRoutes(router chi.Router) {
 }
 
 func (p pageHandlers) serveBookingPage(w http.ResponseWriter, r *http.Request) {
-	profile, err := p.booking.GetPublicProfile(r.Context(), chi.URLParam(r, "slug"))
-	p.renderPage(w, r, profile, err)
+	business, err := p.booking.GetPublicBusiness(r.Context(), chi.URLParam(r, "slug"))
+	p.renderPage(w, r, business.Profile, lo.Ternary(err == nil, &business, nil), err)
 }
 
 func (p pageHandlers) serveLinkPage(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("X-Robots-Tag", "noindex")
 	link, err := p.booking.GetLink(r.Context(), chi.URLParam(r, "token"))
-	p.renderPage(w, r, link.Business, err)
+	link.Business.Language = link.Language
+	p.renderPage(w, r, link.Business, nil, err)
 }
 
 // serveAsset relies on the content hash in each asset's name.
@@ -57,7 +60,7 @@ func (p pageHandlers) serveAsset(w http.ResponseWriter, r *http.Request) {
 }
 
 // renderPage sends the page with the status of lookupError, which the page's script then explains.
-func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile api.PublicProfile, lookupError error) {
+func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile api.PublicProfile, business *api.PublicBusiness, lookupError error) {
 	page, err := template.ParseFS(p.files, "index.html")
 	if err != nil {
 		writeError(w, r, fmt.Errorf("parse the built booking page: %w", err))
@@ -73,6 +76,7 @@ func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile
 		Direction:   lo.Ternary(profile.Language == api.LanguageHe, "rtl", "ltr"),
 		Title:       profile.Name,
 		Description: i18n.Translate(profile.Language, "page.description", i18n.Data{"Business": profile.Name}),
+		Business:    business,
 	}
 	if profile.LogoPath != nil {
 		data.ImageURL = p.publicURL + *profile.LogoPath
