@@ -1,36 +1,36 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components';
+import { Button, Text } from '@/components';
 import { useNow, useSubmit } from '@/hooks';
-import { useRequestCodeMutation, type CodeRequestInput } from '@/services/api/generated/api';
+import { spacing } from '@/theme';
 
 const resendDelaySeconds = 30;
 
 /** Sends another code, once the previous one has had time to arrive. */
-export function ResendCodeButton(codeRequestInput: CodeRequestInput): ReactNode {
+export function ResendCodeButton({ onResend }: { onResend: () => Promise<unknown> }): ReactNode {
   const { t } = useTranslation();
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState(now);
-  const [requestCode] = useRequestCodeMutation();
-  const { submit, isSubmitting } = useSubmit(() => requestCode({ codeRequestInput }).unwrap(), {
+  const { submit, isSubmitting } = useSubmit(onResend, {
     successMessage: t('auth.codeResent'),
     onSuccess: () => setSentAt(now),
   });
   const remainingSeconds = resendDelaySeconds - (now - sentAt) / 1000;
-  const isWaiting = remainingSeconds > 0;
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="textSecondary" isCentered style={{ paddingVertical: spacing.small }}>
+        {t('auth.resendCodeIn', { seconds: String(remainingSeconds) })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="link"
       isSmall
-      label={
-        isWaiting
-          ? t('auth.resendCodeIn', { seconds: String(remainingSeconds) })
-          : t('auth.resendCode')
-      }
+      label={t('auth.resendCode')}
       requiresConnection
-      isDisabled={isWaiting}
       isLoading={isSubmitting}
       onPress={submit}
     />

@@ -11,11 +11,12 @@ import { useResetPasswordMutation, type PasswordResetInput } from '@/services/ap
 import { passwordResetSchema } from './auth-schemas';
 import { CodeField } from './code-field';
 import { ResendCodeButton } from './resend-code-button';
-import { useStartSession } from './use-auth-forms';
+import { useSendCode, useStartSession } from './use-auth-forms';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactNode {
   const { t } = useTranslation();
   const { address } = route.params;
+  const sendCode = useSendCode('password_reset');
   const form = useZodForm(passwordResetSchema, { code: '', password: '' });
   const code = useController({ control: form.control, name: 'code' });
   const [resetPassword] = useResetPasswordMutation();
@@ -58,7 +59,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         hint={t('auth.passwordHint')}
         autoComplete="new-password"
       />
-      <ResendCodeButton address={address} purpose="password_reset" />
+      <ResendCodeButton onResend={() => sendCode(address)} />
     </Screen>
   );
 }

@@ -27,6 +27,11 @@ export function useStartSession(): (grant: SessionGrant) => void {
   return (grant) => dispatch(startSession(grant.token));
 }
 
+export function useSendCode(purpose: CodePurpose): (address: string) => Promise<unknown> {
+  const [requestCode] = useRequestCodeMutation();
+  return (address) => requestCode({ codeRequestInput: { address, purpose } }).unwrap();
+}
+
 /** Returns the form that signs in, or signs up, with an email and a password. */
 export function usePasswordForm(isSignUp: boolean): AuthForm<SignInInput> {
   const form = useZodForm(isSignUp ? signUpSchema : signInSchema, { email: '', password: '' });
@@ -47,10 +52,10 @@ export function useCodeRequestForm(
 ): AuthForm<{ address: string }> {
   const navigation = useAppNavigation();
   const form = useZodForm(addressSchema, { address: initialAddress });
-  const [requestCode] = useRequestCodeMutation();
+  const sendCode = useSendCode(purpose);
   const { submit, isSubmitting } = useSubmit(
     async ({ address }: { address: string }) => {
-      await requestCode({ codeRequestInput: { address, purpose } }).unwrap();
+      await sendCode(address);
       navigation.navigate(codeScreens[purpose], { address });
     },
     { form, errorField: 'address' },

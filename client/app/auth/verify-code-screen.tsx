@@ -11,11 +11,12 @@ import { useVerifyCodeMutation } from '@/services/api/generated/api';
 import { codeSchema } from './auth-schemas';
 import { CodeField } from './code-field';
 import { ResendCodeButton } from './resend-code-button';
-import { useStartSession } from './use-auth-forms';
+import { useSendCode, useStartSession } from './use-auth-forms';
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNode {
   const { t } = useTranslation();
   const { address } = route.params;
+  const sendCode = useSendCode('sign_in');
   const form = useZodForm(codeSchema, { code: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const [verifyCode] = useVerifyCodeMutation();
@@ -41,7 +42,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
         message={t('auth.codeSentTo', { address: isolateLeftToRight(address) })}
       />
       <CodeField onChange={field.onChange} onFilled={submit} error={fieldState.error?.message} />
-      <ResendCodeButton address={address} purpose="sign_in" />
+      <ResendCodeButton onResend={() => sendCode(address)} />
     </Screen>
   );
 }

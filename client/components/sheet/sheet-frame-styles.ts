@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ colors, getTone }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   closeTarget: { outlineWidth: 0, outlineStyle: 'solid' },
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  tabletContainer: { justifyContent: 'center', paddingBottom: spacing.screen },
+  centeredContainer: { justifyContent: 'center', paddingBottom: spacing.screen },
   panel: {
     width: '100%',
     maxWidth: maxWidths.sheet,
@@ -16,7 +16,8 @@ export const useStyles = createStyles(({ colors, getTone }) => ({
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  tabletPanel: { maxHeight: 720, borderRadius: radii.sheet },
+  raisedPanel: { boxShadow: `0 -4px 24px -6px ${colors.backdrop}` },
+  centeredPanel: { maxHeight: 720, borderRadius: radii.sheet },
   header: {
     gap: spacing.gap,
     paddingHorizontal: spacing.screen,

@@ -23,6 +23,8 @@ export interface SheetFrameProps {
   isScrollable?: boolean;
   /** Takes all the height instead of fitting its content. A virtualized list needs this. */
   isFullHeight?: boolean;
+  /** Leaves the screen undimmed, and stays at the bottom on a tablet. */
+  isContentVisible?: boolean;
   children?: ReactNode;
 }
 
@@ -33,20 +35,23 @@ export function SheetFrame({
   footer,
   isScrollable = true,
   isFullHeight,
+  isContentVisible,
   children,
 }: SheetFrameProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
+  const isCentered = useIsTablet() && !isContentVisible;
   const { dragGesture, backdropStyle, panelStyle } = useSheetMotion(onClose);
-  const bottomInset = isTablet ? spacing.small : insets.bottom;
+  const bottomInset = isCentered ? spacing.small : insets.bottom;
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View onAccessibilityEscape={onClose} style={styles.fill}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      {!isContentVisible && (
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      )}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottomInset}
@@ -55,7 +60,7 @@ export function SheetFrame({
         <View
           style={[
             styles.container,
-            isTablet && styles.tabletContainer,
+            isCentered && styles.centeredContainer,
             { paddingTop: insets.top + spacing.gap },
           ]}
         >
@@ -68,8 +73,9 @@ export function SheetFrame({
           <Animated.View
             style={[
               styles.panel,
-              isTablet && styles.tabletPanel,
+              isCentered && styles.centeredPanel,
               isFullHeight && styles.fill,
+              isContentVisible && styles.raisedPanel,
               { paddingBottom: bottomInset },
               panelStyle,
             ]}

@@ -60,7 +60,7 @@ export const common: Translation<typeof en> = {
   validation: {
     required: 'שדה חובה',
     invalid: 'משהו כאן לא תקין',
-    email: 'כתובת המייל לא תקינה',
+    email: 'כתובת האימייל לא תקינה',
     phone: 'מספר הטלפון לא תקין',
     tooShort: 'לפחות {{limit}} תווים',
     tooLong: 'עד {{limit}} תווים',

@@ -7,6 +7,8 @@ export const baseApi = createApi({
   baseQuery: sendRequest,
   refetchOnReconnect: true,
   refetchOnFocus: true,
+  // The default delays every invalidation while any request, such as an upload, is pending.
+  invalidationBehavior: 'immediately',
   endpoints: (build) => ({
     checkHealth: build.query<unknown, void>({
       query: () => ({ url: '/healthz' }),

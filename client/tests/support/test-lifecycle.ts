@@ -11,6 +11,19 @@ function recordConsoleMessage(...args: unknown[]): void {
   consoleMessages.push(format(...args));
 }
 
+// RTK Query's cache expiry timers outlive the unmounted app, and would keep the worker running.
+const timers: NodeJS.Timeout[] = [];
+const startTimer = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (...args: Parameters<typeof startTimer>) => {
+    const timer = startTimer(...args);
+    timers.push(timer);
+    return timer;
+  },
+});
+
+afterAll(() => timers.forEach(clearTimeout));
+
 beforeEach(() => {
   // Responses from a real server arrive outside `act`, as they do on a device.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });

@@ -4,7 +4,7 @@ import type { ColorScheme } from '@kavua/common/design-tokens';
 import { languages, type Language } from '@kavua/common/language';
 
 import { scenesByFlow } from '../scenes';
-import { devices, type DeviceName } from './devices';
+import { defaultDevices, devices, type DeviceName } from './devices';
 import type { Scene } from './scene';
 
 export interface Shot {
@@ -52,7 +52,7 @@ export function listShots(): Shot[] {
     .filter(({ path }) => !hasFilter || filters.some((filter) => path.startsWith(filter)))
     .flatMap(({ path, scene }) =>
       variants
-        .filter(({ device }) => scene.devices?.includes(device) ?? true)
+        .filter(({ device }) => (scene.devices ?? defaultDevices).includes(device))
         .map((variant) => ({
           ...variant,
           scene,

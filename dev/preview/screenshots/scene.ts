@@ -47,7 +47,7 @@ export interface Scene {
   name: string;
   /** Defaults to `owner`. */
   login?: Login;
-  /** Defaults to every device. */
+  /** Defaults to `defaultDevices`. */
   devices?: DeviceName[];
   /** Makes the stand-ins deny the camera, contacts and microphone. */
   deniesPermissions?: boolean;
