@@ -1,0 +1,26 @@
+.groups {
+  display: grid;
+  gap: var(--space-card);
+  --slot-width: 4.5rem;
+
+  @media (width >= 600px) {
+    --slot-width: 6rem;
+  }
+}
+
+.group legend {
+  margin-bottom: 10px;
+  font-size: var(--font-control);
+  font-weight: 600;
+}
+
+.slots {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(var(--slot-width), 1fr));
+  gap: var(--space-small);
+}
+
+.stretchedSlots {
+  composes: slots;
+  grid-template-columns: repeat(auto-fit, minmax(var(--slot-width), 1fr));
+}

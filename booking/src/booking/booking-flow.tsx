@@ -1,0 +1,61 @@
+import { lazy, useEffect, type ReactElement } from 'react';
+import useSWR from 'swr';
+import useSessionStorageState from 'use-session-storage-state';
+import { Route, Switch } from 'wouter';
+
+import { getPublicBusiness } from '@/api/booking-api';
+import type { PublicBusiness } from '@/api/generated/schema';
+import { ProfileContext } from '@/hooks/use-profile';
+import { QueryFallback } from '@/layout/query-fallback';
+
+import { createDraft } from './draft';
+import { isSlotForSelection, resolveSelection, toServiceChoices } from './selection';
+import { ServicesStep } from './services/services-step';
+import { BookingContext, type Booking } from './use-booking';
+
+const LaterSteps = lazy(() => import('./later-steps'));
+
+interface BookingFlowProps {
+  slug: string;
+  embeddedBusiness?: PublicBusiness;
+}
+
+/** The routes under `/book/{slug}`. */
+export function BookingFlow({ slug, embeddedBusiness }: BookingFlowProps): ReactElement {
+  const businessQuery = useSWR(['business', slug], () => getPublicBusiness(slug), {
+    fallbackData: embeddedBusiness,
+    revalidateIfStale: false,
+  });
+  const [draft, setDraft] = useSessionStorageState(`draft:${slug}`, { defaultValue: createDraft });
+
+  useEffect(() => {
+    // Downloads the next steps while the visitor reads the services.
+    void import('./later-steps');
+  }, []);
+
+  const business = businessQuery.data;
+  if (!business) return <QueryFallback query={businessQuery} />;
+
+  // A stored draft can be older than the business's current services and staff.
+  const selection = resolveSelection(business, draft.items);
+  const slot = draft.slot && isSlotForSelection(selection, draft.slot) ? draft.slot : undefined;
+  const booking: Booking = {
+    business,
+    selection,
+    draft: { ...draft, items: toServiceChoices(selection), slot },
+    updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
+    resetDraft: () =>
+      setDraft(({ phone, verification }) => ({ ...createDraft(), phone, verification })),
+  };
+
+  return (
+    <ProfileContext value={business.profile}>
+      <BookingContext value={booking}>
+        <Switch>
+          <Route path="/" component={ServicesStep} />
+          <Route component={LaterSteps} />
+        </Switch>
+      </BookingContext>
+    </ProfileContext>
+  );
+}

@@ -1,0 +1,4 @@
+.picker {
+  display: grid;
+  gap: 6px;
+}

@@ -1,0 +1,20 @@
+import useSWR, { type SWRResponse } from 'swr';
+
+import type { ApiError } from '@/api/api-error';
+import { listVerifiedClients } from '@/api/booking-api';
+import type { VerifiedClient } from '@/api/generated/schema';
+
+import { useBooking } from './use-booking';
+
+/** Loads the verified phone's clients, and forgets a verification that has expired. */
+export function useVerifiedClients(): SWRResponse<VerifiedClient[], ApiError> {
+  const { draft, updateDraft } = useBooking();
+  const key = draft.verification && { clientsOf: draft.verification.token };
+  return useSWR(key, ({ clientsOf }) => listVerifiedClients(clientsOf), {
+    onError(error: ApiError) {
+      if (error.code === 'unauthenticated') {
+        updateDraft({ verification: undefined, interruption: 'verificationExpired' });
+      }
+    },
+  });
+}

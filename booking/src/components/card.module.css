@@ -1,0 +1,32 @@
+.card {
+  display: grid;
+  gap: var(--space-gap);
+  padding: var(--space-card);
+  border-radius: var(--radius-card);
+  background: var(--color-surface);
+  box-shadow: var(--shadow-card);
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: var(--space-gap);
+
+  & + & {
+    padding-top: var(--space-gap);
+    border-top: 1px solid var(--color-surface-muted);
+  }
+}
+
+.text {
+  display: grid;
+  flex: 1;
+  white-space: pre-line;
+}
+
+.value {
+  display: flex;
+  flex: none;
+  gap: var(--space-small);
+  font-weight: 600;
+}

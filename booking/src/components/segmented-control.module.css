@@ -1,0 +1,38 @@
+.control {
+  display: flex;
+  flex-wrap: wrap;
+  padding: 3px;
+  border-radius: var(--radius-card);
+  background: var(--color-surface-muted);
+}
+
+.segment {
+  display: flex;
+  flex: auto;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  min-height: var(--size-touch-target);
+  padding-inline: 10px;
+  border-radius: 10px;
+  color: var(--color-text-on-muted);
+  font-weight: 500;
+
+  &:has(:checked) {
+    background: var(--color-surface);
+    box-shadow: var(--shadow-card);
+    color: var(--color-text);
+    font-weight: 600;
+  }
+}
+
+.badge {
+  flex: none;
+  width: 1.5em;
+  border-radius: var(--radius-pill);
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+  font-size: var(--font-caption);
+  line-height: 1.5;
+  text-align: center;
+}

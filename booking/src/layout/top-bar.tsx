@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ArrowLeft } from 'react-feather';
+import { useTranslation } from 'react-i18next';
+import { useLocation } from 'wouter';
+
+import { ArrowButton } from '@/components/button';
+import { useProfile } from '@/hooks/use-profile';
+
+import { LanguageSwitch } from './language-switch';
+import styles from './top-bar.module.css';
+
+interface TopBarProps {
+  backPath?: string;
+  /** From 0 to 1. */
+  progress?: number;
+}
+
+export function TopBar({ backPath, progress }: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useProfile();
+  const [, navigate] = useLocation();
+  return (
+    <header className={styles.bar}>
+      <div className={styles.back}>
+        {backPath && (
+          <ArrowButton
+            icon={ArrowLeft}
+            label={t('common.back')}
+            onClick={() => navigate(backPath, { replace: true })}
+          />
+        )}
+      </div>
+      <span className={styles.name} dir="auto">
+        {name}
+      </span>
+      <div className={styles.language}>
+        <LanguageSwitch />
+      </div>
+      {progress && (
+        <progress className={styles.progress} value={progress} aria-label={t('common.progress')} />
+      )}
+    </header>
+  );
+}

@@ -1,0 +1,4 @@
+/** Formats 1721 as `28:41`. */
+export function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

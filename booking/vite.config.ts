@@ -1,0 +1,15 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+import { createDesignTokensPlugin } from './plugins/design-tokens.ts';
+import { createSizeLimitPlugin } from './plugins/size-limit.ts';
+
+export default defineConfig({
+  plugins: [react(), createDesignTokensPlugin(), createSizeLimitPlugin(140_000)],
+  resolve: { tsconfigPaths: true },
+  build: {
+    // The server's Content-Security-Policy rejects fonts in data: URLs.
+    assetsInlineLimit: 0,
+    modulePreload: { polyfill: false },
+  },
+});
