@@ -4081,6 +4081,24 @@ components:
           $ref: '#/components/schemas/Appointment'
         photoCount:
           type: integer
+        sale:
+          $ref: '#/components/schemas/HistorySale'
+    HistorySale:
+      type: object
+      description: Needs `register`.
+      required:
+        - totalAgorot
+        - methods
+      properties:
+        totalAgorot:
+          $ref: '#/components/schemas/Agorot'
+        methods:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentMethod'
+        punchCardVisit:
+          type: integer
+          description: 'Which visit of a punch card this was, from 1.'
     HistoryPage:
       type: object
       required:

@@ -2,6 +2,7 @@ CREATE TABLE clients (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     business_id uuid NOT NULL REFERENCES businesses,
     name text NOT NULL,
+    search_name text NOT NULL GENERATED ALWAYS AS (lower(name)) STORED,
     -- E.164. A family can share one.
     phone text,
     birthday date,
@@ -21,6 +22,6 @@ CREATE TABLE clients (
     UNIQUE (business_id, id),
     FOREIGN KEY (business_id, created_by_staff_id) REFERENCES staff_members (business_id, id)
 );
-CREATE INDEX ON clients (business_id, name, id) WHERE deleted_at IS NULL;
+CREATE INDEX ON clients (business_id, search_name, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON clients (phone, business_id);
-CREATE INDEX ON clients USING gin (business_id, name gin_trgm_ops);
+CREATE INDEX ON clients (business_id, search_name, id) WHERE deleted_at IS NOT NULL AND purged_at IS NULL;

@@ -5,6 +5,14 @@ UNION ALL
 SELECT appointment_items.staff_id, appointments.client_id
 FROM appointments JOIN appointment_items ON appointment_items.appointment_id = appointments.id;
 
+-- What a note or a photo says about its appointment.
+CREATE VIEW appointment_labels AS
+SELECT id, starts_at, ARRAY(
+    SELECT services.name FROM appointment_items JOIN services ON services.id = appointment_items.service_id
+    WHERE appointment_items.appointment_id = appointments.id
+    ORDER BY appointment_items.starts_at)::text[] AS service_names
+FROM appointments;
+
 -- One row per file in the media directory.
 CREATE TABLE media_files (
     key text PRIMARY KEY,

@@ -4,6 +4,9 @@ import (
 	"context"
 	"errors"
 
+	"kavua/server/api"
+	"kavua/server/internal/apperror"
+	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/jobs"
@@ -16,6 +19,23 @@ type Service struct {
 
 func NewService(db *database.DB, store *Store) *Service {
 	return &Service{db: db, store: store}
+}
+
+// GetFile opens a file of the actor's business, under the access rule of the client or payment that owns it.
+func (s *Service) GetFile(ctx context.Context, actor auth.Actor, key string) (File, error) {
+	row, err := getFileRow(ctx, s.db.Queries, actor.Business.ID, key)
+	if err != nil {
+		return File{}, err
+	}
+	if Kind(row.Kind) == KindReceipt && !actor.HasPermission(api.PermissionRegister) {
+		return File{}, apperror.ErrForbidden
+	}
+	if row.ClientID != nil {
+		if err := actor.CheckClientAccess(ctx, s.db.Queries, *row.ClientID); err != nil {
+			return File{}, err
+		}
+	}
+	return s.store.openRow(row)
 }
 
 func (s *Service) ListScans() []jobs.Scan {

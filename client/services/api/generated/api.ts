@@ -1813,9 +1813,18 @@ export type ClientFile = {
   formSignedDate?: LocalDate;
   healthAlerts: HealthAlert[];
 };
+export type PaymentMethod =
+  'cash' | 'bit' | 'paybox' | 'transfer' | 'card_terminal' | 'deposit_credit';
+export type HistorySale = {
+  totalAgorot: Agorot;
+  methods: PaymentMethod[];
+  /** Which visit of a punch card this was, from 1. */
+  punchCardVisit?: number;
+};
 export type HistoryEntry = {
   appointment: Appointment;
   photoCount: number;
+  sale?: HistorySale;
 };
 export type HistoryPage = {
   entries: HistoryEntry[];
@@ -1832,8 +1841,6 @@ export type PaymentLine = {
   /** Set on a redemption: which visit of the card it is, from 1. */
   punchCardVisit?: number;
 };
-export type PaymentMethod =
-  'cash' | 'bit' | 'paybox' | 'transfer' | 'card_terminal' | 'deposit_credit';
 export type PositiveAgorot = number;
 export type PaymentReference = string;
 export type Tender = {
