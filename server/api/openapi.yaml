@@ -2833,8 +2833,8 @@ paths:
     post:
       operationId: acceptOffer
       description: |
-        A repeat returns a new link to the same appointment. Fails with 409 `offer_ended`,
-        409 `slot_conflict`, 422 `health_form_required` or 403 `client_blocked`.
+        A repeat returns a new link to the same appointment. Fails with 409 `offer_ended` or
+        422 `health_form_required`.
       tags:
         - Public
       x-access-level: public
@@ -4575,7 +4575,7 @@ components:
           type: string
         placeholders:
           type: array
-          description: The names that `body` can hold in braces, in the template's language.
+          description: What `body` can hold, with braces, in the template's language.
           items:
             type: string
     MessagePreview:

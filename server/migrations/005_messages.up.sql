@@ -47,5 +47,15 @@ ALTER TABLE appointments ADD COLUMN reminded_scheduled_at timestamptz;
 CREATE INDEX appointments_awaiting_reminder_idx ON appointments (business_id, starts_at)
     WHERE status IN ('booked', 'confirmed') AND reminded_scheduled_at IS DISTINCT FROM scheduled_at;
 
--- The last local date whose birthday greetings were queued.
-ALTER TABLE businesses ADD COLUMN greetings_queued_on date;
+-- Returns NULL for an appointment scheduled in its last two hours, which its confirmation covers.
+CREATE FUNCTION get_reminder_time(starts_at timestamptz, scheduled_at timestamptz, lead_hours int)
+RETURNS timestamptz LANGUAGE sql STABLE AS $$
+    SELECT CASE
+        WHEN scheduled_at < starts_at - make_interval(hours => lead_hours) THEN starts_at - make_interval(hours => lead_hours)
+        WHEN scheduled_at < starts_at - interval '2 hours' THEN starts_at - interval '2 hours'
+    END
+$$;
+
+-- When the birthday scan next visits the business.
+ALTER TABLE businesses ADD COLUMN next_greeting_at timestamptz NOT NULL DEFAULT 'epoch';
+CREATE INDEX ON businesses (next_greeting_at) WHERE birthday_on;

@@ -9,7 +9,8 @@ CREATE TABLE waitlist_entries (
     staff_id uuid,
     date_from date NOT NULL,
     date_to date NOT NULL CHECK (date_to >= date_from),
-    -- The end of date_to in the business's time zone.
+    -- The start of date_from and the end of date_to in the business's time zone.
+    starts_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL,
     status text NOT NULL DEFAULT 'waiting' CHECK (status IN ('waiting', 'offered', 'booked', 'expired', 'removed')),
     created_at timestamptz NOT NULL,

@@ -87,7 +87,7 @@ components:
         defaultBody: { type: string }
         placeholders:
           type: array
-          description: The names that `body` can hold in braces, in the template's language.
+          description: What `body` can hold, with braces, in the template's language.
           items: { type: string }
     MessagePreview:
       type: object

@@ -2,13 +2,17 @@ package messaging
 
 import (
 	"context"
+	"regexp"
 
 	"github.com/google/uuid"
 
 	"kavua/server/api"
 )
 
-// Notifier sends one WhatsApp or SMS message. Send must return when ctx ends.
+var providerIDPattern = regexp.MustCompile(`^[[:print:]]{1,500}$`)
+
+// Notifier sends one WhatsApp or SMS message. Send must return when ctx ends. An error means that the
+// same attempt may succeed later; the status "failed" means that it never will.
 type Notifier interface {
 	Send(ctx context.Context, notification Notification) (SendResult, error)
 }
@@ -28,6 +32,11 @@ type Notification struct {
 type SendResult struct {
 	ProviderID string
 	Status     api.MessageStatus
+}
+
+// IsValidProviderID reports whether a provider's ID for a message or reply can be stored and indexed.
+func IsValidProviderID(providerID string) bool {
+	return providerIDPattern.MatchString(providerID)
 }
 
 // Mailer sends one plain-text email. SendEmail must return when ctx ends.

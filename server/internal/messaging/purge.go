@@ -17,3 +17,8 @@ func PurgeClientMessages(ctx context.Context, tx *database.Tx, businessID, clien
 	}
 	return nil
 }
+
+// deleteOldPhoneMessages deletes the rows of codes and invitations, which no screen shows, after a week.
+func (s *Service) deleteOldPhoneMessages(ctx context.Context) error {
+	return s.db.DeleteOldPhoneMessages(ctx, s.db.Now().AddDate(0, 0, -7))
+}

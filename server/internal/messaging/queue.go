@@ -2,18 +2,21 @@ package messaging
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
+	"github.com/samber/lo"
 
 	"kavua/server/api"
-	"kavua/server/internal/auth"
 	"kavua/server/internal/contact"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
-	"kavua/server/internal/i18n"
 	"kavua/server/internal/jobs"
 )
+
+// bulkPriority puts what the scans queue behind the messages that someone is waiting for.
+const bulkPriority = river.PriorityDefault + 1
 
 // ClientMessage is a message to a client about one object.
 type ClientMessage struct {
@@ -24,16 +27,36 @@ type ClientMessage struct {
 	ObjectID uuid.UUID
 	// IsForSeries marks one message that covers this and the following occurrences.
 	IsForSeries bool
+	// DeduplicationKey, if set, is unique across businesses: a second message with it is not queued.
+	DeduplicationKey string
 }
 
-// QueueClientMessage queues message in tx. It does nothing for a client without a phone.
+// QueueClientMessage queues message in tx. It does nothing for a client who is deleted or has no phone,
+// or for marketing to a client who has not opted in.
 func QueueClientMessage(ctx context.Context, tx *database.Tx, business store.Business, message ClientMessage) error {
-	return nil
+	row, err := tx.CreateClientMessage(ctx, store.CreateClientMessageParams{
+		BusinessID: business.ID, ClientID: message.ClientID, Type: string(message.Type), ObjectID: message.ObjectID,
+		IsForSeries: message.IsForSeries, IsMarketing: isMarketing(message.Type),
+		DeduplicationKey: lo.EmptyableToPtr(message.DeduplicationKey), Now: tx.Now,
+	})
+	if database.IsNotFound(err) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("create %s message to client %s: %w", message.Type, message.ClientID, err)
+	}
+	return enqueueSendJob(ctx, tx, row)
 }
 
 // QueueInvitation tells an email address or phone that business has invited it.
 func QueueInvitation(ctx context.Context, tx *database.Tx, business store.Business, address string) error {
-	return nil
+	if contact.IsEmail(address) {
+		return tx.EnqueueJob(ctx, invitationEmailArgs{BusinessID: business.ID, Address: address}, &river.InsertOpts{MaxAttempts: 10})
+	}
+	return queuePhoneMessage(ctx, tx, store.CreatePhoneMessageParams{
+		BusinessID: &business.ID, Phone: address, Language: business.Language,
+		Type: string(api.MessageTypeInvitation), ObjectID: business.ID, CreatedAt: tx.Now,
+	})
 }
 
 // CodeMessage carries a one-time code to an email address or phone.
@@ -45,26 +68,37 @@ type CodeMessage struct {
 	BusinessID *uuid.UUID
 }
 
-func (CodeMessage) Kind() string { return "send_code" }
-
+// QueueCode queues a code on the urgent queue. Its digits are created when it is sent.
 func QueueCode(ctx context.Context, tx *database.Tx, message CodeMessage) error {
-	return tx.EnqueueJob(ctx, message, &river.InsertOpts{Queue: jobs.QueueUrgent, MaxAttempts: 3})
+	if contact.IsEmail(message.Address) {
+		args := codeEmailArgs{CodeID: message.CodeID, Language: message.Language}
+		return tx.EnqueueJob(ctx, args, &river.InsertOpts{Queue: jobs.QueueUrgent, MaxAttempts: 4})
+	}
+	return queuePhoneMessage(ctx, tx, store.CreatePhoneMessageParams{
+		BusinessID: message.BusinessID, Phone: message.Address, Language: message.Language,
+		Type: string(api.MessageTypeOtp), ObjectID: message.CodeID, CreatedAt: tx.Now,
+	})
 }
 
-func (s *Service) sendCode(ctx context.Context, job *river.Job[CodeMessage]) error {
-	code, address, err := auth.IssueCode(ctx, s.db, job.Args.CodeID)
-	if database.IsNotFound(err) {
-		return nil
-	}
+func queuePhoneMessage(ctx context.Context, tx *database.Tx, params store.CreatePhoneMessageParams) error {
+	row, err := tx.CreatePhoneMessage(ctx, params)
 	if err != nil {
-		return err
+		return fmt.Errorf("create %s message: %w", params.Type, err)
 	}
-	ctx, cancel := context.WithTimeout(ctx, s.config.SendTimeout)
-	defer cancel()
-	body := i18n.Translate(job.Args.Language, "message.code.body", i18n.Data{"Code": code})
-	if contact.IsEmail(address) {
-		return s.config.Mailer.SendEmail(ctx, Email{To: address, Subject: i18n.Translate(job.Args.Language, "message.code.subject", nil), Body: body})
+	return enqueueSendJob(ctx, tx, row)
+}
+
+func enqueueSendJob(ctx context.Context, tx *database.Tx, message store.Message) error {
+	var options river.InsertOpts
+	switch api.MessageType(message.Type) {
+	case api.MessageTypeOtp:
+		options.Queue = jobs.QueueUrgent
+	case api.MessageTypeReminder, api.MessageTypeBirthday, api.MessageTypeRebooking:
+		options.Priority = bulkPriority
 	}
-	_, err = s.config.Notifier.Send(ctx, Notification{MessageID: job.Args.CodeID, Channel: api.MessageChannelWhatsapp, To: address, Type: api.MessageTypeOtp, Language: job.Args.Language, Body: body})
-	return err
+	return tx.EnqueueJob(ctx, sendArgs{MessageID: message.ID, Channel: api.MessageChannel(message.Channel)}, &options)
+}
+
+func isMarketing(messageType api.MessageType) bool {
+	return messageType == api.MessageTypeBirthday || messageType == api.MessageTypeRebooking
 }

@@ -33,9 +33,16 @@ func NewService(db *database.DB, config Config) *Service {
 }
 
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	river.AddWorker(workers, river.WorkFunc(s.sendCode))
+	river.AddWorker(workers, river.WorkFunc(s.sendMessage))
+	river.AddWorker(workers, river.WorkFunc(s.sendCodeEmail))
+	river.AddWorker(workers, river.WorkFunc(s.sendInvitationEmail))
 }
 
 func (s *Service) ListScans() []jobs.Scan {
-	return nil
+	return []jobs.Scan{
+		{Name: "queue_reminders", Run: s.queueReminders},
+		{Name: "queue_greetings", Run: s.queueGreetings},
+		{Name: "queue_message_retries", Run: s.queueRetries},
+		{Name: "delete_old_phone_messages", Run: s.deleteOldPhoneMessages},
+	}
 }

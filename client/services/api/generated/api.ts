@@ -2013,7 +2013,7 @@ export type MessageTemplate = {
   language: Language;
   body: string;
   defaultBody: string;
-  /** The names that `body` can hold in braces, in the template's language. */
+  /** What `body` can hold, with braces, in the template's language. */
   placeholders: string[];
 };
 export type MessageTemplateInput = {

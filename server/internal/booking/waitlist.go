@@ -1,0 +1,63 @@
+package booking
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"kavua/server/api"
+	"kavua/server/internal/appointment"
+	"kavua/server/internal/auth"
+	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+	"kavua/server/internal/link"
+	"kavua/server/internal/waitlist"
+)
+
+// JoinWaitlist adds the visitor's client to the waitlist, and creates the client if the name is new.
+func (s *Service) JoinWaitlist(ctx context.Context, visitor auth.VerifiedPhone, language api.Language, input api.PublicWaitlistInput) error {
+	return s.runForBusiness(ctx, visitor.Business.ID, func(tx *database.Tx, business store.Business) error {
+		client, err := resolveOnlineClient(ctx, tx, visitor, input.Client, language)
+		if err != nil {
+			return err
+		}
+		return waitlist.AddEntry(ctx, tx, business, client, input.Request)
+	})
+}
+
+// AcceptOffer books the slot of a pending offer under the online booking rules, and returns a new manage
+// link. A repeat returns another link to the same appointment.
+func (s *Service) AcceptOffer(ctx context.Context, token string, language api.Language, input api.OfferAcceptanceInput) (api.PublicBookingResult, error) {
+	resolved, err := link.Resolve(ctx, s.db, token, api.LinkKindWaitlistOffer)
+	if err != nil {
+		return api.PublicBookingResult{}, err
+	}
+	appointmentID, err := database.QueryInTx(ctx, s.db, func(tx *database.Tx) (*uuid.UUID, error) {
+		offer, err := waitlist.GetOfferForUpdate(ctx, tx, resolved)
+		if err != nil || api.OfferStatus(offer.Status) != api.OfferStatusPending {
+			return offer.AppointmentID, err // Commits, to store an end that the reconciliation has just found.
+		}
+		client, err := tx.GetClient(ctx, store.GetClientParams{BusinessID: offer.BusinessID, ID: offer.ClientID})
+		if err != nil {
+			return nil, fmt.Errorf("get client %s: %w", offer.ClientID, err)
+		}
+		created, err := s.bookOnline(ctx, tx, resolved.Business, onlineBooking{
+			client: client, choices: []api.ServiceChoice{{ServiceID: offer.Service.ID, StaffID: &offer.StaffID}},
+			start: offer.StartsAt, form: input.Form, language: language,
+		})
+		return &created.ID, err
+	})
+	if err != nil {
+		return api.PublicBookingResult{}, err
+	}
+	if appointmentID == nil {
+		return api.PublicBookingResult{}, waitlist.ErrOfferEnded
+	}
+	booked, err := appointment.Get(ctx, s.db.Queries, resolved.Business, *appointmentID)
+	if err != nil {
+		return api.PublicBookingResult{}, err
+	}
+	manageToken, err := link.Issue(ctx, s.db.Queries, getManageLinkTarget(resolved.Business, booked))
+	return api.PublicBookingResult{LinkToken: manageToken}, err
+}
