@@ -2,7 +2,16 @@
 package report
 
 import (
+	"context"
+	"fmt"
+
+	"golang.org/x/sync/errgroup"
+
+	"kavua/server/api"
+	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
+	"kavua/server/internal/localtime"
 )
 
 type Service struct {
@@ -11,4 +20,40 @@ type Service struct {
 
 func NewService(db *database.DB) *Service {
 	return &Service{db: db}
+}
+
+// GetReport runs four queries, whatever the length of the period.
+func (s *Service) GetReport(ctx context.Context, actor auth.Actor, language api.Language, period Period) (api.Report, error) {
+	if err := period.validate(); err != nil {
+		return api.Report{}, err
+	}
+	business := actor.Business
+	rangeStart, rangeEnd := localtime.GetBounds(period.From, period.To, business.Location())
+
+	var report api.Report
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() (err error) {
+		report.Revenue, err = s.sumRevenue(ctx, business, language, period)
+		return err
+	})
+	group.Go(func() error {
+		statusCounts, err := s.db.CountAppointmentsByStatus(ctx, store.CountAppointmentsByStatusParams{BusinessID: business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd})
+		if err != nil {
+			return fmt.Errorf("count appointments: %w", err)
+		}
+		clients, err := s.db.CountVisitingClients(ctx, store.CountVisitingClientsParams{BusinessID: business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd, Now: s.db.Now()})
+		if err != nil {
+			return fmt.Errorf("count clients: %w", err)
+		}
+		report.AppointmentsByStatus = database.MapRows(statusCounts, func(row store.CountAppointmentsByStatusRow) api.StatusCount {
+			return api.StatusCount{Status: row.Status, Count: row.Count}
+		})
+		report.ReturningClientCount = clients.ReturningClientCount
+		report.NewClientCount = clients.ClientCount - clients.ReturningClientCount
+		return nil
+	})
+	if err := group.Wait(); err != nil {
+		return api.Report{}, err
+	}
+	return report, nil
 }

@@ -10,6 +10,7 @@ export const addTagTypes = [
   'Waitlist',
   'Messages',
   'Products',
+  'Exports',
   'Roles',
   'Services',
 ] as const;
@@ -724,6 +725,26 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/payments/${queryArg.id}/receipt-messages`, method: 'POST' }),
         invalidatesTags: ['Payments', 'Messages'],
       }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Payments', 'Appointments'],
+      }),
+      exportPayments: build.query<ExportPaymentsApiResponse, ExportPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/payments`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Exports'],
+      }),
       listRoles: build.query<ListRolesApiResponse, ListRolesApiArg>({
         query: () => ({ url: `/roles` }),
         providesTags: ['Roles'],
@@ -1327,6 +1348,20 @@ export type IssueReceiptFileApiArg = {
 export type SendReceiptApiResponse = unknown;
 export type SendReceiptApiArg = {
   id: Id;
+};
+export type GetReportApiResponse =
+  /** status 200 The figures of a range of at most 5 years. */ Report;
+export type GetReportApiArg = {
+  from: LocalDate;
+  /** Inclusive. */
+  to: LocalDate;
+};
+export type ExportPaymentsApiResponse =
+  /** status 200 A spreadsheet with one row per receipt or credit note of a range of at most 5 years. */ Blob;
+export type ExportPaymentsApiArg = {
+  from: LocalDate;
+  /** Inclusive. */
+  to: LocalDate;
 };
 export type ListRolesApiResponse = /** status 200 The roles in creation order. */ Role[];
 export type ListRolesApiArg = void;
@@ -2157,6 +2192,42 @@ export type ReceiptFile = {
   path: string;
   isOriginal: boolean;
 };
+export type PeriodRevenue = {
+  from: LocalDate;
+  to: LocalDate;
+  receivedAgorot: number;
+};
+export type DayRevenue = {
+  date: LocalDate;
+  receivedAgorot: number;
+};
+export type NamedRevenue = {
+  name: string;
+  receivedAgorot: number;
+};
+export type Revenue = {
+  receivedAgorot: number;
+  previousPeriod: PeriodRevenue;
+  /** Every date of the range. */
+  byDay: DayRevenue[];
+  byMethod: MethodTotal[];
+  byStaff: NamedRevenue[];
+  /** A punch card counts toward its service. All products share one entry. */
+  byService: NamedRevenue[];
+};
+export type StatusCount = {
+  status: AppointmentStatus;
+  count: number;
+};
+export type Report = {
+  revenue: Revenue;
+  /** Counts the appointments that start in the range, without expired holds. */
+  appointmentsByStatus: StatusCount[];
+  /** Clients whose first visit is in the range. */
+  newClientCount: number;
+  /** Clients with a visit in the range and one before it. */
+  returningClientCount: number;
+};
 export type RoleKind = 'owner' | 'receptionist' | 'staff' | 'custom';
 export type Role = {
   id: Id;
@@ -2407,6 +2478,10 @@ export const {
   useLazyGetReceiptCopyQuery,
   useIssueReceiptFileMutation,
   useSendReceiptMutation,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useExportPaymentsQuery,
+  useLazyExportPaymentsQuery,
   useListRolesQuery,
   useLazyListRolesQuery,
   useCreateRoleMutation,

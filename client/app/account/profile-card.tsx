@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatPhone } from '@kavua/common/format-contact';
+import { Avatar, Badge, Card, Column, IconCircle, Row, Text } from '@/components';
+import { useSession } from '@/hooks';
+
+const avatarSize = 56;
+
+export function ProfileCard(): ReactNode {
+  const { t } = useTranslation();
+  const { user, membership } = useSession();
+
+  return (
+    <Card>
+      <Row>
+        {membership ? (
+          <Avatar name={membership.staffName} tone="success" size={avatarSize} />
+        ) : (
+          <IconCircle name="user" tone="success" size={avatarSize} />
+        )}
+        <Column gap={0} align="flex-start" isFlexible>
+          {membership && <Text preset="heading">{membership.staffName}</Text>}
+          <Text color="textSecondary">{user.phone ? formatPhone(user.phone) : user.email}</Text>
+        </Column>
+        {user.isVerified && <Badge tone="success" icon="check" label={t('account.verified')} />}
+      </Row>
+    </Card>
+  );
+}
