@@ -1,4 +1,70 @@
 import type { forms as en } from '../en/forms';
 import type { Translation } from '../translation';
 
-export const forms: Translation<typeof en> = {};
+export const forms: Translation<typeof en> = {
+  title: 'הצהרת בריאות',
+  signHere: 'חתימה כאן',
+  sendLink: 'שליחת קישור',
+  linkSent: 'הקישור בדרך',
+  yes: 'כן',
+  no: 'לא',
+  status: {
+    missing: 'אין הצהרת בריאות.',
+    outdated: 'השאלות השתנו מאז החתימה האחרונה.',
+  },
+  alert: {
+    title: 'בהצהרת הבריאות יש תשובה שדורשת תשומת לב.',
+    required: 'לטיפול הזה נדרשת הצהרה עדכנית.',
+    declaredOn: 'לפי הצהרה מ־{{date}}.',
+  },
+  list: {
+    empty: 'עדיין אין טפסים חתומים',
+    emptyHint: 'אפשר לחתום במכשיר הזה או לשלוח קישור לטלפון.',
+    current: 'בתוקף',
+    allNo: 'התשובה לכל השאלות: ״לא״',
+    renew: 'משהו השתנה?',
+  },
+  viewer: {
+    share: 'שיתוף ה־PDF',
+  },
+  sign: {
+    details: 'אפשר לפרט',
+    detailsLabel: 'פירוט: {{question}}',
+    answerLabel: '{{answer}}: {{question}}',
+    unanswered: 'יש לבחור כן או לא',
+    incomplete: 'יש לענות על כל השאלות ולחתום',
+    draw: 'חתימה עם האצבע',
+    pad: 'אזור החתימה',
+    typedName: 'שם מלא במקום חתימה',
+    typeInstead: 'להקליד את השם במקום',
+    drawInstead: 'לחתום עם האצבע במקום',
+    unsigned: 'חסרה חתימה',
+    submit: 'חתימה ושמירה',
+    doneTitle: 'תודה, {{name}}',
+    doneMessage: 'ההצהרה נשמרה. אפשר להחזיר את המכשיר לצוות.',
+  },
+  editor: {
+    intro: 'על השאלות האלה עונים לפני טיפול שדורש הצהרה. תשובת ״כן״ לשאלה מסומנת מציגה התראה.',
+    add: 'הוספת שאלה',
+    new: 'שאלה חדשה',
+    edit: 'עריכת השאלה',
+    remove: 'הסרת השאלה',
+    moveUp: 'להעביר למעלה: {{question}}',
+    text: {
+      en: 'השאלה באנגלית',
+      he: 'השאלה בעברית',
+    },
+    textHint: 'אם משאירים ריק, תוצג השפה השנייה.',
+    flagged: 'התראה בתשובת ״כן״',
+    flaggedHint: 'מופיעה בתור ובתיק הלקוח',
+    alertNamed: 'התראה: {{label}}',
+    alertLabel: {
+      en: 'ההתראה באנגלית',
+      he: 'ההתראה בעברית',
+    },
+    requiredFor: 'נדרשת בטיפולים',
+    noServices: 'עדיין באף טיפול. מפעילים את זה בפרטי הטיפול.',
+    saveTitle: 'לשמור את השאלות החדשות?',
+    saveMessage: 'כל הלקוחות יתבקשו לחתום מחדש. טפסים שכבר נחתמו נשארים כמו שהם.',
+  },
+};
