@@ -32,7 +32,7 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactNo
         )}
         {groups.map(({ category, tone, services }) => (
           <Fragment key={category}>
-            <SectionHeader title={category || t('services.uncategorized')} />
+            {groups.length > 1 && <SectionHeader title={category || t('services.uncategorized')} />}
             <ListCard>
               {services.map((service) => (
                 <ServiceRow

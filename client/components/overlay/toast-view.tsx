@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -13,6 +14,9 @@ import type { ToastRequest } from './overlay-context';
 
 const shortDurationMs = 3000;
 const longDurationMs = 6000;
+
+// Keeps the toast above a tab bar or a footer.
+const footerClearance = 88;
 
 function ToastCard({ kind, message, onUndo, onHide }: ToastRequest): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +51,8 @@ const toastConfig: ToastConfig = {
 
 export function ToastView({ toast }: { toast: ToastRequest }): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance covers iOS only.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
   useEffect(() => {
     const visibilityTime =
@@ -54,7 +60,14 @@ export function ToastView({ toast }: { toast: ToastRequest }): ReactNode {
     Toast.show({ type: 'card', props: toast, visibilityTime, onHide: toast.onHide });
   }, [toast]);
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.tiny} />;
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + footerClearance}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

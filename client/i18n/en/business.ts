@@ -21,6 +21,7 @@ export const business = {
     change: 'Change',
     saved: 'Logo updated',
     removed: 'Logo removed',
+    remove: 'Remove logo',
     removeTitle: 'Remove the logo?',
     removeMessage: 'Your booking page will show your initials instead.',
   },

@@ -24,6 +24,7 @@ export const business: Translation<typeof en> = {
     change: 'החלפה',
     saved: 'הלוגו עודכן',
     removed: 'הלוגו הוסר',
+    remove: 'הסרת הלוגו',
     removeTitle: 'להסיר את הלוגו?',
     removeMessage: 'בדף קביעת התור יופיעו ראשי התיבות של העסק.',
   },

@@ -20,13 +20,26 @@
       * {
         scrollbar-width: none;
       }
-      /* react-native-web ignores `thumbColor` while a switch is on, and never mirrors the thumb. */
-      div:has(+ input[role='switch']) {
-        background-color: white !important;
-      }
-      [dir='rtl'] div:has(> input[role='switch']) {
-        direction: ltr;
-        transform: scaleX(-1);
+      /* Draws react-native-web's switch as a phone does, mirrored in Hebrew. */
+      div:has(> input[role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+        > div:nth-child(1) {
+          height: 100%;
+          border-radius: 14px !important;
+        }
+        > div:nth-child(2) {
+          inset-inline: 2px auto !important;
+          top: 2px;
+          width: 24px !important;
+          height: 24px !important;
+          margin: 0 !important;
+          background-color: white !important;
+          box-shadow: none;
+        }
+        &:has(:checked) > div:nth-child(2) {
+          inset-inline: 22px auto !important;
+        }
       }
     </style>
   </head>

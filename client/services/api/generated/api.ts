@@ -189,6 +189,14 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/slots`, method: 'POST', body: queryArg.staffSlotQuery }),
         providesTags: ['Appointments'],
       }),
+      uploadLogo: build.mutation<UploadLogoApiResponse, UploadLogoApiArg>({
+        query: (queryArg) => ({ url: `/business/logo`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Business'],
+      }),
+      deleteLogo: build.mutation<DeleteLogoApiResponse, DeleteLogoApiArg>({
+        query: () => ({ url: `/business/logo`, method: 'DELETE' }),
+        invalidatesTags: ['Business'],
+      }),
       createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
         query: (queryArg) => ({
           url: `/businesses`,
@@ -985,6 +993,14 @@ export type ListSlotsApiResponse = /** status 200 The date's slots in time order
 export type ListSlotsApiArg = {
   staffSlotQuery: StaffSlotQuery;
 };
+export type UploadLogoApiResponse = /** status 200 The updated business. */ Business;
+export type UploadLogoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteLogoApiResponse = /** status 200 The updated business. */ Business;
+export type DeleteLogoApiArg = void;
 export type CreateBusinessApiResponse = /** status 201 The new business. */ Business;
 export type CreateBusinessApiArg = {
   newBusinessInput: NewBusinessInput;
@@ -2377,6 +2393,8 @@ export const {
   useLazyGetSessionQuery,
   useListSlotsQuery,
   useLazyListSlotsQuery,
+  useUploadLogoMutation,
+  useDeleteLogoMutation,
   useCreateBusinessMutation,
   useSuggestSlugQuery,
   useLazySuggestSlugQuery,

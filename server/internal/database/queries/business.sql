@@ -10,7 +10,7 @@ SELECT * FROM businesses WHERE id = $1;
 SELECT FROM businesses WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: GetBusinessBySlug :one
-SELECT * FROM businesses WHERE slug = lower(@slug::text);
+SELECT * FROM businesses WHERE slug = lower(@slug::text) AND closed_at IS NULL;
 
 -- name: ListSlugsWithPrefix :many
 SELECT slug FROM businesses WHERE starts_with(slug, @prefix::text);
@@ -37,3 +37,9 @@ DELETE FROM working_hours WHERE business_id = $1 AND staff_id IS NOT DISTINCT FR
 -- name: CreateWorkingHours :copyfrom
 INSERT INTO working_hours (business_id, staff_id, weekday, is_break, start_minute, end_minute)
 VALUES ($1, $2, $3, $4, $5, $6);
+
+-- name: GetLogoKeyForUpdate :one
+SELECT logo_key FROM businesses WHERE id = $1 FOR NO KEY UPDATE;
+
+-- name: UpdateLogoKey :one
+UPDATE businesses SET logo_key = $2 WHERE id = $1 RETURNING *;

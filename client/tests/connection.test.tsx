@@ -1,0 +1,82 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+
+import {
+  createTestBusiness,
+  pressButton,
+  renderApp,
+  setUpTestServer,
+  testPassword,
+  typeText,
+} from './support';
+
+const server = setUpTestServer();
+
+afterEach(() => axios.interceptors.request.clear());
+
+/** Makes requests whose path starts with `pathPrefix` fail without a response. */
+function failRequests(pathPrefix: string, errorCode: string) {
+  axios.interceptors.request.use((config) => {
+    if (config.url?.startsWith(pathPrefix)) throw new AxiosError('request failed', errorCode);
+    return config;
+  });
+}
+
+async function signInWithUnreachableServer() {
+  failRequests('/', AxiosError.ERR_NETWORK);
+  await renderApp({ server });
+  await typeText('Email', 'dana@example.test');
+  await typeText('Password', testPassword);
+  await pressButton('Sign in');
+  return screen.findByRole('alert');
+}
+
+test('an unreachable server counts as offline', async () => {
+  const alert = await signInWithUnreachableServer();
+
+  expect(alert).toHaveTextContent(/You're offline/);
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+});
+
+test('goes online by itself when the server is reachable again', async () => {
+  await signInWithUnreachableServer();
+
+  axios.interceptors.request.clear();
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled());
+});
+
+test('offers Retry after a timeout', async () => {
+  const owner = await createTestBusiness(server);
+  failRequests('/services', AxiosError.ETIMEDOUT);
+  await renderApp({ server, user: owner, route: { name: 'Services' } });
+  await screen.findByText('This is taking too long. Try again.');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  axios.interceptors.request.clear();
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('No services yet, add one.')).toBeOnTheScreen();
+});
+
+test('keeps typed text when a save times out', async () => {
+  const owner = await createTestBusiness(server);
+  failRequests('/business/profile', AxiosError.ETIMEDOUT);
+  await renderApp({ server, user: owner, route: { name: 'BusinessProfile' } });
+  await typeText('Business name', 'Dana Hair');
+
+  await pressButton('Save');
+
+  await screen.findByText('This is taking too long. Try again.');
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Dana Hair');
+});
+
+test('loads the session when the network returns', async () => {
+  const owner = await createTestBusiness(server);
+  const { device } = await renderApp({ server, user: owner, isConnected: false });
+  await screen.findByText("You're offline");
+
+  act(() => device.connectivity.setConnected(true));
+
+  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+});
