@@ -38,6 +38,8 @@ type Config struct {
 	SocketOrigins []string
 	Logger        *slog.Logger
 	Tuning        Tuning
+	// QueryTracer, if set, observes every SQL statement.
+	QueryTracer pgx.QueryTracer
 }
 
 // Tuning holds the costs and intervals that tests lower.
@@ -62,7 +64,7 @@ type App struct {
 
 // New connects to a migrated database. The caller must call Close.
 func New(ctx context.Context, config Config) (*App, error) {
-	db, err := database.Open(ctx, config.DatabaseURL, config.Clock)
+	db, err := database.Open(ctx, config.DatabaseURL, config.Clock, config.QueryTracer)
 	if err != nil {
 		return nil, err
 	}

@@ -26,13 +26,14 @@ type DB struct {
 	jobClient *river.Client[pgx.Tx]
 }
 
-// Open returns a connection pool for databaseURL.
-func Open(ctx context.Context, databaseURL string, clock clock.Clock) (*DB, error) {
+// Open returns a connection pool for databaseURL. tracer can be nil.
+func Open(ctx context.Context, databaseURL string, clock clock.Clock, tracer pgx.QueryTracer) (*DB, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.MaxConns = max(config.MaxConns, minPoolSize)
+	config.ConnConfig.Tracer = tracer
 	// Compiling a plan takes longer than running any of our queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 	pool, err := pgxpool.NewWithConfig(ctx, config)

@@ -5,6 +5,7 @@ export const addTagTypes = [
   'Appointments',
   'Codes',
   'Business',
+  'ClientImports',
   'Clients',
   'Payments',
   'Waitlist',
@@ -289,6 +290,73 @@ const injectedRtkApi = api
       deleteDateHours: build.mutation<DeleteDateHoursApiResponse, DeleteDateHoursApiArg>({
         query: (queryArg) => ({ url: `/date-hours/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['Appointments'],
+      }),
+      analyzeClientFile: build.mutation<AnalyzeClientFileApiResponse, AnalyzeClientFileApiArg>({
+        query: (queryArg) => ({
+          url: `/client-imports/analysis`,
+          method: 'POST',
+          body: queryArg.clientFileUpload,
+          params: {
+            fileName: queryArg.fileName,
+            columns: queryArg.columns,
+            dateOrder: queryArg.dateOrder,
+          },
+        }),
+        invalidatesTags: ['ClientImports'],
+      }),
+      importClientFile: build.mutation<ImportClientFileApiResponse, ImportClientFileApiArg>({
+        query: (queryArg) => ({
+          url: `/client-imports`,
+          method: 'POST',
+          body: queryArg.clientFileUpload,
+          params: {
+            fileName: queryArg.fileName,
+            columns: queryArg.columns,
+            dateOrder: queryArg.dateOrder,
+          },
+        }),
+        invalidatesTags: ['Clients'],
+      }),
+      importContacts: build.mutation<ImportContactsApiResponse, ImportContactsApiArg>({
+        query: (queryArg) => ({
+          url: `/contact-imports`,
+          method: 'POST',
+          body: queryArg.contactImportInput,
+        }),
+        invalidatesTags: ['Clients'],
+      }),
+      getClientsExport: build.query<GetClientsExportApiResponse, GetClientsExportApiArg>({
+        query: () => ({ url: `/exports/clients` }),
+        providesTags: ['Clients'],
+      }),
+      getAppointmentsExport: build.query<
+        GetAppointmentsExportApiResponse,
+        GetAppointmentsExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/appointments`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Appointments'],
+      }),
+      mergeClients: build.mutation<MergeClientsApiResponse, MergeClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/merges`,
+          method: 'POST',
+          body: queryArg.mergeInput,
+        }),
+        invalidatesTags: ['Clients', 'Appointments', 'Payments', 'Waitlist', 'Messages'],
+      }),
+      updateClientBlock: build.mutation<UpdateClientBlockApiResponse, UpdateClientBlockApiArg>({
+        query: (queryArg) => ({
+          url: `/clients/${queryArg.id}/block`,
+          method: 'PUT',
+          body: queryArg.blockInput,
+        }),
+        invalidatesTags: ['Clients'],
       }),
       listTreatmentNotes: build.query<ListTreatmentNotesApiResponse, ListTreatmentNotesApiArg>({
         query: (queryArg) => ({
@@ -1057,6 +1125,51 @@ export type DeleteDateHoursApiResponse = unknown;
 export type DeleteDateHoursApiArg = {
   id: Id;
 };
+export type AnalyzeClientFileApiResponse =
+  /** status 200 What importing the file would do. */ ImportAnalysis;
+export type AnalyzeClientFileApiArg = {
+  /** Its extension gives the format: `.xlsx`, `.vcf`, else CSV. */
+  fileName: string;
+  /** The field of each column, in place of the recognized ones. */
+  columns?: ImportField[];
+  dateOrder?: DateOrder;
+  clientFileUpload: ClientFileUpload;
+};
+export type ImportClientFileApiResponse =
+  /** status 200 How many clients were added, and each skipped row. */ ImportResult;
+export type ImportClientFileApiArg = {
+  /** Its extension gives the format: `.xlsx`, `.vcf`, else CSV. */
+  fileName: string;
+  /** The field of each column, in place of the recognized ones. */
+  columns?: ImportField[];
+  dateOrder?: DateOrder;
+  clientFileUpload: ClientFileUpload;
+};
+export type ImportContactsApiResponse =
+  /** status 200 A skipped row's number is its position in the batch, from 1. */ ImportResult;
+export type ImportContactsApiArg = {
+  contactImportInput: ContactImportInput;
+};
+export type GetClientsExportApiResponse =
+  /** status 200 Every client, in a workbook that `importClientFile` reads back. */ Blob;
+export type GetClientsExportApiArg = void;
+export type GetAppointmentsExportApiResponse =
+  /** status 200 One row per booked service, in a range of at most 5 years. */ Blob;
+export type GetAppointmentsExportApiArg = {
+  from: LocalDate;
+  /** Inclusive. */
+  to: LocalDate;
+};
+export type MergeClientsApiResponse = unknown;
+export type MergeClientsApiArg = {
+  id: Id;
+  mergeInput: MergeInput;
+};
+export type UpdateClientBlockApiResponse = unknown;
+export type UpdateClientBlockApiArg = {
+  id: Id;
+  blockInput: BlockInput;
+};
 export type ListTreatmentNotesApiResponse =
   /** status 200 The client's notes, latest first. */ TreatmentNotePage;
 export type ListTreatmentNotesApiArg = {
@@ -1800,6 +1913,68 @@ export type DateHoursInput = {
 export type DateHours = DateHoursInput & {
   id: Id;
 };
+export type ImportField =
+  'ignored' | 'name' | 'first_name' | 'last_name' | 'phone' | 'birthday' | 'note';
+export type ImportColumn = {
+  /** Empty if the file has no header row. */
+  header: string;
+  /** The column's first value. */
+  sample: string;
+  field: ImportField;
+};
+export type ImportedClient = {
+  name: string;
+  phone?: Phone;
+  birthday?: LocalDate;
+  note?: string;
+};
+export type ImportSkipReason =
+  | 'already_exists'
+  | 'missing_name'
+  | 'unreadable_name'
+  | 'name_too_long'
+  | 'invalid_phone'
+  | 'invalid_birthday';
+export type SkippedRow = {
+  /** As a spreadsheet shows it. */
+  rowNumber: number;
+  name: string;
+  reason: ImportSkipReason;
+  /** The rejected phone or birthday. */
+  value: string;
+};
+export type ImportResult = {
+  addedCount: number;
+  skippedRows: SkippedRow[];
+};
+export type ImportAnalysis = {
+  /** Empty for a vCard file. */
+  columns: ImportColumn[];
+  /** A date that reads in both orders, if the file needs `dateOrder`. */
+  ambiguousDate?: string;
+  /** The first five clients to add. */
+  sampleClients: ImportedClient[];
+  result: ImportResult;
+};
+export type DateOrder = 'day_first' | 'month_first';
+export type ClientFileUpload = {
+  file: Blob;
+};
+export type ContactInput = {
+  name: string;
+  phones: string[];
+  /** `YYYY-MM-DD`, or `--MM-DD` without a year. */
+  birthday?: string;
+};
+export type ContactImportInput = {
+  contacts: ContactInput[];
+};
+export type MergeInput = {
+  duplicateId: Id;
+};
+export type BlockInput = {
+  isBlocked: boolean;
+};
 export type TreatmentNoteBody = string;
 export type AppointmentLabel = {
   id: Id;
@@ -2414,6 +2589,15 @@ export const {
   useLazyListDateHoursQuery,
   useSetDateHoursMutation,
   useDeleteDateHoursMutation,
+  useAnalyzeClientFileMutation,
+  useImportClientFileMutation,
+  useImportContactsMutation,
+  useGetClientsExportQuery,
+  useLazyGetClientsExportQuery,
+  useGetAppointmentsExportQuery,
+  useLazyGetAppointmentsExportQuery,
+  useMergeClientsMutation,
+  useUpdateClientBlockMutation,
   useListTreatmentNotesQuery,
   useLazyListTreatmentNotesQuery,
   useCreateTreatmentNoteMutation,
