@@ -932,6 +932,23 @@ const injectedRtkApi = api
         }),
         providesTags: ['Appointments'],
       }),
+      getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
+        query: () => ({ url: `/today` }),
+        providesTags: ['Appointments', 'Clients', 'Staff', 'Business'],
+      }),
+      listDueClients: build.query<ListDueClientsApiResponse, ListDueClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/due-clients`,
+          params: {
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Appointments', 'Clients', 'Messages'],
+      }),
+      sendRebookingLink: build.mutation<SendRebookingLinkApiResponse, SendRebookingLinkApiArg>({
+        query: (queryArg) => ({ url: `/due-clients/${queryArg.id}/booking-link`, method: 'POST' }),
+        invalidatesTags: ['Messages'],
+      }),
       getWaitlist: build.query<GetWaitlistApiResponse, GetWaitlistApiArg>({
         query: () => ({ url: `/waitlist` }),
         providesTags: ['Waitlist'],
@@ -1572,6 +1589,19 @@ export type ListStaffAppointmentsApiArg = {
   id: Id;
   /** Page size; 50 if omitted. */
   limit?: number;
+};
+export type GetTodayApiResponse =
+  /** status 200 The current day on the calendars that the caller can see. */ TodaySummary;
+export type GetTodayApiArg = void;
+export type ListDueClientsApiResponse =
+  /** status 200 The due clients, latest visit first. */ DueClientList;
+export type ListDueClientsApiArg = {
+  /** Page size; 50 if omitted. */
+  limit?: number;
+};
+export type SendRebookingLinkApiResponse = unknown;
+export type SendRebookingLinkApiArg = {
+  id: Id;
 };
 export type GetWaitlistApiResponse =
   /** status 200 The entries in FIFO order, until a week after their last date. */ Waitlist;
@@ -2497,6 +2527,52 @@ export type StaffAppointments = {
   appointments: Appointment[];
   totalCount: number;
 };
+export type BookingActivity = {
+  occurredAt: Instant;
+  appointment: Appointment;
+};
+export type WaitlistRefills = {
+  bookingCount: number;
+  /** Needs `reports`. */
+  valueAgorot?: number;
+};
+export type OnboardingChecklist = {
+  hasClient: boolean;
+  hasAppointment: boolean;
+  hasOnlineBooking: boolean;
+};
+export type TodaySummary = {
+  date: LocalDate;
+  /** Excludes cancellations and no-shows. */
+  appointmentCount: number;
+  /** Appointments that are neither over nor charged. */
+  remainingCount: number;
+  /** The price of the counted appointments. Needs `reports`. */
+  expectedRevenueAgorot?: number;
+  /** The occupied share of the working hours. */
+  bookedPercent: number;
+  /** The next five whose client has not arrived. */
+  nextAppointments: Appointment[];
+  /** Remaining appointments with a health alert or a missing form. */
+  healthAppointments: Appointment[];
+  /** The latest five events of the last three days. */
+  recentActivity: BookingActivity[];
+  waitlistRefills?: WaitlistRefills;
+  checklist?: OnboardingChecklist;
+};
+export type RebookingLinkStatus = 'unavailable' | 'unsent' | 'sent';
+export type DueClient = {
+  clientId: Id;
+  clientName: string;
+  lastVisitDate: LocalDate;
+  usualIntervalDays: number;
+  linkStatus: RebookingLinkStatus;
+};
+export type DueClientList = {
+  clients: DueClient[];
+  /** Whether a higher `limit` lists more. */
+  hasMore: boolean;
+};
 export type WaitlistEntryStatus = 'waiting' | 'offered' | 'booked' | 'expired';
 export type OfferStatus = 'pending' | 'accepted' | 'declined' | 'expired' | 'withdrawn';
 export type WaitlistOffer = {
@@ -2707,6 +2783,11 @@ export const {
   useUpdateStaffServicesMutation,
   useListStaffAppointmentsQuery,
   useLazyListStaffAppointmentsQuery,
+  useGetTodayQuery,
+  useLazyGetTodayQuery,
+  useListDueClientsQuery,
+  useLazyListDueClientsQuery,
+  useSendRebookingLinkMutation,
   useGetWaitlistQuery,
   useLazyGetWaitlistQuery,
   useCreateWaitlistEntryMutation,
