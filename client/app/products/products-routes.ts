@@ -1,9 +1,11 @@
 import type { FlowRoutes } from '@/navigation/flow-routes';
 
+import { ProductsScreen } from './products-screen';
+
 export type ProductsParamList = {
   Products: undefined;
 };
 
 export const productsRoutes: FlowRoutes = {
-  screens: [],
+  screens: [{ name: 'Products', component: ProductsScreen, permission: 'settings' }],
 };

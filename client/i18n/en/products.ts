@@ -1,1 +1,30 @@
-export const products = {} as const;
+export const products = {
+  title: 'Products and punch cards',
+  name: 'Name',
+  price: 'Price',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'It can no longer be sold. Past sales and clients’ cards stay as they are.',
+  deleted: 'Deleted',
+  product: {
+    tab: 'Products',
+    add: 'Add a product',
+    edit: 'Edit product',
+    empty: 'No products yet, add one.',
+    emptyHint: 'Shampoo, oil, anything on your shelf. Add it to a sale in two taps.',
+  },
+  package: {
+    tab: 'Punch cards',
+    add: 'Add a punch card',
+    edit: 'Edit punch card',
+    empty: 'No punch cards yet, add one.',
+    emptyHint: 'Clients pay for several visits up front, and Kavua does the counting.',
+    service: 'Service',
+    visitCount: 'Visits',
+    validity: 'Valid for',
+    noExpiry: 'No expiry',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    visits: '{{visitCount}} visits',
+    perVisit: '{{amount}} a visit, instead of {{regularAmount}}',
+  },
+} as const;

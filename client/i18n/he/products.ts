@@ -1,4 +1,34 @@
 import type { products as en } from '../en/products';
 import type { Translation } from '../translation';
 
-export const products: Translation<typeof en> = {};
+export const products: Translation<typeof en> = {
+  title: 'מוצרים וכרטיסיות',
+  name: 'שם',
+  price: 'מחיר',
+  deleteTitle: 'למחוק את ״{{name}}״?',
+  deleteMessage: 'לא יהיה אפשר למכור את זה יותר. מכירות קודמות וכרטיסיות של לקוחות נשארות.',
+  deleted: 'נמחק',
+  product: {
+    tab: 'מוצרים',
+    add: 'הוספת מוצר',
+    edit: 'עריכת מוצר',
+    empty: 'עוד אין מוצרים, הוסיפו אחד.',
+    emptyHint: 'שמפו, שמן, כל מה שעל המדף. מוסיפים לחשבון בשתי לחיצות.',
+  },
+  package: {
+    tab: 'כרטיסיות',
+    add: 'הוספת כרטיסייה',
+    edit: 'עריכת כרטיסייה',
+    empty: 'עוד אין כרטיסיות, הוסיפו אחת.',
+    emptyHint: 'הלקוחות משלמים מראש על כמה ביקורים, והניקוב נעשה לבד.',
+    service: 'טיפול',
+    visitCount: 'ביקורים',
+    validity: 'תוקף',
+    noExpiry: 'ללא הגבלה',
+    months_one: 'חודש',
+    months_two: 'חודשיים',
+    months_other: '{{count}} חודשים',
+    visits: '{{visitCount}} ביקורים',
+    perVisit: '{{amount}} לביקור, במקום {{regularAmount}}',
+  },
+};

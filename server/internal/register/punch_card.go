@@ -10,13 +10,14 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/auth"
+	"kavua/server/internal/client"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 )
 
 // ListPunchCards returns the cards of a client whom actor can see, newest first.
 func (s *Service) ListPunchCards(ctx context.Context, actor auth.Actor, clientID uuid.UUID) ([]api.PunchCard, error) {
-	if _, err := s.db.GetClient(ctx, store.GetClientParams{BusinessID: actor.Business.ID, ID: clientID}); err != nil {
+	if _, err := client.GetAccessible(ctx, s.db.Queries, actor, clientID); err != nil {
 		return nil, err
 	}
 	cards, err := listCards(ctx, s.db.Queries, actor.Business.ID, clientID)

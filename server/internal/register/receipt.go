@@ -73,16 +73,16 @@ func insertReceipt(ctx context.Context, tx *database.Tx, business store.Business
 	if err != nil {
 		return err
 	}
-	client := store.GetReceiptClientRow{Language: business.Language}
+	payer := store.GetReceiptClientRow{Language: business.Language}
 	if payment.ClientID != nil {
-		if client, err = tx.GetReceiptClient(ctx, store.GetReceiptClientParams{BusinessID: business.ID, ID: *payment.ClientID}); err != nil {
+		if payer, err = tx.GetReceiptClient(ctx, store.GetReceiptClientParams{BusinessID: business.ID, ID: *payment.ClientID}); err != nil {
 			return fmt.Errorf("get client %s: %w", payment.ClientID, err)
 		}
 	}
 	err = tx.CreateReceipt(ctx, store.CreateReceiptParams{
 		PaymentID: payment.ID, BusinessID: business.ID, Number: settings.NextReceiptNumber, DocumentType: string(documentType),
 		BusinessName: business.Name, BusinessAddress: business.Address, BusinessPhone: business.Phone, TaxID: settings.TaxID,
-		ClientName: client.Name, Language: client.Language,
+		ClientName: payer.Name, Language: payer.Language,
 		VatBasisPoints: vatBasisPoints, VatAgorot: money.GetIncludedVAT(payment.ReceivedAgorot, vatBasisPoints),
 	})
 	if err != nil {

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormMoneyField, FormTextField } from '@/components';
+import { useZodForm } from '@/hooks';
+import {
+  useCreateProductMutation,
+  useDeleteProductMutation,
+  useUpdateProductMutation,
+  type Product,
+} from '@/services/api/generated/api';
+
+import { CatalogItemSheet, type EditorProps } from './catalog-item-sheet';
+
+export const productSchema = z.object({
+  name: z.string().trim().min(1).max(100),
+  priceAgorot: z.number().nullable().pipe(z.number()),
+});
+
+export function ProductSheet({ item, onClose }: EditorProps<Product>): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(productSchema, item ?? { name: '', priceAgorot: null });
+  const [createProduct] = useCreateProductMutation();
+  const [updateProduct] = useUpdateProductMutation();
+  const [deleteProduct] = useDeleteProductMutation();
+
+  return (
+    <CatalogItemSheet
+      kind="product"
+      item={item}
+      form={form}
+      onSave={(productInput) =>
+        (item
+          ? updateProduct({ id: item.id, productInput })
+          : createProduct({ productInput })
+        ).unwrap()
+      }
+      onDelete={(id) => deleteProduct({ id }).unwrap()}
+      onClose={onClose}
+    >
+      <FormTextField control={form.control} name="name" label={t('products.name')} />
+      <FormMoneyField control={form.control} name="priceAgorot" label={t('products.price')} />
+    </CatalogItemSheet>
+  );
+}

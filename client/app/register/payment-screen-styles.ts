@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.gap },
+  voidedAmount: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '@/components';
+import { useDevice, useRemoteSource, useSubmit } from '@/hooks';
+import { useAppNavigation } from '@/navigation/navigation-hooks';
+import {
+  useIssueReceiptFileMutation,
+  useSendReceiptMutation,
+  type Payment,
+} from '@/services/api/generated/api';
+import { spacing } from '@/theme';
+
+/** View, send and share. Renders nothing for a payment without a receipt. */
+export function ReceiptActions({ payment }: { payment: Payment }): ReactNode {
+  const { id, receipt, canSendReceipt } = payment;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { files } = useDevice();
+  const toRemoteSource = useRemoteSource();
+  const [sendReceipt] = useSendReceiptMutation();
+  const [issueFile] = useIssueReceiptFileMutation();
+
+  const sending = useSubmit(() => sendReceipt({ id }).unwrap(), {
+    successMessage: t('register.receipt.sent'),
+  });
+  const sharing = useSubmit(async (name: string) => {
+    const { path } = await issueFile({ id }).unwrap();
+    await files.shareFile(
+      await files.downloadFile(toRemoteSource(path), { name, mimeType: 'application/pdf' }),
+    );
+  });
+  if (!receipt) return null;
+
+  const buttonProps = {
+    variant: 'secondary',
+    isFlexible: true,
+    requiresConnection: true,
+    style: { paddingHorizontal: spacing.tiny },
+  } as const;
+  return (
+    <Row gap={spacing.small} align="stretch">
+      <Button
+        {...buttonProps}
+        icon="file-text"
+        label={t('register.receipt.view')}
+        onPress={() => navigation.navigate('ReceiptPdf', { paymentId: id })}
+      />
+      {canSendReceipt && (
+        <Button
+          {...buttonProps}
+          icon="send"
+          label={t('register.receipt.send')}
+          isLoading={sending.isSubmitting}
+          onPress={sending.submit}
+        />
+      )}
+      <Button
+        {...buttonProps}
+        icon="share"
+        label={t('common.share')}
+        isLoading={sharing.isSubmitting}
+        onPress={() => sharing.submit(`receipt-${receipt.number}.pdf`)}
+      />
+    </Row>
+  );
+}
