@@ -2,7 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { authRoutes } from '@/app/auth/auth-routes';
-import { newBusinessRoutes, setupRoutes } from '@/app/setup/setup-routes';
+import { noBusinessScreens, unfinishedSetupScreens } from '@/app/setup/setup-routes';
 import { BusinessContext } from '@/hooks/use-business';
 import { SessionContext, useHasPermission } from '@/hooks/use-session';
 import { useGetBusinessQuery, useGetSessionQuery } from '@/services/api/generated/api';
@@ -34,7 +34,7 @@ function SessionNavigator({ initialState }: NavigatorProps): ReactNode {
       {session.membership ? (
         <BusinessNavigator key={session.membership.businessId} initialState={initialState} />
       ) : (
-        <StackNavigator screens={newBusinessRoutes.screens} />
+        <StackNavigator screens={noBusinessScreens} />
       )}
     </SessionContext>
   );
@@ -49,7 +49,7 @@ function BusinessNavigator({ initialState }: NavigatorProps): ReactNode {
   return (
     <BusinessContext value={business}>
       {business.setupStep !== 'done' && canEditSettings ? (
-        <StackNavigator screens={setupRoutes.screens} />
+        <StackNavigator screens={unfinishedSetupScreens} />
       ) : (
         <SignedInNavigator initialState={initialState} />
       )}

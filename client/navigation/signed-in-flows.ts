@@ -13,6 +13,7 @@ import { productsRoutes } from '@/app/products/products-routes';
 import { registerRoutes } from '@/app/register/register-routes';
 import { reportsRoutes } from '@/app/reports/reports-routes';
 import { servicesRoutes } from '@/app/services/services-routes';
+import { setupRoutes } from '@/app/setup/setup-routes';
 import { staffRoutes } from '@/app/staff/staff-routes';
 import { timeOffRoutes } from '@/app/time-off/time-off-routes';
 import { todayRoutes } from '@/app/today/today-routes';
@@ -36,6 +37,7 @@ const flows = [
   productsRoutes,
   reportsRoutes,
   servicesRoutes,
+  setupRoutes,
   staffRoutes,
   timeOffRoutes,
   waitlistRoutes,

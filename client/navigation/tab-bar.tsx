@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,6 +22,7 @@ const tabIcons: Record<TabName, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -28,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View
       role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}
     >
       {state.routes.map((route, index) => {

@@ -46,7 +46,9 @@ describe('profile', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByHintText(/taken/)).toHaveAccessibleName('Link name');
+    expect(await screen.findByHintText(/Another business uses this link/)).toHaveAccessibleName(
+      'Link name',
+    );
   });
 
   test('keeps typed text if the user declines to discard it', async () => {

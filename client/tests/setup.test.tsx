@@ -5,6 +5,7 @@ import type { Service } from '@/services/api/generated/api';
 import {
   createApiClient,
   createTestBusiness,
+  createTestService,
   createTestUser,
   createUniqueEmail,
   pressButton,
@@ -111,4 +112,16 @@ test("suggests services in the clients' language", async () => {
   await renderApp({ server, user: owner, language: 'en' });
 
   expect(await screen.findByText('צבע שורשים')).toBeOnTheScreen();
+});
+
+test('a second business starts Setup without the services of the first', async () => {
+  const owner = await createTestBusiness(server);
+  await createTestService(owner, { name: 'Keratin' });
+  await renderApp({ server, user: owner, route: { name: 'CreateBusiness' } });
+  await pressButton('Nails');
+  await fillBusinessForm('Dana Nails', '050-2345678');
+
+  await continueTo('Gel manicure');
+
+  expect(screen.queryByText('Keratin')).toBeNull();
 });

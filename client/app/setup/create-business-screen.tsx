@@ -6,13 +6,16 @@ import { z } from 'zod';
 
 import { ProfileFields } from '@/app/business/profile-fields';
 import { createProfileSchema } from '@/app/business/profile-schema';
-import { Chip, ChipGrid, FormTextField } from '@/components';
+import { Banner, Chip, ChipGrid, FormTextField } from '@/components';
 import { useDebouncedValue, useLanguage, useSubmit, useZodForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/param-lists';
 import {
+  api,
   useCreateBusinessMutation,
   useSuggestSlugQuery,
   type BusinessProfile,
 } from '@/services/api/generated/api';
+import { useAppDispatch } from '@/store/hooks';
 
 import { StepScreen } from './step-screen';
 
@@ -23,7 +26,12 @@ const ownerSchema = z.object({
   ownerName: z.string().trim().min(1).max(100),
 });
 
-export function CreateBusinessScreen(): ReactNode {
+export function CreateBusinessScreen({
+  navigation,
+  route,
+}: ScreenProps<'CreateBusiness'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const isFirstBusiness = navigation.getState().routes[0].key === route.key;
   const { t } = useTranslation();
   const { language } = useLanguage();
   const form = useZodForm(createProfileSchema(t).and(ownerSchema), {
@@ -50,20 +58,28 @@ export function CreateBusinessScreen(): ReactNode {
     setValue('slug', suggestedSlug, { shouldValidate: true });
   }, [getValues, setValue, suggestedSlug]);
 
-  // The button stays busy after a success, until the refetched session replaces this screen.
-  const [createBusiness, { isSuccess }] = useCreateBusinessMutation();
+  const [createBusiness] = useCreateBusinessMutation();
   const { submit, isSubmitting } = useSubmit(
     ({ kind, ownerName, ...profile }: BusinessProfile & z.infer<typeof ownerSchema>) =>
       createBusiness({ newBusinessInput: { kind, ownerName, profile } }).unwrap(),
-    { form, fieldPrefix: 'profile.' },
+    // The session has moved to the new business, so nothing in the cache applies any longer.
+    { form, fieldPrefix: 'profile.', onSuccess: () => dispatch(api.util.resetApiState()) },
   );
 
   return (
     <StepScreen
       step="business"
-      isSubmitting={isSubmitting || isSuccess}
+      isSubmitting={isSubmitting}
+      onBack={isFirstBusiness ? undefined : () => navigation.goBack()}
       onContinue={form.handleSubmit(submit)}
     >
+      {isFirstBusiness && (
+        <Banner
+          icon="user-plus"
+          message={t('setup.invited')}
+          action={{ label: t('setup.join'), onPress: () => navigation.navigate('JoinBusiness') }}
+        />
+      )}
       <ChipGrid>
         {businessKinds.map((kind) => (
           <Chip

@@ -1,4 +1,5 @@
-import type { FlowRoutes } from '@/navigation/flow-routes';
+import { accountScreens } from '@/app/account/account-routes';
+import type { FlowRoutes, ScreenEntry } from '@/navigation/flow-routes';
 
 import { CreateBusinessScreen } from './create-business-screen';
 import { SetupScreen } from './setup-screen';
@@ -8,10 +9,16 @@ export type SetupParamList = {
   Setup: undefined;
 };
 
-/** For a user who belongs to no business. */
-export const newBusinessRoutes: FlowRoutes = {
+/** A signed-in user can add another business. */
+export const setupRoutes: FlowRoutes = {
   screens: [{ name: 'CreateBusiness', component: CreateBusinessScreen }],
 };
 
-/** For an owner whose business has not finished Setup. */
-export const setupRoutes: FlowRoutes = { screens: [{ name: 'Setup', component: SetupScreen }] };
+/** All that a user who belongs to no business can open. */
+export const noBusinessScreens: ScreenEntry[] = [...setupRoutes.screens, ...accountScreens];
+
+/** All that an owner can open until Setup is finished. */
+export const unfinishedSetupScreens: ScreenEntry[] = [
+  { name: 'Setup', component: SetupScreen },
+  ...noBusinessScreens,
+];

@@ -11,7 +11,7 @@ import {
   ScreenIntro,
   Text,
 } from '@/components';
-import { useAndroidBack, useSignOut } from '@/hooks';
+import { useAndroidBack, useAppNavigation } from '@/hooks';
 
 import { useStyles } from './step-screen-styles';
 
@@ -46,7 +46,7 @@ export function StepScreen({
 }: StepScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const signOut = useSignOut();
+  const navigation = useAppNavigation();
   const stepNumber = steps.indexOf(step) + 1;
   useAndroidBack(onBack);
 
@@ -61,7 +61,13 @@ export function StepScreen({
         <Text preset="label" color="textSecondary" style={styles.stepLabel}>
           {t('setup.progress', { number: String(stepNumber), total: String(steps.length) })}
         </Text>
-        {!onBack && <Button variant="link" isSmall label={t('common.signOut')} onPress={signOut} />}
+        {!onBack && (
+          <IconButton
+            icon="user"
+            label={t('more.items.Account.title')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        )}
       </Row>
       <ProgressBar progress={stepNumber / steps.length} height={4} />
     </Column>

@@ -53,10 +53,12 @@ export function Screen({
   const windowInsets = useSafeAreaInsets();
   // The card frame keeps itself clear of the system bars and the keyboard.
   const insets = isInCardFrame ? { top: 0, bottom: 0, left: 0, right: 0 } : windowInsets;
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = use(BottomTabBarHeightContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  // The keyboard covers this much before it reaches the footer or the content.
+  const keyboardOffset = tabBarHeight ?? insets.bottom;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const columnStyle = !isFullWidth && styles.column;
 
@@ -78,7 +80,7 @@ export function Screen({
         <KeyboardAwareScrollView
           enabled={!isInCardFrame}
           bottomOffset={footerHeight + fieldClearance}
-          extraKeyboardSpace={-bottomInset}
+          extraKeyboardSpace={-keyboardOffset}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
@@ -100,7 +102,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView
           enabled={!isInCardFrame}
-          offset={{ opened: bottomInset }}
+          offset={{ opened: keyboardOffset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
           <View

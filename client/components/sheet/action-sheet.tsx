@@ -7,6 +7,9 @@ import type { IconName } from '../icon';
 import { ListRow } from '../list-row';
 import { Sheet } from './sheet';
 
+// On iOS, a picker or share sheet presented before the modal is gone is dismissed along with it.
+const dismissalDelayMs = 150;
+
 export interface SheetAction {
   label: string;
   onPress: () => void;
@@ -30,7 +33,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
   function runAction(action: SheetAction): void {
     sheetProps.onClose();
-    action.onPress();
+    setTimeout(action.onPress, dismissalDelayMs);
   }
 
   return (

@@ -1,5 +1,7 @@
 export const setup = {
   progress: 'Step {{number}} of {{total}}',
+  invited: 'Invited to a team?',
+  join: 'Join it',
   ownerName: 'Your name',
   noServices: 'Choose at least one service',
   openCalendar: 'Open my calendar',

@@ -3,6 +3,8 @@ import type { Translation } from '../translation';
 
 export const setup: Translation<typeof en> = {
   progress: 'שלב {{number}} מתוך {{total}}',
+  invited: 'הוזמנתם לצוות?',
+  join: 'הצטרפות',
   ownerName: 'השם שלך',
   noServices: 'בחרו לפחות טיפול אחד',
   openCalendar: 'ליומן שלי',

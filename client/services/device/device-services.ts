@@ -2,6 +2,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Contacts } from './contacts';
 import type { DateTimePickers } from './date-time-pickers';
+import type { Documents } from './documents';
 import type { Files } from './files';
 import type { ImagePicker } from './image-picker';
 import type { Locale } from './locale';
@@ -17,6 +18,7 @@ export interface DeviceServices {
   clock: Clock;
   connectivity: Connectivity;
   contacts: Contacts;
+  documents: Documents;
   files: Files;
   imagePicker: ImagePicker;
   locale: Locale;

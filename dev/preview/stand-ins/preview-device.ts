@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '@/services/device/device-services';
 import type { KeyValueStorage } from '@/services/device/storage';
 
+import { createMemoryDocuments } from '../../memory-documents';
 import type { LaunchOptions } from '../launch-options';
 import { previewConnectivity } from './preview-connectivity';
 import { createPreviewContacts } from './preview-contacts';
@@ -32,6 +33,7 @@ export function createPreviewDevice({
     clock: { getTime: () => (now ? Date.parse(now) : Date.now()) },
     connectivity: previewConnectivity,
     contacts: createPreviewContacts(hasPermission),
+    documents: createMemoryDocuments(),
     files: previewFiles,
     imagePicker: createPreviewImagePicker(hasPermission),
     locale: { language, applyDirection },

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '../device-services';
 import { nativeConnectivity } from './native-connectivity';
 import { nativeContacts } from './native-contacts';
+import { nativeDocuments } from './native-documents';
 import { nativeFiles } from './native-files';
 import { nativeImagePicker } from './native-image-picker';
 import { nativeLocale } from './native-locale';
@@ -19,6 +20,7 @@ export const nativeDevice: DeviceServices = {
   clock: { getTime: Date.now },
   connectivity: nativeConnectivity,
   contacts: nativeContacts,
+  documents: nativeDocuments,
   files: nativeFiles,
   imagePicker: nativeImagePicker,
   locale: nativeLocale,

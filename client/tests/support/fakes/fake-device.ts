@@ -4,6 +4,7 @@ import NodeWebSocket from 'ws';
 import type { Language } from '@kavua/common/language';
 import type { DeviceServices } from '@/services/device/device-services';
 
+import { createMemoryDocuments } from '../../../../dev/memory-documents';
 import { testNow } from '../test-server';
 import { createFakeConnectivity } from './fake-connectivity';
 import { createFakeContacts } from './fake-contacts';
@@ -24,6 +25,7 @@ export function createFakeDevice() {
     clock: { getTime: jest.fn(() => Date.parse(testNow)) },
     connectivity: createFakeConnectivity(),
     contacts: createFakeContacts(),
+    documents: createMemoryDocuments(),
     files: createFakeFiles(),
     imagePicker: createFakeImagePicker(),
     locale: { language: 'en' as Language, applyDirection: jest.fn(async () => {}) },
