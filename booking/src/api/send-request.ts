@@ -24,7 +24,7 @@ export function getBearerHeader(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
 }
 
-function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown): ApiError {
   if (!isAxiosError<ErrorBody | undefined>(error)) return createClientError('unexpected');
   if (!error.response) return createClientError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   const body = error.response.data;

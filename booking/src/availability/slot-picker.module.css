@@ -23,4 +23,8 @@
 .stretchedSlots {
   composes: slots;
   grid-template-columns: repeat(auto-fit, minmax(var(--slot-width), 1fr));
+
+  &:has(> :only-child) {
+    grid-template-columns: 1fr 1fr;
+  }
 }

@@ -42,6 +42,7 @@ export function BookingFlow({ slug, embeddedBusiness }: BookingFlowProps): React
   const booking: Booking = {
     business,
     selection,
+    hasRemovedService: selection.length < draft.items.length,
     draft: { ...draft, items: toServiceChoices(selection), slot },
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     resetDraft: () =>

@@ -27,9 +27,9 @@ const stepsByPath: Record<string, ComponentType> = {
 
 /** Every step after the choice of services, as one lazily loaded chunk. */
 export default function LaterSteps(): ReactElement {
-  const { draft } = useBooking();
+  const { draft, hasRemovedService } = useBooking();
   const [path] = useLocation();
   const Step = stepsByPath[path];
-  const redirectPath = getRedirectPath(path, draft);
+  const redirectPath = hasRemovedService ? '/' : getRedirectPath(path, draft);
   return Step && !redirectPath ? <Step /> : <Redirect to={redirectPath ?? '/'} replace />;
 }

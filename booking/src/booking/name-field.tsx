@@ -6,11 +6,12 @@ import { TextField } from '@/components/fields';
 import { useBooking } from './use-booking';
 
 interface NameFieldProps {
+  autoFocus?: boolean;
   isSubmitted: boolean;
   onChange: (name: string) => void;
 }
 
-export function NameField({ isSubmitted, onChange }: NameFieldProps): ReactElement {
+export function NameField({ isSubmitted, ...props }: NameFieldProps): ReactElement {
   const { t } = useTranslation();
   const { name } = useBooking().draft;
   return (
@@ -22,7 +23,7 @@ export function NameField({ isSubmitted, onChange }: NameFieldProps): ReactEleme
       maxLength={100}
       required
       value={name}
-      onChange={onChange}
+      {...props}
     />
   );
 }

@@ -11,6 +11,8 @@ export interface Booking {
   draft: Draft;
   /** The draft's items, with their services. */
   selection: SelectedService[];
+  /** Whether the business has stopped offering a service that the visitor selected. */
+  hasRemovedService: boolean;
   updateDraft: (changes: Partial<Draft>) => void;
   /** Starts a new draft, in which the phone stays verified. */
   resetDraft: () => void;

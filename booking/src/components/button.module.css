@@ -65,6 +65,11 @@
 
 .text {
   padding: 0;
+
+  &:disabled {
+    color: var(--color-text-secondary);
+    opacity: 1;
+  }
 }
 
 .arrow {

@@ -86,15 +86,13 @@
 
   .content {
     grid-area: content;
-    padding: 0 0 var(--space-card);
+    padding: 0 0 var(--space-tiny);
   }
 
   .side {
-    position: static;
     display: grid;
     grid-area: side;
     align-self: start;
-    gap: var(--space-gap);
   }
 
   .footer {
@@ -108,9 +106,10 @@
   }
 
   .actions {
-    padding: 0;
+    margin-inline: -4px;
+    padding: var(--space-gap) 4px var(--space-card);
     border: 0;
-    background: none;
+    background: var(--color-background);
   }
 
   .wide {
@@ -121,8 +120,8 @@
     }
 
     & .side {
-      position: sticky;
       top: 32px;
+      bottom: auto;
     }
 
     & .summary {

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { formatPhone } from '@kavua/common/format-contact';
+import { useState, type ReactElement } from 'react';
+import { User } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
 import type { VerifiedClient } from '@/api/generated/schema';
-import { Card } from '@/components/card';
+import { Button } from '@/components/button';
+import { Card, CardRow } from '@/components/card';
 import { OptionRow } from '@/components/option-row';
 
 import { NameField } from '../name-field';
@@ -21,7 +24,24 @@ export function RecipientPicker({
   isSubmitted,
 }: RecipientPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { updateDraft } = useBooking();
+  const { draft, updateDraft } = useBooking();
+  const [isEditingName, setIsEditingName] = useState(!draft.name.trim());
+
+  if (clients.length === 0 && !isEditingName) {
+    return (
+      <Card>
+        <CardRow
+          icon={User}
+          title={draft.name}
+          subtitle={formatPhone(draft.verification?.phone ?? '')}
+        >
+          <Button variant="text" onClick={() => setIsEditingName(true)}>
+            {t('review.editName')}
+          </Button>
+        </CardRow>
+      </Card>
+    );
+  }
   return (
     <Card>
       {clients.length > 0 && (
@@ -52,6 +72,7 @@ export function RecipientPicker({
       )}
       {!recipient && (
         <NameField
+          autoFocus={clients.length === 0}
           isSubmitted={isSubmitted}
           onChange={(name) => updateDraft({ name, clientId: null })}
         />

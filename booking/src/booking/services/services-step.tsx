@@ -6,6 +6,7 @@ import { useLocation } from 'wouter';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { EmptyState } from '@/components/empty-state';
+import { Notice } from '@/components/notice';
 import { useFormatters } from '@/hooks/use-formatters';
 import { ActionRow, Page } from '@/layout/page';
 
@@ -20,7 +21,7 @@ import { ServiceList } from './service-list';
 
 export function ServicesStep(): ReactElement {
   const { t } = useTranslation();
-  const { business, selection, draft } = useBooking();
+  const { business, selection, draft, hasRemovedService } = useBooking();
 
   if (business.services.length === 0) {
     return (
@@ -41,6 +42,11 @@ export function ServicesStep(): ReactElement {
       aside={<SelectionCard selection={selection} />}
       actions={<SelectionActions />}
     >
+      {hasRemovedService && (
+        <Notice tone="warning" role="alert">
+          {t('services.removed')}
+        </Notice>
+      )}
       {draft.verification && <RebookingCard />}
       <ServiceList />
       {!draft.verification && <RebookingCard />}
@@ -52,17 +58,24 @@ export function ServicesStep(): ReactElement {
 function SelectionActions(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { selection } = useBooking();
+  const { selection, draft, updateDraft } = useBooking();
   const [, navigate] = useLocation();
   const quote = getQuote(selection);
   const isEmpty = selection.length === 0;
   const subtitle = `${formatDuration(quote.durationMinutes)} · ${formatServiceNames(selection)}`;
+
+  function confirmServices(): void {
+    // Stores the items without any service that was removed.
+    updateDraft({ items: draft.items });
+    navigate('/time');
+  }
+
   return (
     <ActionRow
       title={isEmpty ? undefined : formatQuotePrice(quote)}
       subtitle={isEmpty ? t('services.chooseHint') : subtitle}
     >
-      <Button disabled={isEmpty} onClick={() => navigate('/time')}>
+      <Button disabled={isEmpty} onClick={confirmServices}>
         {t('services.chooseTime')}
       </Button>
     </ActionRow>

@@ -83,6 +83,11 @@ export function DetailsStep(): ReactElement {
         />
         {!phoneError && <ErrorNotice error={sendCode.error} />}
       </Form>
+      {!isRebooking && (
+        <div className="narrow-only">
+          <DraftSummary />
+        </div>
+      )}
     </Page>
   );
 }

@@ -49,6 +49,7 @@ export const review = {
   booking: { title: 'Check and book', action: 'Book appointment' },
   waitlist: { title: 'Check and join', action: 'Join the waitlist' },
   recipient: 'Who is it for?',
+  editName: 'Edit name',
   someoneElse: 'Someone else',
   marketingOptIn: 'Send me offers and a birthday greeting from {{business}}',
   deposit:

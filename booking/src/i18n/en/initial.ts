@@ -48,6 +48,7 @@ export const services = {
   openUntil: 'Open today until {{time}}',
   openingHours: 'Opening hours',
   otherCategory: 'Other',
+  removed: 'A service that you chose is no longer available online.',
   services: 'Services',
   visitUs: 'Visit us',
   yourVisit: 'Your visit',

@@ -50,6 +50,7 @@ export const review: typeof en.review & { cancelWindow_two: string } = {
   booking: { title: 'רגע לפני שקובעים', action: 'קביעת התור' },
   waitlist: { title: 'רגע לפני שנרשמים', action: 'הצטרפות לרשימת ההמתנה' },
   recipient: 'למי התור?',
+  editName: 'עריכת השם',
   someoneElse: 'למישהו אחר',
   marketingOptIn: 'אשמח לקבל מבצעים וברכת יום הולדת מאת {{business}}',
   deposit:

@@ -47,6 +47,7 @@ export const services: typeof en.services = {
   openUntil: 'פתוח היום עד {{time}}',
   openingHours: 'שעות פתיחה',
   otherCategory: 'עוד',
+  removed: 'טיפול שבחרת כבר לא זמין לקביעה אונליין.',
   services: 'טיפולים',
   visitUs: 'איפה ומתי',
   yourVisit: 'התור שלך',

@@ -46,14 +46,16 @@ export function DepositPage(props: AppointmentLinkProps): ReactElement {
     holdExpiresAt = appointment.startsAt,
   } = depositQuery.data;
   const amount = formatMoney(amountAgorot);
-  const details = (
+  const summary = (
+    <AppointmentCard appointment={appointment} subtitle={appointment.clientName}>
+      <CardRow title={t(isClaimed ? 'deposit.label' : 'deposit.dueNow')}>{amount}</CardRow>
+      <CardRow title={t('deposit.dueLater')}>
+        {formatMoney(Math.max(0, getTotalAgorot(appointment.items) - amountAgorot))}
+      </CardRow>
+    </AppointmentCard>
+  );
+  const options = (
     <>
-      <AppointmentCard appointment={appointment} subtitle={appointment.clientName}>
-        <CardRow title={t(isClaimed ? 'deposit.label' : 'deposit.dueNow')}>{amount}</CardRow>
-        <CardRow title={t('deposit.dueLater')}>
-          {formatMoney(Math.max(0, getTotalAgorot(appointment.items) - amountAgorot))}
-        </CardRow>
-      </AppointmentCard>
       <PaymentMethods details={paymentDetails} />
       <ChangeActions {...props} />
     </>
@@ -67,13 +69,15 @@ export function DepositPage(props: AppointmentLinkProps): ReactElement {
         title={t('deposit.claimed.title')}
         message={t('deposit.claimed.message', { deadline: formatInstant(holdExpiresAt) })}
       >
-        {details}
+        {summary}
+        {options}
       </StatusPage>
     );
   }
   return (
     <Page
       header={<TopBar progress={0.94} />}
+      aside={summary}
       actions={
         <>
           <ErrorNotice error={claim.error} />
@@ -89,7 +93,8 @@ export function DepositPage(props: AppointmentLinkProps): ReactElement {
         deadline={holdExpiresAt}
         onExpire={onRefresh}
       />
-      {details}
+      <div className="narrow-only">{summary}</div>
+      {options}{' '}
     </Page>
   );
 }

@@ -1,0 +1,14 @@
+import { appointmentScenes } from './appointment-scenes';
+import { bookingScenes } from './booking-scenes';
+import { linkScenes } from './link-scenes';
+import type { SceneContext } from './scene';
+
+const scenes = { ...bookingScenes, ...appointmentScenes, ...linkScenes };
+
+/** Every page and state, for the accessibility tests and the screenshots. */
+export const sceneNames = Object.keys(scenes);
+
+export async function openScene(name: string, context: SceneContext): Promise<void> {
+  await scenes[name]!(context);
+  if (!name.endsWith('-loading')) await context.bookingPage.waitUntilLoaded();
+}
