@@ -1,8 +1,6 @@
 import {
   combineReducers,
   configureStore,
-  createListenerMiddleware,
-  isAnyOf,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
@@ -12,15 +10,27 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { api } from '@/services/api/generated/api';
 import type { Environment } from '@/services/environment';
 
+import { createCacheListener } from './cache-listener';
 import { connectivitySlice, type ConnectivityState } from './connectivity-slice';
+import {
+  createOfflineCacheReducer,
+  restoreOfflineCache,
+  type OfflineCacheState,
+} from './offline-cache';
+import { persistOptions } from './persist-options';
+import { photoQueueSlice, type PhotoQueueState } from './photo-queue-slice';
 import { preferencesSlice, type PreferencesState } from './preferences-slice';
-import { endSession, sessionSlice, startSession, type SessionState } from './session-slice';
+import { sessionSlice, type SessionState } from './session-slice';
+import { syncSlice, type SyncState } from './sync-slice';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
   session: SessionState;
   connectivity: ConnectivityState;
   preferences: PreferencesState;
+  offlineCache: OfflineCacheState;
+  sync: SyncState;
+  photoQueue: PhotoQueueState;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Environment, UnknownAction>;
@@ -30,20 +40,8 @@ export interface PersistedStore {
   persistor: Persistor;
 }
 
-// Secure storage rejects the colon of the default prefix. The default timeout would replace
-// stored state with the initial state after a slow read.
-const persistOptions = { keyPrefix: 'kavua.', timeout: 0 };
-
 export function createStore(environment: Environment): PersistedStore {
-  const { secureStorage, cacheStorage } = environment.device;
-
-  const listener = createListenerMiddleware();
-  listener.startListening({
-    matcher: isAnyOf(startSession, endSession),
-    effect: (_action, { dispatch }) => {
-      dispatch(api.util.resetApiState());
-    },
-  });
+  const { secureStorage, cacheStorage, clock } = environment.device;
 
   const reducer = combineReducers({
     api: api.reducer,
@@ -56,6 +54,15 @@ export function createStore(environment: Environment): PersistedStore {
       { ...persistOptions, key: 'preferences', storage: cacheStorage },
       preferencesSlice.reducer,
     ),
+    photoQueue: persistReducer(
+      { ...persistOptions, key: 'photoQueue', storage: cacheStorage, whitelist: ['photos'] },
+      photoQueueSlice.reducer,
+    ),
+    offlineCache: createOfflineCacheReducer(cacheStorage),
+    sync: persistReducer(
+      { ...persistOptions, key: 'sync', storage: cacheStorage },
+      syncSlice.reducer,
+    ),
   });
 
   const store = configureStore({
@@ -67,10 +74,11 @@ export function createStore(environment: Environment): PersistedStore {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(listener.middleware)
+        .prepend(createCacheListener(clock))
         .concat(api.middleware),
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store, null, () => store.dispatch(restoreOfflineCache));
+  return { store, persistor };
 }

@@ -1,1 +1,43 @@
-export const timeOff = {} as const;
+export const timeOff = {
+  upcoming: 'Upcoming time off',
+  add: 'Add time off',
+  addHint: 'Block an hour, a day or a vacation',
+  empty: 'No time off planned',
+  emptyHint: "Block a vacation or an errand, and clients won't be able to book it.",
+  wholeBusiness: 'Whole business',
+  staff: 'Who',
+  allDay: 'All day',
+  startDate: 'First day',
+  endDate: 'Last day',
+  startTime: 'From',
+  endTime: 'Until',
+  reason: 'Reason (only staff see it)',
+  reasonPlaceholder: 'Vacation, course, holiday',
+  effect: "Clients can't book this time. Appointments that are already booked stay.",
+  endBeforeStart: 'The end must be after the start',
+  saved: 'Time off saved',
+  removed: 'Removed',
+  removal: {
+    timeOff: { title: 'Remove this time off?', message: 'Clients can book this time again.' },
+    dateHours: {
+      title: 'Remove these hours?',
+      message: 'The date goes back to the usual weekly hours.',
+    },
+  },
+  overlap: {
+    title: 'Already booked',
+    count_one: '1 appointment was booked in this time.',
+    count_other: '{{count}} appointments were booked in this time.',
+    hint: 'Nothing was cancelled. Tap an appointment to move or cancel it.',
+    resolved: 'Moved or cancelled',
+  },
+  dateHours: {
+    title: 'Special hours',
+    add: 'Set hours for a date',
+    date: 'Date',
+    empty: 'Every date has the usual hours',
+    emptyHint: 'Close early on a holiday eve, or open on a day off.',
+    effect:
+      'These replace the weekly hours on this date. Appointments that are already booked stay.',
+  },
+} as const;

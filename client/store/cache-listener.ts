@@ -1,0 +1,40 @@
+import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
+
+import { api } from '@/services/api/generated/api';
+import type { Clock } from '@/services/device/clock';
+
+import type { RootState } from './create-store';
+import { endSession, startSession } from './session-slice';
+import { setLastUpdatedAt } from './sync-slice';
+
+const isSessionChange = isAnyOf(startSession, endSession);
+const selectSession = api.endpoints.getSession.select();
+
+function selectBusinessId(state: RootState): string | undefined {
+  return selectSession(state).data?.membership?.businessId;
+}
+
+/** Clears all cached data when the user or the business changes, and records calendar fetches. */
+export function createCacheListener(clock: Clock): Middleware {
+  const listener = createListenerMiddleware<RootState>();
+
+  listener.startListening({
+    predicate: (action, state, previousState) => {
+      if (!api.endpoints.getSession.matchFulfilled(action)) return isSessionChange(action);
+      const previousId = selectBusinessId(previousState);
+      return previousId !== undefined && previousId !== selectBusinessId(state);
+    },
+    effect: (_action, { dispatch }) => {
+      dispatch(api.util.resetApiState());
+    },
+  });
+
+  listener.startListening({
+    matcher: api.endpoints.getCalendar.matchFulfilled,
+    effect: (_action, { dispatch }) => {
+      dispatch(setLastUpdatedAt(clock.getTime()));
+    },
+  });
+
+  return listener.middleware;
+}
