@@ -1,5 +1,9 @@
 import type { FlowRoutes } from '@/navigation/flow-routes';
 
+import { AppointmentSheetScreen } from './appointment-sheet-screen';
+import { EditAppointmentScreen } from './edit-appointment-screen';
+import { NewAppointmentScreen } from './new-appointment-screen';
+
 export type AppointmentParamList = {
   NewAppointment:
     | {
@@ -15,5 +19,9 @@ export type AppointmentParamList = {
 };
 
 export const appointmentRoutes: FlowRoutes = {
-  screens: [],
+  screens: [
+    { name: 'NewAppointment', component: NewAppointmentScreen, presentation: 'modal' },
+    { name: 'EditAppointment', component: EditAppointmentScreen, presentation: 'modal' },
+    { name: 'AppointmentSheet', component: AppointmentSheetScreen, presentation: 'sheet' },
+  ],
 };

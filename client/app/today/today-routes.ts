@@ -1,10 +1,12 @@
 import type { FlowRoutes } from '@/navigation/flow-routes';
 
+import { TodayScreen } from './today-screen';
+
 export type TodayTabParamList = { Today: undefined };
 
 export type TodayParamList = Record<never, never>;
 
 export const todayRoutes: FlowRoutes = {
-  tabs: [],
+  tabs: [{ name: 'Today', component: TodayScreen }],
   screens: [],
 };

@@ -1,1 +1,76 @@
-export const today = {} as const;
+export const today = {
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  assistant: 'Assistant',
+  book: 'Book',
+  figures: {
+    appointments: 'Appointments',
+    expected: 'Expected',
+    remaining: 'To go',
+    booked: 'Booked',
+  },
+  tasks: {
+    title: 'Needs you',
+    showHidden: 'Show {{hiddenCount}} more',
+    loadFailed: "Some things that need you didn't load.",
+    declaration: 'Health declaration · {{time}}',
+    read: 'Read',
+    unsigned: "{{name}} hasn't signed",
+    sign: 'Sign',
+    skipped: '{{date}} was skipped: {{reason}}',
+    dismiss: 'Dismiss',
+  },
+  next: {
+    title: 'Up next',
+    none: 'Nothing is booked for today',
+    finished: 'Nobody else is coming today',
+  },
+  waitlist: {
+    refilled_one: 'The waitlist refilled 1 cancellation',
+    refilled_other: 'The waitlist refilled {{count}} cancellations',
+    period: 'this week.',
+    periodWithValue: 'this week, worth {{amount}}.',
+  },
+  activity: {
+    title: 'Latest from clients',
+    booked: '{{name}} booked',
+    cancelled: '{{name}} cancelled',
+    justNow: 'Just now',
+    minutesAgo: '{{minutes}} min ago',
+    hoursAgo_one: '1 h ago',
+    hoursAgo_other: '{{count}} h ago',
+    daysAgo_one: '1 day ago',
+    daysAgo_other: '{{count}} days ago',
+  },
+  due: {
+    title: 'Due for a visit',
+    lastVisit: 'Last visit {{date}}',
+    usualInterval_one: 'Comes every week',
+    usualInterval_other: 'Comes every {{count}} weeks',
+    sendLink: 'Send {{name}} a booking link',
+    linkSent: 'Booking link sent',
+    linkSentTo: 'Booking link sent to {{name}}',
+    showMore: 'Show more',
+    loadFailed: "The clients who are due for a visit didn't load.",
+  },
+  checklist: {
+    title: 'Get your salon going',
+    progress: '{{done}} of {{total}} done',
+    done: 'Done',
+    hasClient: {
+      title: 'Bring your clients',
+      hint: 'From your contacts or a spreadsheet',
+    },
+    hasAppointment: {
+      title: 'Book your first appointment',
+      hint: 'Reminders go out by themselves',
+    },
+    hasOnlineBooking: {
+      title: 'Get your first online booking',
+      hint: 'Share your link on WhatsApp or Instagram',
+    },
+  },
+} as const;

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { LocalDate } from '@kavua/common/local-date';
+import {
+  Button,
+  ListCard,
+  ListSkeleton,
+  QueryView,
+  Row,
+  Screen,
+  type QueryState,
+} from '@/components';
+import type { Appointment } from '@/services/api/generated/api';
+
+import { BookingSummary } from './booking-summary';
+import { ClientItemsCard } from './client-items-card';
+import { DepositChoiceRow } from './deposit-choice-row';
+import { NoteRow } from './note-row';
+import { RecurrenceRow } from './recurrence-row';
+import { TimeSection } from './time-section';
+import type { AppointmentFormState } from './use-appointment-form';
+
+interface AppointmentFormProps {
+  form: AppointmentFormState;
+  /** Set when editing. */
+  appointment?: Appointment;
+  preferredStaffId?: string;
+  rebookBaseDate?: LocalDate;
+  /** Pinned under the title. */
+  banner?: ReactNode;
+}
+
+export function AppointmentForm({
+  form,
+  appointment,
+  preferredStaffId,
+  rebookBaseDate,
+  banner,
+}: AppointmentFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { values, onChange, errors, depositAgorot } = form;
+  const sectionProps = { values, onChange, appointment };
+
+  const footer = (
+    <Row>
+      <BookingSummary values={values} />
+      <Button
+        requiresConnection
+        label={t(appointment ? 'common.save' : 'appointment.form.book')}
+        isDisabled={appointment?.isEditable === false}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+        style={styles.submitButton}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      header="close"
+      title={t(appointment ? 'appointment.form.editTitle' : 'appointment.form.newTitle')}
+      toolbar={banner}
+      footer={footer}
+    >
+      <ClientItemsCard
+        {...sectionProps}
+        preferredStaffId={preferredStaffId}
+        clientError={errors.client?.message}
+        itemsError={errors.items?.message}
+      />
+      <TimeSection
+        {...sectionProps}
+        rebookBaseDate={rebookBaseDate}
+        hasConflict={form.hasConflict}
+        error={errors.startMinute?.message}
+      />
+      <ListCard>
+        <RecurrenceRow {...sectionProps} />
+        <NoteRow {...sectionProps} />
+        {!appointment && depositAgorot > 0 && (
+          <DepositChoiceRow {...sectionProps} depositAgorot={depositAgorot} />
+        )}
+      </ListCard>
+    </Screen>
+  );
+}
+
+interface FormLoaderProps<Data> {
+  title: string;
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the form's frame with a skeleton or an error until `query` has data. */
+export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
+  if (query.currentData !== undefined) return children(query.currentData);
+  return (
+    <Screen header="close" title={title}>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {children}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ submitButton: { minWidth: 104 } });
