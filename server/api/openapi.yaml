@@ -814,7 +814,7 @@ paths:
           $ref: '#/components/responses/Error'
   /client-imports/analysis:
     post:
-      operationId: analyzeClientFile
+      operationId: previewClientFile
       description: Reads a CSV, XLSX or vCard file as `importClientFile` would, and stores nothing.
       tags:
         - ClientImports
@@ -4401,10 +4401,6 @@ components:
           items:
             type: string
             maxLength: 200
-        birthday:
-          type: string
-          maxLength: 20
-          description: '`YYYY-MM-DD`, or `--MM-DD` without a year.'
     ContactImportInput:
       type: object
       required:

@@ -1,3 +1,72 @@
-import type { Scene } from '../screenshots/scene';
+import type { ClientPage } from '@/services/api/generated/api';
 
-export const clientDataScenes: Scene[] = [];
+import type { Scene, SceneContext } from '../screenshots/scene';
+
+const csvFiles = {
+  en: `First Name,Last Name,Mobile Number,Email,Date of Birth
+Maayan,Shapira,972523456701,maayan@example.com,03/04/1990
+Rivka,Avraham,972523456702,,05/11/1984
+Noa,Cohen,972505550117,,
+Daniel,Paz,97252345,,`,
+  he: `שם פרטי;שם משפחה;נייד;אימייל;תאריך לידה
+מעיין;שפירא;523456701;maayan@example.com;03/04/1990
+רבקה;אברהם;523456702;;05/11/1984
+נועה;כהן;505550117;;
+דניאל;פז;52345;;`,
+};
+
+async function chooseFile({ page, tap, t }: SceneContext, content: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tap(t('clientData.import.fromFile'));
+  await (
+    await fileChooser
+  ).setFiles({ name: 'clients.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+function openContacts({ tap, t }: SceneContext): Promise<void> {
+  return tap(t('clientData.import.fromContacts'));
+}
+
+const route = { name: 'ImportClients' } as const;
+
+export const clientDataScenes: Scene[] = [
+  { name: 'import', route },
+  {
+    name: 'file-preview',
+    route,
+    steps: (context) => chooseFile(context, csvFiles[context.language]),
+  },
+  {
+    name: 'file-rejected',
+    route,
+    steps: (context) => chooseFile(context, 'Name,Note\nNoa,"open\nIdo,'),
+  },
+  {
+    name: 'file-result',
+    login: 'emptyBusiness',
+    route,
+    steps: async (context) => {
+      const { tap, t, language } = context;
+      await chooseFile(context, csvFiles[language]);
+      await tap(t('clientData.dateOrder.month_first'));
+      await tap(t('clientData.import.submit', { count: 3 }));
+    },
+  },
+  {
+    name: 'contacts',
+    route,
+    steps: async (context) => {
+      await openContacts(context);
+      await context.tap(context.t('clientData.contacts.selectAll'));
+    },
+  },
+  { name: 'contacts-denied', route, deniesPermissions: true, steps: openContacts },
+  { name: 'export', route: { name: 'ExportData' } },
+  {
+    name: 'merge',
+    route: async ({ api }) => {
+      const { clients } = await api.get<ClientPage>('/clients?limit=1');
+      return { name: 'MergeClient', params: { clientId: clients[0].id } };
+    },
+  },
+];

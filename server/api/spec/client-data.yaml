@@ -1,15 +1,21 @@
 paths:
   /client-imports/analysis:
     post:
-      operationId: analyzeClientFile
+      operationId: previewClientFile
       description: Reads a CSV, XLSX or vCard file as `importClientFile` would, and stores nothing.
       tags: [ClientImports]
       x-access-level: settings
       x-upload-megabytes: 10
-      parameters: [{ $ref: '#/components/parameters/ImportFileName' }, { $ref: '#/components/parameters/ImportColumns' }, { $ref: '#/components/parameters/ImportDateOrder' }]
+      parameters:
+        [
+          { $ref: '#/components/parameters/ImportFileName' },
+          { $ref: '#/components/parameters/ImportColumns' },
+          { $ref: '#/components/parameters/ImportDateOrder' },
+        ]
       requestBody:
         required: true
-        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/ClientFileUpload' } } }
+        content:
+          { multipart/form-data: { schema: { $ref: '#/components/schemas/ClientFileUpload' } } }
       responses:
         '200':
           description: What importing the file would do.
@@ -24,10 +30,16 @@ paths:
       tags: [Clients]
       x-access-level: settings
       x-upload-megabytes: 10
-      parameters: [{ $ref: '#/components/parameters/ImportFileName' }, { $ref: '#/components/parameters/ImportColumns' }, { $ref: '#/components/parameters/ImportDateOrder' }]
+      parameters:
+        [
+          { $ref: '#/components/parameters/ImportFileName' },
+          { $ref: '#/components/parameters/ImportColumns' },
+          { $ref: '#/components/parameters/ImportDateOrder' },
+        ]
       requestBody:
         required: true
-        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/ClientFileUpload' } } }
+        content:
+          { multipart/form-data: { schema: { $ref: '#/components/schemas/ClientFileUpload' } } }
       responses:
         '200':
           description: How many clients were added, and each skipped row.
@@ -41,7 +53,8 @@ paths:
       x-access-level: settings
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/ContactImportInput' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/ContactImportInput' } } }
       responses:
         '200':
           description: A skipped row's number is its position in the batch, from 1.
@@ -115,9 +128,11 @@ components:
       in: query
       description: The field of each column, in place of the recognized ones.
       schema: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/ImportField' } }
-    ImportDateOrder: { name: dateOrder, in: query, schema: { $ref: '#/components/schemas/DateOrder' } }
+    ImportDateOrder:
+      { name: dateOrder, in: query, schema: { $ref: '#/components/schemas/DateOrder' } }
   schemas:
-    ImportField: { type: string, enum: [ignored, name, first_name, last_name, phone, birthday, note] }
+    ImportField:
+      { type: string, enum: [ignored, name, first_name, last_name, phone, birthday, note] }
     DateOrder: { type: string, enum: [day_first, month_first] }
     ClientFileUpload:
       type: object
@@ -141,7 +156,15 @@ components:
         note: { type: string }
     ImportSkipReason:
       type: string
-      enum: [already_exists, missing_name, unreadable_name, name_too_long, invalid_phone, invalid_birthday]
+      enum:
+        [
+          already_exists,
+          missing_name,
+          unreadable_name,
+          name_too_long,
+          invalid_phone,
+          invalid_birthday,
+        ]
     SkippedRow:
       type: object
       required: [rowNumber, name, reason, value]
@@ -160,9 +183,23 @@ components:
       type: object
       required: [columns, sampleClients, result]
       properties:
-        columns: { type: array, description: Empty for a vCard file., items: { $ref: '#/components/schemas/ImportColumn' } }
-        ambiguousDate: { type: string, description: 'A date that reads in both orders, if the file needs `dateOrder`.' }
-        sampleClients: { type: array, description: The first five clients to add., items: { $ref: '#/components/schemas/ImportedClient' } }
+        columns:
+          {
+            type: array,
+            description: Empty for a vCard file.,
+            items: { $ref: '#/components/schemas/ImportColumn' },
+          }
+        ambiguousDate:
+          {
+            type: string,
+            description: 'A date that reads in both orders, if the file needs `dateOrder`.',
+          }
+        sampleClients:
+          {
+            type: array,
+            description: The first five clients to add.,
+            items: { $ref: '#/components/schemas/ImportedClient' },
+          }
         result: { $ref: '#/components/schemas/ImportResult' }
     ContactInput:
       type: object
@@ -170,12 +207,12 @@ components:
       properties:
         name: { type: string, maxLength: 1000 }
         phones: { type: array, maxItems: 50, items: { type: string, maxLength: 200 } }
-        birthday: { type: string, maxLength: 20, description: '`YYYY-MM-DD`, or `--MM-DD` without a year.' }
     ContactImportInput:
       type: object
       required: [contacts]
       properties:
-        contacts: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/ContactInput' } }
+        contacts:
+          { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/ContactInput' } }
     MergeInput:
       type: object
       required: [duplicateId]

@@ -38,7 +38,7 @@ func (s *Service) SetDateHours(ctx context.Context, actor auth.Actor, input api.
 		if err != nil {
 			return api.DateHours{}, mapUnknownStaffError(fmt.Errorf("set hours of %s: %w", input.Date, err))
 		}
-		return toAPIDateHours(row), publishHoursChange(ctx, tx, row.BusinessID, row.StaffID)
+		return toAPIDateHours(row), finishHoursChange(ctx, tx, actor.Business, row.StaffID)
 	})
 }
 
@@ -48,7 +48,7 @@ func (s *Service) DeleteDateHours(ctx context.Context, actor auth.Actor, dateHou
 		if err != nil {
 			return fmt.Errorf("delete date hours %s: %w", dateHoursID, err)
 		}
-		return publishHoursChange(ctx, tx, row.BusinessID, row.StaffID)
+		return finishHoursChange(ctx, tx, actor.Business, row.StaffID)
 	})
 }
 

@@ -11,9 +11,12 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
 	"kavua/server/internal/realtime"
+	"kavua/server/internal/waitlist"
 )
 
 // getPlanningHorizon bounds how far ahead an exception can be, and so the length of their lists.
@@ -25,8 +28,15 @@ func isVisibleTo(actor auth.Actor, staffID *uuid.UUID) bool {
 	return staffID == nil || actor.CanAccessCalendar(*staffID)
 }
 
-func publishHoursChange(ctx context.Context, tx *database.Tx, businessID uuid.UUID, staffID *uuid.UUID) error {
-	notification := realtime.Notification{BusinessID: businessID, Event: api.RealtimeEvent{Type: api.RealtimeEventTypeAppointmentChanged}}
+// finishHoursChange withdraws the waitlist offers that are no longer bookable, and tells open apps.
+func finishHoursChange(ctx context.Context, tx *database.Tx, business store.Business, staffID *uuid.UUID) error {
+	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
+		return err
+	}
+	if err := waitlist.ReconcileOffers(ctx, tx, business, nil); err != nil {
+		return err
+	}
+	notification := realtime.Notification{BusinessID: business.ID, Event: api.RealtimeEvent{Type: api.RealtimeEventTypeAppointmentChanged}}
 	if staffID != nil {
 		notification.Permission, notification.StaffIDs = api.PermissionCalendarAll, []uuid.UUID{*staffID}
 	}

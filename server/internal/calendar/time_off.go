@@ -52,7 +52,7 @@ func (s *Service) CreateTimeOff(ctx context.Context, actor auth.Actor, input api
 			return api.TimeOffResult{}, err
 		}
 		result := api.TimeOffResult{TimeOff: toAPITimeOff(row), OverlappingAppointments: overlapping}
-		return result, publishHoursChange(ctx, tx, row.BusinessID, row.StaffID)
+		return result, finishHoursChange(ctx, tx, actor.Business, row.StaffID)
 	})
 }
 
@@ -65,7 +65,7 @@ func (s *Service) DeleteTimeOff(ctx context.Context, actor auth.Actor, timeOffID
 		if !actor.CanAccessCalendar(lo.FromPtr(row.StaffID)) {
 			return apperror.ErrForbidden
 		}
-		return publishHoursChange(ctx, tx, row.BusinessID, row.StaffID)
+		return finishHoursChange(ctx, tx, actor.Business, row.StaffID)
 	})
 }
 

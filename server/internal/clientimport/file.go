@@ -2,6 +2,7 @@ package clientimport
 
 import (
 	"bytes"
+	"cmp"
 	"path"
 	"strings"
 	"unicode/utf8"
@@ -38,7 +39,7 @@ type File struct {
 type ParsedFile struct {
 	Columns []api.ImportColumn
 	Rows    []Row
-	// AmbiguousDate is set if the birthdays in Rows rest on a guess at the date order.
+	// AmbiguousDate is set if the birthdays in Rows depend on File.DateOrder.
 	AmbiguousDate *string
 }
 
@@ -53,11 +54,9 @@ func ParseFile(file File, today civil.Date) (ParsedFile, error) {
 	case len(records) > maxRowCount:
 		return ParsedFile{}, ErrTooManyRows
 	}
-	parsed := ParsedFile{Columns: columns}
-	dates := dateReader{today: today, order: lo.FromPtr(file.DateOrder)}
-	if file.DateOrder == nil {
-		dates.order, parsed.AmbiguousDate = inferDateOrder(records)
-	}
+	inferredOrder, ambiguousDate := inferDateOrder(records)
+	dates := dateReader{today: today, order: cmp.Or(inferredOrder, lo.FromPtr(file.DateOrder))}
+	parsed := ParsedFile{Columns: columns, AmbiguousDate: ambiguousDate}
 	parsed.Rows = lo.Map(records, func(source record, _ int) Row { return parseRecord(source, dates) })
 	return parsed, nil
 }

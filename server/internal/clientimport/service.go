@@ -46,16 +46,15 @@ func (s *Service) ImportFile(ctx context.Context, actor auth.Actor, file File) (
 	if err != nil {
 		return api.ImportResult{}, err
 	}
-	if parsed.AmbiguousDate != nil {
+	if parsed.AmbiguousDate != nil && file.DateOrder == nil {
 		return api.ImportResult{}, ErrAmbiguousDates.WithData(apperror.Data{"Date": *parsed.AmbiguousDate})
 	}
 	return s.importRows(ctx, actor, parsed.Rows)
 }
 
 func (s *Service) ImportContacts(ctx context.Context, actor auth.Actor, contacts []api.ContactInput) (api.ImportResult, error) {
-	dates := dateReader{today: actor.Business.GetDate(s.db.Now())}
 	return s.importRows(ctx, actor, lo.Map(contacts, func(contact api.ContactInput, index int) Row {
-		return parseRecord(record{rowNumber: index + 1, name: contact.Name, phones: contact.Phones, birthday: lo.FromPtr(contact.Birthday)}, dates)
+		return parseRecord(record{rowNumber: index + 1, name: contact.Name, phones: contact.Phones}, dateReader{})
 	}))
 }
 

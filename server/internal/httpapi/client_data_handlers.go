@@ -11,13 +11,13 @@ import (
 	"kavua/server/internal/clientimport"
 )
 
-func (h handlers) AnalyzeClientFile(ctx context.Context, request apiserver.AnalyzeClientFileRequestObject) (apiserver.AnalyzeClientFileResponseObject, error) {
+func (h handlers) PreviewClientFile(ctx context.Context, request apiserver.PreviewClientFileRequestObject) (apiserver.PreviewClientFileResponseObject, error) {
 	file, err := readImportFile(request.Body, api.ImportClientFileParams(request.Params))
 	if err != nil {
 		return nil, err
 	}
 	result, err := h.ClientImport.AnalyzeFile(ctx, getActor(ctx), file)
-	return apiserver.AnalyzeClientFile200JSONResponse(result), err
+	return apiserver.PreviewClientFile200JSONResponse(result), err
 }
 
 func (h handlers) ImportClientFile(ctx context.Context, request apiserver.ImportClientFileRequestObject) (apiserver.ImportClientFileResponseObject, error) {

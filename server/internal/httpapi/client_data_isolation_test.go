@@ -29,7 +29,7 @@ func newFileImportCase(path string) isolationCase {
 
 func init() {
 	registerIsolationCases(map[string]isolationCase{
-		"analyzeClientFile":     newFileImportCase(csvAnalysisPath),
+		"previewClientFile":     newFileImportCase(csvAnalysisPath),
 		"importClientFile":      newFileImportCase(csvImportPath),
 		"getClientsExport":      newExportCase("/exports/clients"),
 		"getAppointmentsExport": newExportCase("/exports/appointments?from=2027-01-12&to=2027-01-12"),

@@ -55,7 +55,7 @@ func TestImportListsSkippedRows(t *testing.T) {
 	}}, result)
 }
 
-func TestAnalyzeClientFileStoresNothing(t *testing.T) {
+func TestPreviewClientFileStoresNothing(t *testing.T) {
 	t.Parallel()
 	business := newTestServer(t).createEmptyBusiness(t)
 
@@ -64,7 +64,7 @@ func TestAnalyzeClientFileStoresNothing(t *testing.T) {
 	assert.Zero(t, business.server.countRows(t, "clients"))
 }
 
-func TestAnalyzeClientFileAppliesCorrections(t *testing.T) {
+func TestPreviewClientFileAppliesCorrections(t *testing.T) {
 	t.Parallel()
 	path := csvAnalysisPath + "&columns=birthday&columns=name&dateOrder=month_first"
 

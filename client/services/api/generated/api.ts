@@ -291,7 +291,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/date-hours/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['Appointments'],
       }),
-      analyzeClientFile: build.mutation<AnalyzeClientFileApiResponse, AnalyzeClientFileApiArg>({
+      previewClientFile: build.query<PreviewClientFileApiResponse, PreviewClientFileApiArg>({
         query: (queryArg) => ({
           url: `/client-imports/analysis`,
           method: 'POST',
@@ -302,7 +302,7 @@ const injectedRtkApi = api
             dateOrder: queryArg.dateOrder,
           },
         }),
-        invalidatesTags: ['ClientImports'],
+        providesTags: ['ClientImports'],
       }),
       importClientFile: build.mutation<ImportClientFileApiResponse, ImportClientFileApiArg>({
         query: (queryArg) => ({
@@ -1142,9 +1142,9 @@ export type DeleteDateHoursApiResponse = unknown;
 export type DeleteDateHoursApiArg = {
   id: Id;
 };
-export type AnalyzeClientFileApiResponse =
+export type PreviewClientFileApiResponse =
   /** status 200 What importing the file would do. */ ImportAnalysis;
-export type AnalyzeClientFileApiArg = {
+export type PreviewClientFileApiArg = {
   /** Its extension gives the format: `.xlsx`, `.vcf`, else CSV. */
   fileName: string;
   /** The field of each column, in place of the recognized ones. */
@@ -1993,8 +1993,6 @@ export type ClientFileUpload = {
 export type ContactInput = {
   name: string;
   phones: string[];
-  /** `YYYY-MM-DD`, or `--MM-DD` without a year. */
-  birthday?: string;
 };
 export type ContactImportInput = {
   contacts: ContactInput[];
@@ -2665,7 +2663,8 @@ export const {
   useLazyListDateHoursQuery,
   useSetDateHoursMutation,
   useDeleteDateHoursMutation,
-  useAnalyzeClientFileMutation,
+  usePreviewClientFileQuery,
+  useLazyPreviewClientFileQuery,
   useImportClientFileMutation,
   useImportContactsMutation,
   useGetClientsExportQuery,

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListCard, ListRow, OptionSheet, SectionHeader, Text } from '@/components';
+import { useDisclosure } from '@/hooks';
+import type { ImportColumn, ImportField } from '@/services/api/generated/api';
+
+const importFields: ImportField[] = [
+  'name',
+  'first_name',
+  'last_name',
+  'phone',
+  'birthday',
+  'note',
+  'ignored',
+];
+
+interface ColumnMappingProps {
+  columns: ImportColumn[];
+  /** Receives the field of every column. */
+  onChange: (fields: ImportField[]) => void;
+}
+
+export function ColumnMapping({ columns, onChange }: ColumnMappingProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('clientData.columns.title')} />
+      <Text preset="caption">{t('clientData.columns.hint')}</Text>
+      <ListCard>
+        {columns.map((column, index) => (
+          <ColumnRow
+            key={index}
+            title={column.header || t('clientData.columns.unnamed', { number: index + 1 })}
+            column={column}
+            onSelect={(field) =>
+              onChange(columns.map((other) => (other === column ? field : other.field)))
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+interface ColumnRowProps {
+  title: string;
+  column: ImportColumn;
+  onSelect: (field: ImportField) => void;
+}
+
+function ColumnRow({ title, column, onSelect }: ColumnRowProps): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={column.sample || undefined}
+        trailing={
+          <Badge
+            label={t(`clientData.fields.${column.field}`)}
+            tone={column.field === 'ignored' ? 'neutral' : 'success'}
+          />
+        }
+        hasChevron
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        isOpen={sheet.isOpen}
+        title={title}
+        options={importFields.map((field) => ({
+          value: field,
+          label: t(`clientData.fields.${field}`),
+        }))}
+        value={column.field}
+        onSelect={onSelect}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}
