@@ -27,6 +27,7 @@ CREATE TABLE businesses (
     -- Set when the only owner deletes their account. The slug stays taken.
     closed_at timestamptz
 );
+CREATE INDEX ON businesses (id) WHERE closed_at IS NOT NULL;
 
 CREATE TABLE users (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

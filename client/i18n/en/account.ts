@@ -15,7 +15,6 @@ export const account = {
     createHint: 'Sign in without waiting for a code',
     current: 'Current password',
     otherDevices: 'Your other devices will be signed out.',
-    saved: 'Your password is saved',
   },
   businesses: {
     title: 'Your businesses',
@@ -35,8 +34,10 @@ export const account = {
     title: 'Sign out?',
     message:
       'The calendar and clients saved on this device will be cleared. They stay in your account.',
-    pendingPhotos_one: "1 photo hasn't uploaded yet, and will be lost.",
-    pendingPhotos_other: "{{count}} photos haven't uploaded yet, and will be lost.",
+    pendingPhotos_one:
+      "1 photo hasn't uploaded yet. It will only reach the client's file when you sign in on this device again.",
+    pendingPhotos_other:
+      "{{count}} photos haven't uploaded yet. They will only reach the client files when you sign in on this device again.",
   },
   deletion: {
     title: 'Delete account',

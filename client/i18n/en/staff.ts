@@ -10,7 +10,6 @@ export const staff = {
   you: 'You',
   soloTitle: 'Working with others?',
   soloMessage: 'Give each person their own calendar, with or without a login.',
-  selectMember: 'Choose a staff member',
   deactivatedSection: 'Deactivated',
   outranked: "Their role has permissions that yours doesn't, so you can't change them.",
   states: {
@@ -33,7 +32,6 @@ export const staff = {
   },
   bookable: 'Takes appointments',
   bookableHint: 'Has a calendar column and appears on the booking page',
-  added: 'Added to the team',
   access: {
     title: 'App access',
     hasLogin: 'Signs in to the app',

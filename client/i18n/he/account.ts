@@ -18,7 +18,6 @@ export const account: Translation<typeof en> = {
     createHint: 'כניסה בלי לחכות לקוד',
     current: 'הסיסמה הנוכחית',
     otherDevices: 'המכשירים האחרים שלכם ינותקו מהחשבון.',
-    saved: 'הסיסמה נשמרה',
   },
   businesses: {
     title: 'העסקים שלי',
@@ -37,9 +36,10 @@ export const account: Translation<typeof en> = {
   signOut: {
     title: 'להתנתק?',
     message: 'היומן והלקוחות יימחקו מהמכשיר הזה ויישארו שמורים בחשבון.',
-    pendingPhotos_one: 'תמונה אחת עוד לא עלתה, והיא תאבד.',
-    pendingPhotos_two: 'שתי תמונות עוד לא עלו, והן יאבדו.',
-    pendingPhotos_other: '{{count}} תמונות עוד לא עלו, והן יאבדו.',
+    pendingPhotos_one: 'תמונה אחת עוד לא עלתה. היא תגיע לתיק הלקוח רק כשתתחברו שוב במכשיר הזה.',
+    pendingPhotos_two: 'שתי תמונות עוד לא עלו. הן יגיעו לתיק הלקוח רק כשתתחברו שוב במכשיר הזה.',
+    pendingPhotos_other:
+      '{{count}} תמונות עוד לא עלו. הן יגיעו לתיקי הלקוחות רק כשתתחברו שוב במכשיר הזה.',
   },
   deletion: {
     title: 'מחיקת החשבון',

@@ -13,7 +13,6 @@ export const staff: Translation<typeof en> = {
   you: 'אני',
   soloTitle: 'עובדים עם עוד אנשים?',
   soloMessage: 'לכל אחד ואחת בצוות יומן משלהם, עם גישה לאפליקציה או בלעדיה.',
-  selectMember: 'בחרו מישהו מהצוות',
   deactivatedSection: 'לא פעילים',
   outranked: 'לתפקיד הזה יש הרשאות שאין לכם, ולכן אי אפשר לערוך.',
   states: {
@@ -36,7 +35,6 @@ export const staff: Translation<typeof en> = {
   },
   bookable: 'קבלת תורים',
   bookableHint: 'עמודה ביומן והופעה בדף קביעת התור',
-  added: 'נוסף לצוות',
   access: {
     title: 'גישה לאפליקציה',
     hasLogin: 'יש גישה לאפליקציה',

@@ -1,3 +1,81 @@
-import type { Scene } from '../screenshots/scene';
+import type { Role, RoleKind, StaffMember } from '@/services/api/generated/api';
 
-export const staffScenes: Scene[] = [];
+import type { StartRoute } from '../../app-launch';
+import {
+  createTestAppointment,
+  createTestClient,
+  createTestService,
+  createTestStaff,
+  createUniqueEmail,
+  type TestMember,
+} from '../../test-api';
+import type { Scene, SceneContext } from '../screenshots/scene';
+
+const sampleNames = {
+  en: { member: 'Maya', client: 'Noa Cohen', service: 'Haircut' },
+  he: { member: 'מאיה', client: 'נועה כהן', service: 'תספורת' },
+};
+
+const route: StartRoute = { name: 'Staff' };
+
+function getMemberRoute(name: StartRoute['name'], memberIndex = 1): Scene['route'] {
+  return async ({ api }) => {
+    const members = await api.get<StaffMember[]>('/staff');
+    return { name, params: { staffId: members[memberIndex].id } };
+  };
+}
+
+function getRoleRoute(kind: RoleKind): Scene['route'] {
+  return async ({ api }) => {
+    const roles = await api.get<Role[]>('/roles');
+    return { name: 'EditRole', params: { roleId: roles.find((role) => role.kind === kind)?.id } };
+  };
+}
+
+async function createInvitedMember({ api, language }: SceneContext): Promise<StartRoute> {
+  const { id } = await createTestStaff(api, {
+    name: sampleNames[language].member,
+    invitedAddress: createUniqueEmail(),
+  });
+  return { name: 'StaffMember', params: { staffId: id } };
+}
+
+async function createDeactivatedMember({ api, language }: SceneContext): Promise<StartRoute> {
+  const names = sampleNames[language];
+  const { id: staffId } = await createTestStaff(api, { name: names.member });
+  const { id: serviceId } = await createTestService(api, { name: names.service });
+  const { id: clientId } = await createTestClient(api, { name: names.client });
+  for (const day of [13, 20, 27]) {
+    const startsAt = `2027-01-${day}T10:00:00+02:00`;
+    await createTestAppointment(api as TestMember, { staffId, serviceId, clientId, startsAt });
+  }
+  await api.put(`/staff/${staffId}/status`, { isActive: false });
+  return { name: 'StaffMember', params: { staffId } };
+}
+
+export const staffScenes: Scene[] = [
+  { name: 'team', route },
+  { name: 'solo', login: 'emptyBusiness', route },
+  { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/staff') },
+  { name: 'error', route, prepare: ({ failRequests }) => failRequests('/staff') },
+  { name: 'new-member', route: { name: 'EditStaffMember' } },
+  { name: 'member', route: getMemberRoute('StaffMember') },
+  { name: 'member-without-login', route: getMemberRoute('StaffMember', 2) },
+  { name: 'member-invited', login: 'emptyBusiness', route: createInvitedMember },
+  { name: 'member-deactivated', login: 'emptyBusiness', route: createDeactivatedMember },
+  {
+    name: 'deactivate',
+    route: getMemberRoute('StaffMember'),
+    steps: ({ tap, t }) => tap(t('staff.deactivation.action')),
+  },
+  { name: 'invite', route: getMemberRoute('InviteStaffMember', 2) },
+  {
+    name: 'hours',
+    route: getMemberRoute('StaffHours'),
+    steps: ({ tap, t }) => tap(t('staff.hours.own')),
+  },
+  { name: 'services', route: getMemberRoute('StaffServices') },
+  { name: 'roles', route, steps: ({ tap, t }) => tap(t('staff.tabs.roles')) },
+  { name: 'role', route: getRoleRoute('receptionist') },
+  { name: 'owner-role', route: getRoleRoute('owner') },
+];

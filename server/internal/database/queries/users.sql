@@ -88,3 +88,9 @@ WITH deactivated_staff AS (
     WHERE clients.business_id = @business_id
 )
 UPDATE businesses SET closed_at = @now::timestamptz WHERE businesses.id = @business_id;
+
+-- name: ListClientsOfClosedBusinesses :many
+SELECT clients.id, clients.business_id
+FROM businesses JOIN clients ON clients.business_id = businesses.id
+WHERE businesses.closed_at IS NOT NULL AND clients.deleted_at IS NOT NULL AND clients.purged_at IS NULL
+LIMIT 500;
