@@ -1,17 +1,11 @@
 import { api, type ListPaymentsApiArg, type PaymentPage } from '@/services/api/generated/api';
+import { createPageRequest, cursorPagination, type Cursor } from '@/services/api/pagination';
 
-/** `listPayments` as one cache entry that grows by a page at a time. */
 export const { useListPaymentPagesInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    listPaymentPages: build.infiniteQuery<PaymentPage, ListPaymentsApiArg, { cursor?: string }>({
-      infiniteQueryOptions: {
-        initialPageParam: {},
-        getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
-      },
-      query: ({ queryArg, pageParam }) => ({
-        url: '/payments',
-        params: { ...queryArg, ...pageParam },
-      }),
+    listPaymentPages: build.infiniteQuery<PaymentPage, ListPaymentsApiArg, Cursor>({
+      query: ({ queryArg, pageParam }) => createPageRequest('/payments', pageParam, queryArg),
+      infiniteQueryOptions: cursorPagination,
       providesTags: ['Payments'],
     }),
   }),

@@ -1,8 +1,10 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shiftDate, type LocalDate } from '@kavua/common/local-date';
-import { Button, EmptyState, ListCard, QueryView, SectionHeader } from '@/components';
+import { EmptyState, ListCard, QueryView, SectionHeader } from '@/components';
+import type { ButtonProps } from '@/components/button';
+import { LoadMoreButton } from '@/components/load-more-button';
 import { useToday } from '@/hooks';
 import { useListDepositTasksQuery, type Payment } from '@/services/api/generated/api';
 
@@ -16,7 +18,7 @@ const searchDayCount = 5 * 365;
 interface PaymentHistoryProps {
   search: string;
   selectedId?: string;
-  emptyAction: ComponentProps<typeof Button>;
+  emptyAction: ButtonProps;
   onSelect: (paymentId: string) => void;
 }
 
@@ -67,15 +69,7 @@ export function PaymentHistory({
             />
           ))}
         </ListCard>
-        {query.hasNextPage && (
-          <Button
-            variant="secondary"
-            label={t('register.history.showMore')}
-            requiresConnection
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
+        <LoadMoreButton query={query} />
       </>
     );
   }

@@ -1,5 +1,6 @@
 import type { FlowRoutes } from '@/navigation/flow-routes';
 
+import { ChargeScreen } from './charge/charge-screen';
 import { PaymentScreen } from './payment-screen';
 import { PaymentSettingsScreen } from './payment-settings-screen';
 import { ReceiptPdfScreen } from './receipt-pdf-screen';
@@ -17,6 +18,7 @@ export type RegisterParamList = {
 export const registerRoutes: FlowRoutes = {
   tabs: [{ name: 'Register', component: RegisterScreen, permission: 'register' }],
   screens: [
+    { name: 'Charge', component: ChargeScreen, presentation: 'modal', permission: 'register' },
     { name: 'Payment', component: PaymentScreen, permission: 'register' },
     { name: 'ReceiptPdf', component: ReceiptPdfScreen, permission: 'register' },
     { name: 'PaymentSettings', component: PaymentSettingsScreen, permission: 'settings' },

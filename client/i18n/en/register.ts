@@ -32,7 +32,6 @@ export const register = {
     empty: 'No payments on this day',
     emptyHint: 'Charge an appointment from the calendar, or start a sale here.',
     noResults: 'No payment matches that',
-    showMore: 'Show more',
     selectPayment: 'Choose a payment to see its receipt',
   },
   charge: {

@@ -35,7 +35,6 @@ export const register: Translation<typeof en> = {
     empty: 'אין תשלומים ביום הזה',
     emptyHint: 'אפשר לחייב תור מהיומן, או לפתוח כאן מכירה.',
     noResults: 'לא נמצא תשלום כזה',
-    showMore: 'הצגת עוד',
     selectPayment: 'בחרו תשלום כדי לראות את הקבלה',
   },
   charge: {

@@ -1,3 +1,117 @@
-import type { Scene } from '../screenshots/scene';
+import type { Payment, PaymentPage } from '../../../client/services/api/generated/api';
+import type { StartRoute } from '../../app-launch';
+import { createTestClient, createTestService } from '../../test-api';
+import type { Scene, SceneContext } from '../screenshots/scene';
 
-export const registerScenes: Scene[] = [];
+const route = { name: 'Register' } as const;
+
+async function findRecentPayment(
+  { api }: SceneContext,
+  isMatch: (payment: Payment) => boolean,
+): Promise<Payment> {
+  const { payments } = await api.get<PaymentPage>('/payments?from=2027-01-11&to=2027-01-12');
+  return payments.filter(isMatch)[0];
+}
+
+/** Returns the deposit of Noa Cohen's visit today. */
+function findPaidDeposit(context: SceneContext): Promise<Payment> {
+  return findRecentPayment(context, ({ tenders }) => tenders[0]?.reference === '48213');
+}
+
+async function getChargeRoute(context: SceneContext): Promise<StartRoute> {
+  const { appointmentId } = await findPaidDeposit(context);
+  return { name: 'Charge', params: { appointmentId } };
+}
+
+function createPaymentScene(name: string, isMatch: (payment: Payment) => boolean): Scene {
+  return {
+    name,
+    route: async (context) => ({
+      name: 'Payment',
+      params: { paymentId: (await findRecentPayment(context, isMatch)).id },
+    }),
+  };
+}
+
+const saleScene = createPaymentScene('payment', ({ kind }) => kind === 'sale');
+
+export const registerScenes: Scene[] = [
+  { name: 'today', route },
+  {
+    name: 'yesterday',
+    route,
+    steps: async ({ tap, t, device }) => {
+      await tap(t('register.history.previousDay'));
+      if (device === 'tablet') await tap(t('register.methods.bit'));
+    },
+  },
+  { name: 'empty', login: 'emptyBusiness', route },
+  { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/payments') },
+  { name: 'error', route, prepare: ({ failRequests }) => failRequests('/payments') },
+  { name: 'deposit-claim', route, steps: ({ tap, t }) => tap(t('register.deposit.taskReview')) },
+  { name: 'deposit-refund', route, steps: ({ tap, t }) => tap(t('register.deposit.taskRefund')) },
+  { name: 'new-sale', route: { name: 'Charge' } },
+  {
+    name: 'charge',
+    route: getChargeRoute,
+    steps: async ({ tap, t }) => {
+      await tap(t('register.charge.addItem'));
+      await tap('₪70');
+      await tap('10%');
+      await tap(t('register.methods.bit'));
+    },
+  },
+  {
+    name: 'charge-add-item',
+    route: getChargeRoute,
+    steps: ({ tap, t }) => tap(t('register.charge.addItem')),
+  },
+  { name: 'charge-line', route: getChargeRoute, steps: ({ tap }) => tap('₪280') },
+  {
+    name: 'charge-split',
+    route: getChargeRoute,
+    steps: async ({ tap, fill, t }) => {
+      await tap(t('register.methods.cash'));
+      await tap(t('register.charge.split'));
+      await fill(t('register.charge.partAmount', { number: 1 }), '100');
+      await tap(t('register.methods.paybox'));
+    },
+  },
+  {
+    name: 'charge-invalid',
+    route: getChargeRoute,
+    steps: async ({ tap, fill, t }) => {
+      await tap(t('register.charge.otherDiscount'));
+      await tap(t('register.charge.percent'));
+      await fill(t('register.charge.discountPercent'), '120');
+    },
+  },
+  {
+    name: 'charge-success',
+    login: 'emptyBusiness',
+    route: async ({ api, language }) => {
+      await createTestService(api, { name: language === 'he' ? 'תספורת' : 'Haircut' });
+      const client = await createTestClient(api, {
+        name: language === 'he' ? 'נועה כהן' : 'Noa Cohen',
+      });
+      return { name: 'Charge', params: { clientId: client.id } };
+    },
+    steps: async ({ tap, t }) => {
+      await tap('₪200');
+      await tap(t('register.methods.bit'));
+      await tap(t('register.charge.recordAndSend', { amount: '₪200' }));
+    },
+  },
+  saleScene,
+  { ...saleScene, name: 'void', steps: ({ tap, t }) => tap(t('register.payment.void')) },
+  createPaymentScene('payment-voided', ({ isVoided }) => isVoided),
+  createPaymentScene('payment-refund', ({ kind }) => kind === 'refund'),
+  {
+    name: 'punch-cards',
+    route: async (context) => ({
+      name: 'ClientFile',
+      params: { clientId: (await findPaidDeposit(context)).clientId, tab: 'punchCards' },
+    }),
+  },
+  { name: 'settings', route: { name: 'PaymentSettings' } },
+];

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
 
 	"kavua/server/api"
 	"kavua/server/internal/register"
@@ -177,4 +178,11 @@ func (b testBusiness) putPaymentSettings(t *testing.T, edits ...func(*api.Paymen
 		edit(&input)
 	}
 	return b.put(t, "/payment-settings", input)
+}
+
+func (b testBusiness) assertDeposit(t *testing.T, appointmentID uuid.UUID, expectedStatus api.DepositStatus, expectedAgorot int) {
+	t.Helper()
+	appointment := b.getAppointment(t, appointmentID)
+	assert.Equal(t, expectedStatus, appointment.DepositStatus)
+	assert.Equal(t, expectedAgorot, appointment.DepositAgorot)
 }

@@ -24,6 +24,14 @@ var (
 	totalStyle    = pdf.Style{Size: 13, IsBold: true}
 )
 
+// typesetter is the part of pdf.Document that a receipt uses.
+type typesetter interface {
+	AddText(text string, style pdf.Style)
+	AddRow(cells ...pdf.Cell)
+	AddRule()
+	AddSpace(height float64)
+}
+
 // receiptDocument holds all that a receipt prints. Only the mark of a void can change after it is issued.
 type receiptDocument struct {
 	store.Receipt
@@ -33,16 +41,20 @@ type receiptDocument struct {
 
 func (d receiptDocument) renderPDF(isOriginal bool) ([]byte, error) {
 	page := pdf.NewDocument(d.Language)
+	d.addContent(page, isOriginal)
+	return page.Render()
+}
+
+func (d receiptDocument) addContent(page typesetter, isOriginal bool) {
 	d.addIssuer(page)
 	d.addHeading(page, isOriginal)
 	d.addLines(page)
 	d.addTenders(page)
 	page.AddSpace(2 * sectionGap)
 	page.AddText(d.translateText("footer", nil), pdf.Style{Size: 8.5, IsMuted: true, Alignment: pdf.AlignCenter})
-	return page.Render()
 }
 
-func (d receiptDocument) addIssuer(page *pdf.Document) {
+func (d receiptDocument) addIssuer(page typesetter) {
 	page.AddText(d.BusinessName, pdf.Style{Size: 22, IsBold: true})
 	page.AddText(d.translateText(lo.Ternary(d.includesVAT(), "licensed_dealer", "exempt_dealer"), nil)+" "+d.TaxID, mutedStyle)
 	page.AddText(d.BusinessAddress, mutedStyle)
@@ -50,7 +62,7 @@ func (d receiptDocument) addIssuer(page *pdf.Document) {
 	page.AddSpace(sectionGap)
 }
 
-func (d receiptDocument) addHeading(page *pdf.Document, isOriginal bool) {
+func (d receiptDocument) addHeading(page typesetter, isOriginal bool) {
 	page.AddRow(
 		pdf.Cell{Text: d.formatTitle(d.Receipt), Style: pdf.Style{Size: 16, IsBold: true}, Weight: 4},
 		pdf.Cell{Text: d.translateText(lo.Ternary(isOriginal, "original", "copy"), nil), Style: pdf.Style{IsBold: true, Alignment: pdf.AlignEnd}},
@@ -66,11 +78,11 @@ func (d receiptDocument) addHeading(page *pdf.Document, isOriginal bool) {
 	}
 }
 
-func (d receiptDocument) addDetail(page *pdf.Document, labelID, value string) {
+func (d receiptDocument) addDetail(page typesetter, labelID, value string) {
 	page.AddRow(pdf.Cell{Text: d.translateText(labelID, nil), Style: mutedStyle}, pdf.Cell{Text: value, Style: pdf.Style{IsBold: true}, Weight: 7})
 }
 
-func (d receiptDocument) addLines(page *pdf.Document) {
+func (d receiptDocument) addLines(page typesetter) {
 	addTableHeader(page, d.translateText("item", nil), d.translateText("quantity", nil), d.translateText("price", nil), d.translateText("amount", nil))
 	for _, line := range d.payment.Lines {
 		addTableRow(page, d.describeLine(line), strconv.Itoa(line.Quantity), money.FormatExact(line.UnitPriceAgorot), money.FormatExact(line.Quantity*line.UnitPriceAgorot))
@@ -84,7 +96,7 @@ func (d receiptDocument) addLines(page *pdf.Document) {
 }
 
 // addTenders shows the VAT of the money that moved. The VAT of deposit credit is on the deposit's document.
-func (d receiptDocument) addTenders(page *pdf.Document) {
+func (d receiptDocument) addTenders(page typesetter) {
 	addTableHeader(page, d.translateText("method", nil), d.translateText("reference", nil), d.translateText("amount", nil))
 	for _, tender := range d.payment.Tenders {
 		addTableRow(page, d.translateText("method."+string(tender.Method), nil), lo.FromPtr(tender.Reference), money.FormatExact(tender.AmountAgorot))
@@ -124,13 +136,13 @@ func (d receiptDocument) translateText(textID string, data i18n.Data) string {
 	return i18n.Translate(d.Language, "receipt."+textID, data)
 }
 
-func addTableHeader(page *pdf.Document, titles ...string) {
+func addTableHeader(page typesetter, titles ...string) {
 	page.AddSpace(sectionGap)
 	page.AddRow(toTableCells(titles, mutedStyle, mutedEndStyle)...)
 	page.AddRule()
 }
 
-func addTableRow(page *pdf.Document, texts ...string) {
+func addTableRow(page typesetter, texts ...string) {
 	page.AddRow(toTableCells(texts, pdf.Style{}, endStyle)...)
 	page.AddRule()
 }
@@ -142,7 +154,7 @@ func toTableCells(texts []string, firstStyle, otherStyle pdf.Style) []pdf.Cell {
 	return cells
 }
 
-func addTotal(page *pdf.Document, label string, agorot int, style pdf.Style) {
+func addTotal(page typesetter, label string, agorot int, style pdf.Style) {
 	style.Alignment = pdf.AlignEnd
 	page.AddRow(pdf.Cell{Text: label, Style: style, Weight: 4}, pdf.Cell{Text: money.FormatExact(agorot), Style: style})
 	page.AddSpace(3)
