@@ -31,5 +31,7 @@ export default function LaterSteps(): ReactElement {
   const [path] = useLocation();
   const Step = stepsByPath[path];
   const redirectPath = hasRemovedService ? '/' : getRedirectPath(path, draft);
-  return Step && !redirectPath ? <Step /> : <Redirect to={redirectPath ?? '/'} replace />;
+  if (Step && !redirectPath) return <Step />;
+  // Redirect navigates on mount only, and one redirect can lead to another.
+  return <Redirect key={path} to={redirectPath ?? '/'} replace />;
 }
