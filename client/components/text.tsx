@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { fontSizes, useTheme, type ColorName, type FontWeight, type ToneName } from '@/theme';
 
@@ -25,6 +25,10 @@ const presets = {
     color: 'textSecondary',
   },
 } satisfies Record<string, Preset>;
+
+// Aligns to the layout's start whatever script the text begins with. That is Android's default,
+// while iOS mirrors only an explicit alignment.
+const startAlignment = Platform.OS === 'ios' ? 'left' : undefined;
 
 export interface TextProps extends NativeTextProps {
   preset?: keyof typeof presets;
@@ -57,10 +61,9 @@ export function Text({
           lineHeight: defaults.lineHeight,
           fontFamily: theme.fonts[weight ?? defaults.weight],
           color: tone ? theme.getTone(tone).text : theme.colors[color ?? defaults.color ?? 'text'],
-          // Aligns to the layout's start whatever script the text begins with.
           writingDirection: theme.direction,
+          textAlign: isCentered ? 'center' : startAlignment,
         },
-        isCentered && { textAlign: 'center' },
         style,
       ]}
     />

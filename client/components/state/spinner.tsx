@@ -7,5 +7,5 @@ import { useTheme } from '@/theme';
 export function Spinner(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+  return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />;
 }
