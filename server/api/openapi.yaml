@@ -1817,6 +1817,7 @@ paths:
       description: With `status=failed`, lists only the failures that have no `resolution` yet.
       tags:
         - Messages
+        - Clients
       x-access-level: calendar.all
       parameters:
         - name: status
@@ -3075,6 +3076,7 @@ paths:
       operationId: getWaitlist
       tags:
         - Waitlist
+        - Clients
       x-access-level: calendar.all
       responses:
         '200':
@@ -5129,6 +5131,7 @@ components:
         - clientName
         - phone
         - type
+        - language
         - channel
         - status
         - body
@@ -5144,8 +5147,12 @@ components:
           $ref: '#/components/schemas/Phone'
         appointmentId:
           $ref: '#/components/schemas/ID'
+        appointmentStartsAt:
+          $ref: '#/components/schemas/Instant'
         type:
           $ref: '#/components/schemas/MessageType'
+        language:
+          $ref: '#/components/schemas/Language'
         channel:
           $ref: '#/components/schemas/MessageChannel'
         status:

@@ -48,6 +48,7 @@ CREATE INDEX ON waitlist_offers (entry_id);
 CREATE UNIQUE INDEX ON waitlist_offers (business_id, entry_id) WHERE status = 'pending';
 CREATE INDEX ON waitlist_offers (expires_at) WHERE status = 'pending';
 CREATE INDEX ON waitlist_offers (business_id, starts_at);
+CREATE INDEX ON waitlist_offers (business_id, ended_at) WHERE status = 'accepted';
 
 -- Time that a calendar change freed, for as long as an entry may still be offered it.
 CREATE TABLE freed_intervals (

@@ -1,1 +1,43 @@
-export const waitlist = {} as const;
+export const waitlist = {
+  title: 'Waitlist',
+  empty: 'Nobody is waiting',
+  emptyHint:
+    'When a day is full, clients join here or on your booking page. A time that opens up is offered to them one by one.',
+  noSelection: 'Choose a client to see their offers',
+  add: 'Add to waitlist',
+  added: 'Added to the waitlist',
+  howItWorks:
+    'When a matching time opens up, clients get a message in turn and have an hour to take it.',
+  stillWaitingHint: 'Still in line for other times on these dates.',
+  anyStaff: 'Any staff',
+  minutesLeft: '{{minutes}} min left',
+  entryStatuses: {
+    waiting: 'Waiting',
+    offered: 'Offered',
+    booked: 'Booked',
+    expired: 'Dates passed',
+  },
+  offerStatuses: {
+    accepted: 'Accepted',
+    declined: 'Declined',
+    expired: 'Expired',
+    withdrawn: 'Withdrawn',
+  },
+  offerSummaries: {
+    pending: 'Offered {{time}} with {{staff}}',
+    accepted: 'Booked {{time}} with {{staff}}',
+    declined: 'Passed on {{time}} with {{staff}}',
+    expired: 'No answer by {{deadline}}',
+    withdrawn: '{{time}} is no longer available',
+  },
+  offers: 'Offers',
+  offerSent: 'Sent: {{time}}',
+  clientFile: 'Client file',
+  book: 'Book an appointment',
+  remove: 'Remove from waitlist',
+  removeTitle: 'Remove {{name}} from the waitlist?',
+  removeHint: "They won't get offers for this request.",
+  removeOfferedHint: 'Their open offer ends, and the time goes to the next client in line.',
+  removed: 'Removed from the waitlist',
+  form: { client: 'Client', service: 'Service', staff: 'With', dateFrom: 'From', dateTo: 'Until' },
+} as const;

@@ -1,4 +1,45 @@
 import type { waitlist as en } from '../en/waitlist';
 import type { Translation } from '../translation';
 
-export const waitlist: Translation<typeof en> = {};
+export const waitlist: Translation<typeof en> = {
+  title: 'רשימת המתנה',
+  empty: 'אין ממתינים כרגע',
+  emptyHint: 'כשהיום מלא, לקוחות נרשמים כאן או בדף ההזמנות. תור שמתפנה מוצע להם לפי הסדר.',
+  noSelection: 'בחירת שם מהרשימה תציג את ההצעות',
+  add: 'הוספה לרשימת ההמתנה',
+  added: 'נוסף לרשימת ההמתנה',
+  howItWorks: 'כשמתפנה תור מתאים, הממתינים מקבלים הודעה לפי הסדר ויש להם שעה לתפוס אותו.',
+  stillWaitingHint: 'המקום ברשימה נשמר לשעות אחרות בתאריכים האלה.',
+  anyStaff: 'כל הצוות',
+  minutesLeft: 'עוד {{minutes}} דק׳',
+  entryStatuses: {
+    waiting: 'בהמתנה',
+    offered: 'נשלחה הצעה',
+    booked: 'נקבע תור',
+    expired: 'התאריך עבר',
+  },
+  offerStatuses: { accepted: 'אושרה', declined: 'נדחתה', expired: 'פג תוקף', withdrawn: 'בוטלה' },
+  offerSummaries: {
+    pending: 'הוצע {{time}} אצל {{staff}}',
+    accepted: 'נקבע ל־{{time}} אצל {{staff}}',
+    declined: '{{time}} אצל {{staff}} לא התאים',
+    expired: 'לא התקבלה תשובה עד {{deadline}}',
+    withdrawn: 'התור של {{time}} כבר לא זמין',
+  },
+  offers: 'הצעות',
+  offerSent: 'נשלחה: {{time}}',
+  clientFile: 'תיק לקוח',
+  book: 'קביעת תור',
+  remove: 'הסרה מרשימת ההמתנה',
+  removeTitle: 'להסיר את {{name}} מרשימת ההמתנה?',
+  removeHint: 'לא יישלחו עוד הצעות לבקשה הזו.',
+  removeOfferedHint: 'ההצעה הפתוחה תבוטל, והתור יוצע לבאים ברשימה.',
+  removed: 'הוסר מרשימת ההמתנה',
+  form: {
+    client: 'לקוח/ה',
+    service: 'טיפול',
+    staff: 'אצל',
+    dateFrom: 'מתאריך',
+    dateTo: 'עד תאריך',
+  },
+};

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listMessages
       description: With `status=failed`, lists only the failures that have no `resolution` yet.
-      tags: [Messages]
+      tags: [Messages, Clients]
       x-access-level: calendar.all
       parameters:
         - { name: status, in: query, schema: { $ref: '#/components/schemas/MessageStatus' } }
@@ -101,14 +101,16 @@ components:
       enum: [retried, drafted, dismissed]
     Message:
       type: object
-      required: [id, clientId, clientName, phone, type, channel, status, body, createdAt]
+      required: [id, clientId, clientName, phone, type, language, channel, status, body, createdAt]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         clientId: { $ref: '#/components/schemas/ID' }
         clientName: { type: string }
         phone: { $ref: '#/components/schemas/Phone' }
         appointmentId: { $ref: '#/components/schemas/ID' }
+        appointmentStartsAt: { $ref: '#/components/schemas/Instant' }
         type: { $ref: '#/components/schemas/MessageType' }
+        language: { $ref: '#/components/schemas/Language' }
         channel: { $ref: '#/components/schemas/MessageChannel' }
         status: { $ref: '#/components/schemas/MessageStatus' }
         resolution: { $ref: '#/components/schemas/MessageResolution' }

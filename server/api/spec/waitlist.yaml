@@ -2,7 +2,7 @@ paths:
   /waitlist:
     get:
       operationId: getWaitlist
-      tags: [Waitlist]
+      tags: [Waitlist, Clients]
       x-access-level: calendar.all
       responses:
         '200':

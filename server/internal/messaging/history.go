@@ -46,22 +46,19 @@ func (s *Service) listMessages(ctx context.Context, params store.ListMessagesPar
 	if lo.FromPtr(params.Status) == string(api.MessageStatusFailed) {
 		rows, err := s.db.ListUnresolvedMessages(ctx, store.ListUnresolvedMessagesParams{BusinessID: params.BusinessID, BeforeIndex: params.BeforeIndex, RowLimit: params.RowLimit})
 		return database.MapRows(rows, func(row store.ListUnresolvedMessagesRow) api.Message {
-			return toAPIMessage(row.Message, row.ClientName)
+			return toAPIMessage(store.ListMessagesRow(row))
 		}), err
 	}
 	rows, err := s.db.ListMessages(ctx, params)
-	return database.MapRows(rows, func(row store.ListMessagesRow) api.Message { return toAPIMessage(row.Message, row.ClientName) }), err
+	return database.MapRows(rows, toAPIMessage), err
 }
 
-func toAPIMessage(row store.Message, clientName string) api.Message {
-	message := api.Message{
-		ID: row.ID, ClientID: *row.ClientID, ClientName: clientName, Phone: row.Phone, Type: api.MessageType(row.Type),
-		Channel: api.MessageChannel(row.Channel), Status: api.MessageStatus(row.Status), Resolution: (*api.MessageResolution)(row.Resolution),
-		Body: row.Body, CreatedAt: row.CreatedAt.UTC(),
+func toAPIMessage(row store.ListMessagesRow) api.Message {
+	message := row.Message
+	return api.Message{
+		ID: message.ID, ClientID: *message.ClientID, ClientName: row.ClientName, Phone: message.Phone,
+		AppointmentID: row.AppointmentID, AppointmentStartsAt: row.StartsAt,
+		Type: api.MessageType(message.Type), Language: message.Language, Body: message.Body, CreatedAt: message.CreatedAt.UTC(),
+		Channel: api.MessageChannel(message.Channel), Status: api.MessageStatus(message.Status), Resolution: (*api.MessageResolution)(message.Resolution),
 	}
-	switch message.Type {
-	case api.MessageTypeConfirmation, api.MessageTypeReminder, api.MessageTypeMoved, api.MessageTypeCancelled, api.MessageTypeDepositRequest:
-		message.AppointmentID = &row.ObjectID
-	}
-	return message
 }

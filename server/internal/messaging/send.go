@@ -23,11 +23,14 @@ type sendArgs struct {
 
 func (sendArgs) Kind() string { return "send_message" }
 
-// sendMessage holds no database connection while it waits for the Notifier. It returns an error only if
-// the attempt's outcome is not stored, so that River repeats the job.
-func (s *Service) sendMessage(ctx context.Context, job *river.Job[sendArgs]) error {
-	channel := job.Args.Channel
-	message, err := s.db.GetMessage(ctx, job.Args.MessageID)
+func (s *Service) runSendJob(ctx context.Context, job *river.Job[sendArgs]) error {
+	return s.SendMessage(ctx, job.Args.MessageID, job.Args.Channel)
+}
+
+// SendMessage makes one attempt if the message is still queued on channel, and holds no database
+// connection while it waits for the Notifier. It returns an error only if the outcome is not stored.
+func (s *Service) SendMessage(ctx context.Context, messageID uuid.UUID, channel api.MessageChannel) error {
+	message, err := s.db.GetMessage(ctx, messageID)
 	if database.IsNotFound(err) {
 		return nil
 	}

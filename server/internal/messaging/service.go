@@ -33,7 +33,7 @@ func NewService(db *database.DB, config Config) *Service {
 }
 
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	river.AddWorker(workers, river.WorkFunc(s.sendMessage))
+	river.AddWorker(workers, river.WorkFunc(s.runSendJob))
 	river.AddWorker(workers, river.WorkFunc(s.sendCodeEmail))
 	river.AddWorker(workers, river.WorkFunc(s.sendInvitationEmail))
 }

@@ -6,6 +6,7 @@ import (
 	"crypto/tls"
 	"crypto/x509"
 	"fmt"
+	"net"
 
 	"github.com/wneessen/go-mail"
 
@@ -26,8 +27,8 @@ type Config struct {
 }
 
 type Mailer struct {
-	client *mail.Client
-	from   string
+	config          Config
+	usesImplicitTLS bool
 }
 
 // NewMailer validates config without connecting.
@@ -35,27 +36,16 @@ func NewMailer(config Config) (*Mailer, error) {
 	if err := mail.NewMsg().From(config.From); err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
-	options := []mail.Option{
-		mail.WithPort(config.Port),
-		mail.WithTLSPolicy(mail.TLSMandatory),
-		mail.WithTLSConfig(&tls.Config{ServerName: config.Host, RootCAs: config.RootCAs}),
+	mailer := &Mailer{config: config, usesImplicitTLS: config.Port == mail.DefaultPortSSL}
+	if _, err := mailer.newClient(context.Background()); err != nil {
+		return nil, err
 	}
-	if config.Port == mail.DefaultPortSSL {
-		options = append(options, mail.WithSSL())
-	}
-	if config.Username != "" {
-		options = append(options, mail.WithSMTPAuth(mail.SMTPAuthAutoDiscover), mail.WithUsername(config.Username), mail.WithPassword(config.Password))
-	}
-	client, err := mail.NewClient(config.Host, options...)
-	if err != nil {
-		return nil, fmt.Errorf("create client for SMTP_HOST %q and SMTP_PORT %d: %w", config.Host, config.Port, err)
-	}
-	return &Mailer{client: client, from: config.From}, nil
+	return mailer, nil
 }
 
 func (m *Mailer) SendEmail(ctx context.Context, email messaging.Email) error {
 	message := mail.NewMsg(mail.WithNoDefaultUserAgent())
-	if err := message.From(m.from); err != nil {
+	if err := message.From(m.config.From); err != nil {
 		return fmt.Errorf("set sender: %w", err)
 	}
 	if err := message.To(email.To); err != nil {
@@ -63,8 +53,46 @@ func (m *Mailer) SendEmail(ctx context.Context, email messaging.Email) error {
 	}
 	message.Subject(email.Subject)
 	message.SetBodyString(mail.TypeTextPlain, email.Body)
-	if err := m.client.DialAndSendWithContext(ctx, message); err != nil {
+
+	ctx, closeConnection := context.WithCancel(ctx)
+	defer closeConnection()
+	client, err := m.newClient(ctx)
+	if err != nil {
+		return err
+	}
+	if err := client.DialAndSendWithContext(ctx, message); err != nil {
 		return fmt.Errorf("send email: %w", err)
 	}
 	return nil
+}
+
+// newClient returns a client whose connection closes when ctx ends. By itself, go-mail applies a context
+// only to dialing.
+func (m *Mailer) newClient(ctx context.Context) (*mail.Client, error) {
+	tlsConfig := &tls.Config{ServerName: m.config.Host, RootCAs: m.config.RootCAs}
+	dialServer := func(dialContext context.Context, network, address string) (net.Conn, error) {
+		connection, err := new(net.Dialer).DialContext(dialContext, network, address)
+		if err != nil {
+			return nil, err
+		}
+		context.AfterFunc(ctx, func() { _ = connection.Close() })
+		if m.usesImplicitTLS {
+			return tls.Client(connection, tlsConfig), nil
+		}
+		return connection, nil
+	}
+	options := []mail.Option{mail.WithPort(m.config.Port), mail.WithTLSPolicy(mail.TLSMandatory), mail.WithTLSConfig(tlsConfig), mail.WithDialContextFunc(dialServer)}
+	authType := mail.SMTPAuthAutoDiscover
+	if m.usesImplicitTLS {
+		// Discovery takes a connection from a custom dialer for unencrypted, and would rule out PLAIN.
+		options, authType = append(options, mail.WithSSL()), mail.SMTPAuthPlain
+	}
+	if m.config.Username != "" {
+		options = append(options, mail.WithSMTPAuth(authType), mail.WithUsername(m.config.Username), mail.WithPassword(m.config.Password))
+	}
+	client, err := mail.NewClient(m.config.Host, options...)
+	if err != nil {
+		return nil, fmt.Errorf("create client for SMTP_HOST %q and SMTP_PORT %d: %w", m.config.Host, m.config.Port, err)
+	}
+	return client, nil
 }

@@ -52,7 +52,7 @@ func loadMatcher(ctx context.Context, tx *database.Tx, business store.Business, 
 		return matcher{}, err
 	}
 	m.exclusions, err = tx.ListOfferExclusions(ctx, store.ListOfferExclusionsParams{
-		BusinessID: business.ID, RangeStart: firstDate.In(business.Location()),
+		BusinessID: business.ID, RangeStart: firstDate.In(business.Location()), Now: tx.Now,
 		ClientIds: lo.Map(entries, func(entry activeEntry, _ int) uuid.UUID { return entry.ClientID }),
 	})
 	if err != nil {

@@ -658,7 +658,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Messages'],
+        providesTags: ['Messages', 'Clients'],
       }),
       retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>({
         query: (queryArg) => ({ url: `/messages/${queryArg.id}/retry`, method: 'POST' }),
@@ -951,7 +951,7 @@ const injectedRtkApi = api
       }),
       getWaitlist: build.query<GetWaitlistApiResponse, GetWaitlistApiArg>({
         query: () => ({ url: `/waitlist` }),
-        providesTags: ['Waitlist'],
+        providesTags: ['Waitlist', 'Clients'],
       }),
       createWaitlistEntry: build.mutation<
         CreateWaitlistEntryApiResponse,
@@ -2288,7 +2288,9 @@ export type Message = {
   clientName: string;
   phone: Phone;
   appointmentId?: Id;
+  appointmentStartsAt?: Instant;
   type: MessageType;
+  language: Language;
   channel: MessageChannel;
   status: MessageStatus;
   resolution?: MessageResolution;

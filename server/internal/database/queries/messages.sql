@@ -23,16 +23,20 @@ SELECT * FROM messages WHERE id = $1 FOR UPDATE;
 SELECT * FROM messages WHERE business_id = @business_id::uuid AND id = @id AND client_id IS NOT NULL FOR UPDATE;
 
 -- name: ListMessages :many
-SELECT sqlc.embed(messages), clients.name AS client_name
-FROM messages JOIN clients ON clients.id = messages.client_id
+SELECT sqlc.embed(messages), clients.name AS client_name, appointments.id AS appointment_id, appointments.starts_at
+FROM messages
+JOIN clients ON clients.id = messages.client_id
+LEFT JOIN appointments ON appointments.id = messages.object_id
 WHERE messages.business_id = @business_id::uuid AND messages.sort_index < @before_index
     AND messages.status = coalesce(sqlc.narg(status), messages.status) AND clients.deleted_at IS NULL
 ORDER BY messages.sort_index DESC
 LIMIT @row_limit::int;
 
 -- name: ListUnresolvedMessages :many
-SELECT sqlc.embed(messages), clients.name AS client_name
-FROM messages JOIN clients ON clients.id = messages.client_id
+SELECT sqlc.embed(messages), clients.name AS client_name, appointments.id AS appointment_id, appointments.starts_at
+FROM messages
+JOIN clients ON clients.id = messages.client_id
+LEFT JOIN appointments ON appointments.id = messages.object_id
 WHERE messages.business_id = @business_id::uuid AND messages.sort_index < @before_index
     AND messages.status = 'failed' AND messages.resolution IS NULL AND clients.deleted_at IS NULL
 ORDER BY messages.sort_index DESC

@@ -65,7 +65,8 @@ WHERE business_id = $1 AND entry_id = $2 AND status = 'pending';
 -- The times that a client is not offered: an offer that they let pass, and their own appointments.
 SELECT entries.client_id, offers.staff_id, false AS is_for_all_staff, offers.starts_at, offers.ends_at
 FROM waitlist_offers AS offers JOIN waitlist_entries AS entries ON entries.id = offers.entry_id
-WHERE offers.business_id = @business_id AND offers.starts_at >= @range_start AND offers.status IN ('declined', 'expired')
+WHERE offers.business_id = @business_id AND offers.starts_at >= @range_start
+    AND (offers.status IN ('declined', 'expired') OR (offers.status = 'pending' AND offers.expires_at <= @now))
 UNION ALL
 SELECT appointments.client_id, items.staff_id, true, items.starts_at, appointments.ends_at
 FROM appointments JOIN appointment_items AS items ON items.appointment_id = appointments.id

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Language } from '@kavua/common/language';
+import { Text } from '@/components';
+
+import { useStyles } from './message-bubble-styles';
+
+/** A message's text, in the direction of its own language. */
+export function MessageBubble({ text, language }: { text: string; language: Language }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.bubble}>
+      <Text style={styles[language]}>{text}</Text>
+    </View>
+  );
+}
