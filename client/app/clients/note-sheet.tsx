@@ -11,6 +11,8 @@ import {
   type TreatmentNoteInput,
 } from '@/services/api/generated/api';
 
+import { useDeleteNote } from './use-delete-note';
+
 const noteSchema = z.object({ body: z.string().trim().min(1).max(4000) });
 
 interface NoteSheetProps {
@@ -39,6 +41,7 @@ export function NoteSheet({
   const { idempotencyKey } = useIdempotencyKey();
   const [createNote] = useCreateTreatmentNoteMutation();
   const [updateNote] = useUpdateTreatmentNoteMutation();
+  const deleteNote = useDeleteNote();
 
   function saveNote(input: TreatmentNoteInput): Promise<TreatmentNote> {
     if (note) return updateNote({ id: note.id, treatmentNoteInput: input }).unwrap();
@@ -86,6 +89,15 @@ export function NoteSheet({
           isSmall
           label={t('clients.notes.copyPrevious')}
           onPress={() => form.setValue('body', previousBody, { shouldDirty: true })}
+        />
+      )}
+      {note && (
+        <Button
+          variant="dangerLink"
+          isSmall
+          requiresConnection
+          label={t('clients.notes.delete')}
+          onPress={() => deleteNote(note.id)}
         />
       )}
     </Sheet>

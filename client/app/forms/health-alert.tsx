@@ -47,7 +47,7 @@ export function HealthAlert({
   );
 }
 
-export function FlaggedAnswers({ file }: { file: ClientFile }): ReactNode {
+function FlaggedAnswers({ file }: { file: ClientFile }): ReactNode {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const { formatDate } = useFormatters();

@@ -1,7 +1,11 @@
 import type { FlowRoutes } from '@/navigation/flow-routes';
 
-export type PhotosParamList = Record<never, never>;
+import { PhotoComparisonScreen } from './photo-comparison-screen';
+import { PhotoUploader } from './photo-uploader';
+
+export type PhotosParamList = { PhotoComparison: { clientId: string; pairKey: string } };
 
 export const photosRoutes: FlowRoutes = {
-  screens: [],
+  screens: [{ name: 'PhotoComparison', component: PhotoComparisonScreen, presentation: 'modal' }],
+  backgroundTasks: [PhotoUploader],
 };

@@ -77,11 +77,14 @@ export const clients = {
     copyPrevious: 'Start from the last note',
     empty: 'No notes yet',
     emptyHint: 'Keep formulas and preferences here for the next visit.',
-    actions: 'Note actions',
     delete: 'Delete note',
     deleteTitle: 'Delete this note?',
     deleteMessage: 'It can’t be restored.',
     deleted: 'Note deleted',
+  },
+  merge: {
+    action: 'Merge with another client',
+    description: 'For one person who is listed twice',
   },
   delete: {
     action: 'Delete client',

@@ -20,6 +20,7 @@ export const forms = {
     current: 'Current',
     allNo: 'Answered “No” to every question',
     renew: 'Something changed?',
+    earlier: 'Earlier forms',
   },
   viewer: {
     share: 'Share PDF',
@@ -27,7 +28,6 @@ export const forms = {
   sign: {
     details: 'Tell us more',
     detailsLabel: 'Details: {{question}}',
-    answerLabel: '{{answer}}: {{question}}',
     unanswered: 'Choose yes or no',
     incomplete: 'Answer every question and sign',
     draw: 'Sign with your finger',
@@ -52,7 +52,7 @@ export const forms = {
       en: 'Question in English',
       he: 'Question in Hebrew',
     },
-    textHint: 'If this is empty, clients see the other language.',
+    textHint: 'One language is enough: every client then sees that one.',
     flagged: 'Alert on “yes”',
     flaggedHint: 'Shown on the appointment and in the client file',
     alertNamed: 'Alert: {{label}}',

@@ -37,7 +37,7 @@ export const photos = {
   compare: {
     title: 'Before and after',
     slider: 'Slider',
-    sideBySide: 'Side by side',
+    both: 'Both photos',
     divider: 'Comparison divider',
   },
   delete: {

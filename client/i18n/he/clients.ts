@@ -83,11 +83,14 @@ export const clients: Translation<typeof en> = {
     copyPrevious: 'להתחיל מההערה הקודמת',
     empty: 'עדיין אין הערות',
     emptyHint: 'כאן שומרים פורמולות והעדפות לביקור הבא.',
-    actions: 'פעולות על ההערה',
     delete: 'מחיקת ההערה',
     deleteTitle: 'למחוק את ההערה?',
     deleteMessage: 'אי אפשר יהיה לשחזר אותה.',
     deleted: 'ההערה נמחקה',
+  },
+  merge: {
+    action: 'איחוד עם תיק אחר',
+    description: 'כשאותו אדם מופיע ברשימה פעמיים',
   },
   delete: {
     action: 'מחיקת הלקוח',

@@ -23,6 +23,7 @@ export const forms: Translation<typeof en> = {
     current: 'בתוקף',
     allNo: 'התשובה לכל השאלות: ״לא״',
     renew: 'משהו השתנה?',
+    earlier: 'טפסים קודמים',
   },
   viewer: {
     share: 'שיתוף ה־PDF',
@@ -30,7 +31,6 @@ export const forms: Translation<typeof en> = {
   sign: {
     details: 'אפשר לפרט',
     detailsLabel: 'פירוט: {{question}}',
-    answerLabel: '{{answer}}: {{question}}',
     unanswered: 'יש לבחור כן או לא',
     incomplete: 'יש לענות על כל השאלות ולחתום',
     draw: 'חתימה עם האצבע',
@@ -54,7 +54,7 @@ export const forms: Translation<typeof en> = {
       en: 'השאלה באנגלית',
       he: 'השאלה בעברית',
     },
-    textHint: 'אם משאירים ריק, תוצג השפה השנייה.',
+    textHint: 'מספיקה שפה אחת: היא תוצג לכל הלקוחות.',
     flagged: 'התראה בתשובת ״כן״',
     flaggedHint: 'מופיעה בתור ובתיק הלקוח',
     alertNamed: 'התראה: {{label}}',

@@ -41,7 +41,7 @@ export const photos: Translation<typeof en> = {
   compare: {
     title: 'לפני ואחרי',
     slider: 'סליידר',
-    sideBySide: 'זו לצד זו',
+    both: 'שתי התמונות',
     divider: 'קו ההשוואה',
   },
   delete: {

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, EmptyState, ListCard, ListRow, QueryView, Text } from '@/components';
+import { LoadMoreButton } from '@/components/load-more-button';
+import { useAppNavigation, useFormatters, useStaff, useToday } from '@/hooks';
+import type { HistoryEntry, HistorySale } from '@/services/api/generated/api';
+
+import { formatServiceNames } from '../appointment/appointment-row';
+import { AppointmentStatusBadge } from '../appointment/appointment-status-badge';
+import { ActivePunchCards } from '../register/client-punch-cards';
+import { useListHistoryPagesInfiniteQuery } from './client-file-api';
+
+export function HistoryTab({ clientId }: { clientId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useListHistoryPagesInfiniteQuery(clientId);
+  const bookAction = {
+    label: t('clients.history.bookFirst'),
+    requiresConnection: true,
+    onPress: () => navigation.navigate('NewAppointment', { clientId }),
+  };
+
+  return (
+    <>
+      <ActivePunchCards clientId={clientId} />
+      <QueryView query={query} isCompact>
+        {({ pages }) =>
+          pages[0].entries.length === 0 ? (
+            <EmptyState
+              isCompact
+              icon="calendar"
+              title={t('clients.history.empty')}
+              action={bookAction}
+            />
+          ) : (
+            <ListCard>
+              {pages
+                .flatMap((page) => page.entries)
+                .map((entry) => (
+                  <HistoryRow key={entry.appointment.id} entry={entry} />
+                ))}
+            </ListCard>
+          )
+        }
+      </QueryView>
+      <LoadMoreButton query={query} />
+    </>
+  );
+}
+
+function HistoryRow({
+  entry: { appointment, sale, photoCount },
+}: {
+  entry: HistoryEntry;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDate, formatMoney, formatTime } = useFormatters();
+  const { staffById } = useStaff();
+  const { id, date, items, status } = appointment;
+  const year = date.slice(0, 4);
+  const isCurrentYear = useToday().startsWith(year);
+
+  function describeSale({ totalAgorot, methods, punchCardVisit }: HistorySale): string[] {
+    const methodNames = methods
+      .filter((method) => method !== 'deposit_credit')
+      .map((method) => t(`register.methods.${method}`));
+    return [
+      ...(punchCardVisit
+        ? [t('clients.history.punchCardVisit', { visit: String(punchCardVisit) })]
+        : []),
+      ...(totalAgorot > 0 || !punchCardVisit ? [formatMoney(totalAgorot), ...methodNames] : []),
+    ];
+  }
+
+  const staffNames = new Set(items.flatMap((item) => staffById.get(item.staffId)?.name ?? []));
+  const details = sale ? describeSale(sale) : [formatTime(items[0].startMinute), ...staffNames];
+  if (photoCount > 0) details.push(t('clients.history.photoCount', { count: photoCount }));
+
+  return (
+    <ListRow
+      title={formatServiceNames(appointment)}
+      subtitle={details.join(' · ')}
+      leading={
+        <Column gap={0} align="center" style={styles.date}>
+          <Text preset="caption" style={styles.month}>
+            {formatDate(date, 'month')}
+          </Text>
+          <Text preset="subheading">{formatDate(date, 'day')}</Text>
+          {!isCurrentYear && <Text preset="caption">{year}</Text>}
+        </Column>
+      }
+      trailing={<AppointmentStatusBadge status={status} />}
+      onPress={() => navigation.navigate('AppointmentSheet', { appointmentId: id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { minWidth: 36, marginVertical: -4 },
+  month: { textTransform: 'uppercase' },
+});

@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, PermissionDenied, SegmentedControl, Sheet } from '@/components';
+import { useDevice, useMembership, useNow, useSubmit } from '@/hooks';
+import type { PhotoKind } from '@/services/api/generated/api';
+import type { ImageOrigin } from '@/services/device/image-picker';
+import { useAppDispatch } from '@/store/hooks';
+
+import { findOpenPair, photoKinds } from './photo-pairs';
+import { enqueuePhoto } from './photo-queue';
+import { usePhotoPairs } from './use-photo-pairs';
+
+const maxPhotoDimension = 2048;
+
+/** The empty half of a pair. Without one, the user chooses the kind and the sheet finds the pair. */
+export interface PhotoTarget {
+  kind?: PhotoKind;
+  pairId?: string;
+}
+
+interface AddPhotoSheetProps extends PhotoTarget {
+  clientId: string;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted. It works offline, since a photo only joins the upload queue. */
+export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { imagePicker, createUuid } = useDevice();
+  const { staffId } = useMembership();
+  const now = useNow();
+  const pairs = usePhotoPairs(clientId);
+  const [chosenKind, setChosenKind] = useState(target.kind);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const kind = chosenKind ?? (findOpenPair(pairs, 'after', now) ? 'after' : 'before');
+
+  const { submit: addPhoto, isSubmitting } = useSubmit(async (origin: ImageOrigin) => {
+    const result = await imagePicker.pickImage(origin, maxPhotoDimension);
+    if (result.status === 'denied') setIsCameraDenied(true);
+    if (result.status !== 'picked') return;
+    const pairId = target.pairId ?? findOpenPair(pairs, kind, now)?.pairId ?? createUuid();
+    await dispatch(enqueuePhoto(result.file, { staffId, clientId, pairId, kind }));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      isOpen
+      title={t(target.kind ? `photos.photoOf.${target.kind}` : 'photos.add')}
+      onClose={onClose}
+    >
+      {!target.kind && (
+        <SegmentedControl
+          options={photoKinds.map((value) => ({ value, label: t(`photos.kinds.${value}`) }))}
+          value={kind}
+          onChange={setChosenKind}
+        />
+      )}
+      {isCameraDenied ? (
+        <PermissionDenied
+          isCompact
+          icon="camera-off"
+          title={t('photos.denied.title')}
+          message={t('photos.denied.message')}
+        />
+      ) : (
+        <Button
+          icon="camera"
+          label={t('photos.camera')}
+          isDisabled={isSubmitting}
+          onPress={() => addPhoto('camera')}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="image"
+        label={t('photos.gallery')}
+        isDisabled={isSubmitting}
+        onPress={() => addPhoto('gallery')}
+      />
+    </Sheet>
+  );
+}
