@@ -32,6 +32,7 @@ func (s *Service) ListScans() []jobs.Scan {
 	return []jobs.Scan{
 		{Name: "expire_holds", Run: s.expireHolds},
 		{Name: "extend_series", Run: s.extendAllSeries},
+		{Name: "purge_closed_businesses", Run: s.purgeClosedBusinesses},
 	}
 }
 

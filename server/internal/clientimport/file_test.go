@@ -91,6 +91,7 @@ func TestFieldsOverrideRecognizedColumns(t *testing.T) {
 func TestInvalidRowHasItsReason(t *testing.T) {
 	reasonsByRow := map[string]api.ImportSkipReason{
 		",050-2345678,":          "missing_name",
+		"***,050-2345678,":       "missing_name",
 		"???? ???,050-2345678,":  "unreadable_name",
 		strings.Repeat("a", 101): "name_too_long",
 		"Noa,9.72502E+11,":       "invalid_phone",

@@ -51,10 +51,10 @@ func parseRecord(source record, dates dateReader) Row {
 		Note:     lo.EmptyableToPtr(strings.TrimSpace(source.note)),
 	}}
 	switch {
-	case name == "":
-		row.SkipReason = api.ImportSkipReasonMissingName
 	case garbledPattern.MatchString(name):
 		row.SkipReason = api.ImportSkipReasonUnreadableName
+	case !strings.ContainsFunc(name, unicode.IsLetter):
+		row.SkipReason = api.ImportSkipReasonMissingName
 	case utf8.RuneCountInString(name) > maxNameLength:
 		row.SkipReason = api.ImportSkipReasonNameTooLong
 	case row.Client.Phone == nil && len(source.phones) > 0:
