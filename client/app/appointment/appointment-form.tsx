@@ -49,7 +49,7 @@ export function AppointmentForm({
       <Button
         requiresConnection
         label={t(appointment ? 'common.save' : 'appointment.form.book')}
-        isDisabled={appointment?.isEditable === false}
+        isDisabled={form.isSaved || appointment?.isEditable === false}
         isLoading={form.isSubmitting}
         onPress={form.submit}
         style={styles.submitButton}
@@ -74,6 +74,7 @@ export function AppointmentForm({
         {...sectionProps}
         rebookBaseDate={rebookBaseDate}
         hasConflict={form.hasConflict}
+        isSaving={form.isSubmitting || form.isSaved}
         error={errors.startMinute?.message}
       />
       <ListCard>

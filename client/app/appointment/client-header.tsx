@@ -34,7 +34,7 @@ export function ClientHeader({ appointment }: { appointment: Appointment }): Rea
       >
         <Avatar name={clientName} size={48} />
         <Column isFlexible gap={0}>
-          <Text preset="heading" numberOfLines={2}>
+          <Text preset="heading" numberOfLines={3}>
             {clientName}
           </Text>
           <Text preset="caption">{describeClient()}</Text>

@@ -5,12 +5,11 @@ import { Banner } from '@/components';
 import { useAppNavigation, useFormatters } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import type { ApiError } from '@/services/api/api-error';
-import type { Appointment } from '@/services/api/generated/api';
+import { useGetAppointmentQuery, type Appointment } from '@/services/api/generated/api';
 
 import { AppointmentForm, FormLoader } from './appointment-form';
 import { diffValues, toFormValues, toItemInputs } from './form-values';
 import { SeriesScopeSheet } from './series-scope-sheet';
-import { useAppointment } from './use-appointment';
 import { useAppointmentForm } from './use-appointment-form';
 import { useSaveAppointment } from './use-save-appointment';
 
@@ -72,7 +71,7 @@ function EditForm({ initialAppointment }: { initialAppointment: Appointment }): 
 
 export function EditAppointmentScreen({ route }: ScreenProps<'EditAppointment'>): ReactNode {
   const { t } = useTranslation();
-  const query = useAppointment(route.params.appointmentId);
+  const query = useGetAppointmentQuery({ id: route.params.appointmentId });
 
   return (
     <FormLoader title={t('appointment.form.editTitle')} query={query}>

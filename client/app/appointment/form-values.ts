@@ -92,6 +92,12 @@ export function diffValues(baseValues: FormValues, values: FormValues): Partial<
   );
 }
 
+/** Reports whether `values` differs from `baseValues` in more than preselected usual items. */
+export function hasUserChanges(baseValues: FormValues, values: FormValues): boolean {
+  const { items, ...otherChanges } = diffValues(baseValues, values);
+  return Object.keys(otherChanges).length > 0 || Boolean(items?.some((item) => !item.isUsual));
+}
+
 export function toItemInputs(items: ItemDraft[]): AppointmentItemInput[] {
   return items.map(({ serviceId, staffId, durationMinutes }) => ({
     serviceId,

@@ -16,7 +16,7 @@ interface SlotChipsProps {
   onSelect: (minute: number) => void;
 }
 
-/** Shows two rows of free times, filled with the recommended ones first, and all on request. */
+/** Shows two rows of free times, preferring recommended ones and then whole hours, and all on request. */
 export function SlotChips({ slots, selectedMinute, onSelect }: SlotChipsProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -25,7 +25,10 @@ export function SlotChips({ slots, selectedMinute, onSelect }: SlotChipsProps): 
   const freeMinutes = slots.map((slot) => slot.startMinute);
   const recommendedMinutes = freeMinutes.filter((_, index) => slots[index].isRecommended);
   const selectedMinutes = selectedMinute === null ? [] : [selectedMinute];
-  const rankedMinutes = [...new Set([...selectedMinutes, ...recommendedMinutes, ...freeMinutes])];
+  const wholeHourMinutes = freeMinutes.filter((minute) => minute % 60 === 0);
+  const rankedMinutes = [
+    ...new Set([...selectedMinutes, ...recommendedMinutes, ...wholeHourMinutes, ...freeMinutes]),
+  ];
   const visibleMinutes = rankedMinutes
     .slice(0, isExpanded ? undefined : collapsedChipCount)
     .sort((a, b) => a - b);

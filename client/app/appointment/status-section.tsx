@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, SegmentedControl } from '@/components';
-import { useFormatters, useIsOffline } from '@/hooks';
+import { useIsOffline } from '@/hooks';
 import type { Appointment } from '@/services/api/generated/api';
 
 import { useStatusChange } from './use-status-change';
@@ -12,10 +12,9 @@ const selectableStatuses = ['booked', 'confirmed', 'arrived'] as const;
 /** A control for an open appointment's status, or a banner that explains any other status. */
 export function StatusSection({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
   const isOffline = useIsOffline();
   const { displayedStatus, changeStatus } = useStatusChange(appointment);
-  const { status, holdExpiresAt, cancellationReason } = appointment;
+  const { status, cancellationReason } = appointment;
 
   switch (status) {
     case 'requested':
@@ -24,10 +23,7 @@ export function StatusSection({ appointment }: { appointment: Appointment }): Re
           tone="warning"
           icon="clock"
           title={t('appointment.sheet.requested')}
-          message={
-            holdExpiresAt &&
-            t('appointment.sheet.heldUntil', { time: formatInstant(holdExpiresAt) })
-          }
+          message={t('appointment.sheet.requestedHint')}
         />
       );
     case 'completed':

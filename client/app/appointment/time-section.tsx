@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatTime } from '@kavua/common/format-date';
 import { shiftDate, type LocalDate } from '@kavua/common/local-date';
 import { WeekStrip } from '@/app/calendar/week-strip';
 import { Banner, FieldError, QueryView, SectionHeader, SegmentedControl } from '@/components';
@@ -16,6 +17,8 @@ interface TimeSectionProps extends FormSectionProps {
   /** Adds shortcuts to whole weeks after this date. */
   rebookBaseDate?: LocalDate;
   hasConflict: boolean;
+  /** Suppresses the warning for a time that is not free, which saving itself causes. */
+  isSaving: boolean;
   error?: string;
 }
 
@@ -25,6 +28,7 @@ export function TimeSection({
   appointment,
   rebookBaseDate,
   hasConflict,
+  isSaving,
   error,
 }: TimeSectionProps): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +39,12 @@ export function TimeSection({
     { staffSlotQuery: { date, items: toItemInputs(items), excludeAppointmentId: appointment?.id } },
     { skip: !hasItems, refetchOnMountOrArgChange: true },
   );
+
+  const freeMinutes = slotsQuery.currentData?.map((slot) => slot.startMinute);
+  const isBookedTime =
+    date === appointment?.date && startMinute === appointment.items[0].startMinute;
+  const isUnlisted =
+    startMinute !== null && !isBookedTime && freeMinutes?.includes(startMinute) === false;
 
   function selectDate(newDate: LocalDate): void {
     if (newDate !== date) onChange({ date: newDate, startMinute: null });
@@ -65,7 +75,7 @@ export function TimeSection({
         <Banner
           tone="danger"
           title={t('appointment.time.conflict')}
-          message={slotsQuery.currentData?.length ? t('appointment.time.conflictHint') : undefined}
+          message={freeMinutes?.length ? t('appointment.time.conflictHint') : undefined}
         />
       )}
       {!hasConflict && <FieldError message={error} />}
@@ -83,6 +93,13 @@ export function TimeSection({
         </QueryView>
       ) : (
         <Banner icon="clock" message={t('appointment.time.needsService')} />
+      )}
+      {isUnlisted && !isSaving && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          message={t('appointment.time.notFree', { time: formatTime(startMinute) })}
+        />
       )}
       <DateTimeSheet
         values={values}

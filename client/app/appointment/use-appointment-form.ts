@@ -8,6 +8,7 @@ import type { Appointment, BookingResult } from '@/services/api/generated/api';
 
 import {
   createFormSchema,
+  hasUserChanges,
   type FormSectionProps,
   type FormValues,
   type ValidFormValues,
@@ -29,6 +30,7 @@ export interface AppointmentFormState extends Omit<FormSectionProps, 'appointmen
   depositAgorot: number;
   hasConflict: boolean;
   isSubmitting: boolean;
+  isSaved: boolean;
   submit: () => void;
 }
 
@@ -43,16 +45,17 @@ export function useAppointmentForm({
   const { servicesById } = useServices();
   const form = useZodForm(createFormSchema(t), initialValues);
   const values = useWatch({ control: form.control }) as FormValues;
-  const { errors, isDirty, isSubmitted } = form.formState;
-  const { allowExit } = useUnsavedChangesGuard(isDirty);
+  const { errors, isSubmitted } = form.formState;
+  const { allowExit } = useUnsavedChangesGuard(hasUserChanges(initialValues, values));
   const [conflictDate, setConflictDate] = useState<string>();
+  const [isSaved, setIsSaved] = useState(false);
   const depositAgorot = values.items.reduce(
     (sum, item) => sum + (servicesById.get(item.serviceId)?.depositAgorot ?? 0),
     0,
   );
 
   function onChange(changes: Partial<FormValues>): void {
-    const options = { shouldDirty: true, shouldValidate: isSubmitted };
+    const options = { shouldValidate: isSubmitted };
     for (const [name, value] of Object.entries(changes))
       form.setValue(name as keyof FormValues, value, options);
   }
@@ -62,6 +65,7 @@ export function useAppointmentForm({
     const result = await save(validValues);
     if (!result) return;
     allowExit();
+    setIsSaved(true);
     onSaved(result.appointment);
   }
 
@@ -81,6 +85,7 @@ export function useAppointmentForm({
     depositAgorot,
     hasConflict: conflictDate === values.date,
     isSubmitting,
+    isSaved,
     submit: form.handleSubmit(submit),
   };
 }

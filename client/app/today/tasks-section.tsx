@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FailedMessageRow } from '@/app/messages/failed-message-row';
 import { DepositTaskRow } from '@/app/register/deposit-task-row';
 import { Button, ListCard, SectionHeader } from '@/components';
 import { useHasPermission } from '@/hooks';
 import {
   useListDepositTasksQuery,
+  useListMessagesQuery,
   useListSkippedOccurrencesQuery,
   type Appointment,
 } from '@/services/api/generated/api';
@@ -27,6 +29,10 @@ export function TasksSection({
   const depositsQuery = useListDepositTasksQuery(undefined, {
     skip: !useHasPermission('register'),
   });
+  const messagesQuery = useListMessagesQuery(
+    { status: 'failed' },
+    { skip: !useHasPermission('calendar.all') },
+  );
   const skipsQuery = useListSkippedOccurrencesQuery();
 
   const alertRows = healthAppointments
@@ -39,6 +45,9 @@ export function TasksSection({
     healthAppointments
       .filter((appointment) => appointment.isFormMissing)
       .map((appointment) => <MissingFormRow key={appointment.id} appointment={appointment} />),
+    messagesQuery.currentData?.messages.map((message) => (
+      <FailedMessageRow key={message.id} message={message} />
+    )),
     skipsQuery.currentData?.map((occurrence) => (
       <SkippedOccurrenceRow key={occurrence.id} occurrence={occurrence} />
     )),
@@ -68,7 +77,10 @@ export function TasksSection({
           </ListCard>
         </>
       )}
-      <SectionError message={t('today.tasks.loadFailed')} queries={[depositsQuery, skipsQuery]} />
+      <SectionError
+        message={t('today.tasks.loadFailed')}
+        queries={[depositsQuery, messagesQuery, skipsQuery]}
+      />
     </>
   );
 }

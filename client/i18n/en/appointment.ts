@@ -59,7 +59,8 @@ export const appointment = {
     staffMember: 'With',
     noStaffForService: 'Nobody on the calendar does {{service}}',
     outdated: 'Someone just changed this appointment.',
-    outdatedHint: "It's booked for {{time}}. Your edits are kept: check them and save again.",
+    outdatedHint:
+      'Your edits are kept. Check them against its current time ({{time}}) and save again.',
     notEditable: "This appointment can't be changed any more. Its status: {{status}}.",
   },
   time: {
@@ -76,6 +77,7 @@ export const appointment = {
     showFewer: 'Fewer times',
     conflict: 'Slot just taken.',
     conflictHint: 'These times are still free.',
+    notFree: "{{time}} isn't among the free times for this service.",
   },
   recurrence: {
     title: 'Repeat',
@@ -127,7 +129,7 @@ export const appointment = {
     },
   },
   sheet: {
-    visits_one: '1 visit · on {{date}}',
+    visits_one: '1 visit · {{date}}',
     visits_other: '{{count}} visits · last on {{date}}',
     firstVisit: 'First visit',
     openClientFile: 'Opens the client file',
@@ -137,7 +139,6 @@ export const appointment = {
     bookedOnline: 'Booked online',
     statusChanged: 'Status: {{status}}',
     requested: 'Waiting for the deposit.',
-    heldUntil: 'The hold ends: {{time}}.',
     completed: 'Completed and charged.',
     cancelled: 'Cancelled.',
     cancellationReasons: {
@@ -145,6 +146,7 @@ export const appointment = {
       business: 'The business called it off.',
       hold_expired: "The deposit wasn't paid in time.",
     },
+    requestedHint: 'The time is on hold.',
   },
   noShow: {
     title: "{{name}} didn't come?",

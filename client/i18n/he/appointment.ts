@@ -82,6 +82,7 @@ export const appointment: Translation<typeof en> = {
     showFewer: 'פחות שעות',
     conflict: 'השעה נתפסה הרגע.',
     conflictHint: 'השעות האלה עדיין פנויות.',
+    notFree: '{{time}} לא בין השעות הפנויות לשירות הזה.',
   },
   recurrence: {
     title: 'תור קבוע',
@@ -146,7 +147,6 @@ export const appointment: Translation<typeof en> = {
     bookedOnline: 'נקבע אונליין',
     statusChanged: 'סטטוס: {{status}}',
     requested: 'ממתין למקדמה.',
-    heldUntil: 'השעה שמורה עד {{time}}.',
     completed: 'הטיפול הושלם ושולם.',
     cancelled: 'התור בוטל.',
     cancellationReasons: {
@@ -154,6 +154,7 @@ export const appointment: Translation<typeof en> = {
       business: 'ביוזמת העסק.',
       hold_expired: 'המקדמה לא שולמה בזמן.',
     },
+    requestedHint: 'השעה שמורה בינתיים.',
   },
   noShow: {
     title: '{{name}} לא הגיע/ה?',
