@@ -95,3 +95,15 @@ func TestReadingMessageLinksChangesNothing(t *testing.T) {
 	assert.Equal(t, 1, business.countOptedInClients(t))
 	assert.Equal(t, []string{"offered", "waiting"}, business.listEntryStatuses(t))
 }
+
+func TestHebrewCodeSignsIn(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	hebrewClient := server.newClient().withHeader("Accept-Language", "he")
+
+	for _, address := range []string{testClientPhone, generateEmail()} {
+		requireSuccess(t, hebrewClient.post(t, "/auth/code/request", api.CodeRequestInput{Address: address, Purpose: api.CodePurposeSignIn}))
+
+		assert.Equal(t, http.StatusOK, server.postCode(t, address, server.readCode(t, address)).status)
+	}
+}

@@ -47,11 +47,12 @@ func (s *Service) DecodeReply(callback Callback) (Reply, error) {
 }
 
 // FindRepliedMessage returns the client message that reply quotes. Without a quote, it returns the latest
-// reminder to the phone or, for an opt-out, the latest reminder or marketing message.
+// reminder to the phone. An opt-out, even with an unknown quote, gets the latest reminder or marketing message.
 func FindRepliedMessage(ctx context.Context, queries *store.Queries, reply Reply) (message store.Message, isFound bool, err error) {
 	if reply.QuotedProviderID != "" {
 		message, err = queries.GetQuotedMessage(ctx, store.GetQuotedMessageParams{Phone: reply.Phone, ProviderID: &reply.QuotedProviderID})
-	} else {
+	}
+	if reply.QuotedProviderID == "" || (reply.Intent == IntentOptOut && database.IsNotFound(err)) {
 		types := []string{string(api.MessageTypeReminder)}
 		if reply.Intent == IntentOptOut {
 			types = append(types, string(api.MessageTypeBirthday), string(api.MessageTypeRebooking))

@@ -35,3 +35,12 @@ func FuzzValidTemplateRendersWithoutBraces(f *testing.F) {
 		}
 	})
 }
+
+func TestEveryDefaultTemplateFillsAllPlaceholders(t *testing.T) {
+	t.Parallel()
+	for _, messageType := range append([]api.MessageType{api.MessageTypeOtp, api.MessageTypeInvitation}, editableTypes...) {
+		for _, language := range []api.Language{api.LanguageEn, api.LanguageHe} {
+			assert.NotContains(t, fillTemplate(getDefaultTemplate(messageType, language), messageType, language, nil), "{")
+		}
+	}
+}
