@@ -3,15 +3,40 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatTimeRange } from '@kavua/common/format-date';
 import { listWeekDates } from '@kavua/common/local-date';
-import { ListCard, SwitchRow, Text } from '@/components';
+import { Column, Icon, ListCard, Row, SwitchRow, Text } from '@/components';
 import { useLanguage } from '@/hooks';
 import type { WeeklyHours, WorkingDay } from '@/services/api/generated/api';
+import { spacing } from '@/theme';
 
 import { closeWeekday, midweekDays, openWeekday, setWorkingDays } from './weekly-hours';
 import { WorkingDaySheet } from './working-day-sheet';
 
 // Any week serves, since only the names of its days are shown.
 const referenceWeek = listWeekDates('2023-01-01');
+
+function DaySummary({ day }: { day?: WorkingDay }): ReactNode {
+  const { t } = useTranslation();
+  if (!day) return <Text color="textSecondary">{t('business.hours.closed')}</Text>;
+
+  const breakRanges = day.breaks.map((range) =>
+    formatTimeRange(range.startMinute, range.endMinute),
+  );
+  return (
+    <Column gap={0} align="flex-end">
+      <Text preset="label" color="primary">
+        {formatTimeRange(day.startMinute, day.endMinute)}
+      </Text>
+      {breakRanges.map((range) => (
+        <Row key={range} gap={spacing.tiny}>
+          <Icon name="coffee" size={12} color="textSecondary" />
+          <Text preset="caption" aria-label={t('business.hours.breakAt', { range })}>
+            {range}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
 
 interface WeeklyHoursEditorProps {
   value: WeeklyHours;
@@ -20,18 +45,9 @@ interface WeeklyHoursEditorProps {
 }
 
 export function WeeklyHoursEditor({ value, onChange }: WeeklyHoursEditorProps): ReactNode {
-  const { t } = useTranslation();
   const { language } = useLanguage();
   const [editedDay, setEditedDay] = useState<WorkingDay | null>(null);
   const weekdayNames = referenceWeek.map((date) => formatDate(date, 'longWeekday', language));
-
-  function describeBreaks({ breaks }: WorkingDay): string {
-    return breaks
-      .map((range) =>
-        t('business.hours.breakAt', { range: formatTimeRange(range.startMinute, range.endMinute) }),
-      )
-      .join('\n');
-  }
 
   function applyDay(day: WorkingDay, isForMidweek: boolean): void {
     const openMidweekDays = value.days
@@ -50,16 +66,7 @@ export function WeeklyHoursEditor({ value, onChange }: WeeklyHoursEditorProps): 
             <SwitchRow
               key={weekday}
               title={name}
-              subtitle={day && describeBreaks(day)}
-              trailing={
-                day ? (
-                  <Text preset="label" color="primary">
-                    {formatTimeRange(day.startMinute, day.endMinute)}
-                  </Text>
-                ) : (
-                  <Text color="textSecondary">{t('business.hours.closed')}</Text>
-                )
-              }
+              trailing={<DaySummary day={day} />}
               value={day !== undefined}
               onPress={day && (() => setEditedDay(day))}
               onChange={(isOpen) =>

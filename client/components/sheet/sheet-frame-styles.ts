@@ -33,5 +33,5 @@ export const useStyles = createStyles(({ colors, getTone }) => ({
     backgroundColor: getTone('neutral').accent,
   },
   section: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
-  footer: { paddingTop: spacing.tiny },
+  footer: { paddingTop: spacing.small },
 }));

@@ -16,7 +16,7 @@ export const business = {
   },
   logo: {
     title: 'Logo',
-    hint: 'Shown on your booking page',
+    hint: 'On your booking page',
     add: 'Add logo',
     change: 'Change',
     saved: 'Logo updated',

@@ -25,7 +25,7 @@ function parseList<Value extends string>(option: string, allValues: readonly Val
   });
 }
 
-/** Lists the screenshots that the command line selects. A filter is a prefix of `flow/scene`. */
+/** Lists the screenshots that the command line selects. A filter is a prefix of a shot's name. */
 export function listShots(): Shot[] {
   const { values, positionals: filters } = parseArgs({
     allowPositionals: true,
@@ -49,7 +49,7 @@ export function listShots(): Shot[] {
 
   return Object.entries(scenesByFlow)
     .flatMap(([flow, scenes]) => scenes.map((scene) => ({ path: `${flow}/${scene.name}`, scene })))
-    .filter(({ path }) => !hasFilter || filters.some((filter) => path.startsWith(filter)))
+
     .flatMap(({ path, scene }) =>
       variants
         .filter(({ device }) => (scene.devices ?? defaultDevices).includes(device))
@@ -58,5 +58,6 @@ export function listShots(): Shot[] {
           scene,
           name: [path, ...Object.values(variant)].join('.'),
         })),
-    );
+    )
+    .filter(({ name }) => !hasFilter || filters.some((filter) => name.startsWith(filter)));
 }
