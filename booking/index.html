@@ -19,6 +19,6 @@
   <body>
     <div id="root"></div>
     <!-- prettier-ignore -->
-    <script id="business" type="application/json">{{.Business}}</script>
+    <script id="preloaded" type="application/json">{{.Preloaded}}</script>
   </body>
 </html>

@@ -82,7 +82,7 @@ test('leads from a past appointment to a new booking', async ({ page, bookingPag
   await page.reload();
   await expect(bookingPage.getHeading()).toHaveText('This appointment has passed');
 
-  await bookingPage.clickButton('Book another appointment');
+  await bookingPage.clickButton('Book a new appointment');
 
   await expect(page.getByRole('checkbox', { name: 'Cut & style' })).toBeVisible();
 });

@@ -49,6 +49,12 @@ test('shows the services without an API request', async ({ page, bookingPage }) 
   await expect(page.getByRole('checkbox')).toHaveCount(4);
 });
 
+test('receives its script precompressed with Brotli', async ({ page, bookingPage }) => {
+  const [response] = await Promise.all([page.waitForResponse(/\.js$/), bookingPage.openServices()]);
+
+  expect(response.headers()['content-encoding']).toBe('br');
+});
+
 test('totals services from different categories', async ({ page, bookingPage }) => {
   await bookingPage.openServices();
 

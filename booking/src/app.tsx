@@ -2,7 +2,6 @@ import { lazy, Suspense, type ReactElement } from 'react';
 import { SWRConfig } from 'swr';
 import { Route, Switch } from 'wouter';
 
-import type { PublicBusiness } from '@/api/generated/schema';
 import { BookingFlow } from '@/booking/booking-flow';
 import { ErrorBoundary } from '@/layout/error-boundary';
 import { LoadingPage } from '@/layout/loading-page';
@@ -11,19 +10,19 @@ import { OfflineBanner } from '@/layout/offline-banner';
 const LinkFlow = lazy(() => import('@/links/link-flow'));
 
 interface AppProps {
-  /** The business that the server wrote into the HTML of a booking page. */
-  embeddedBusiness?: PublicBusiness;
+  /** The API responses that the server wrote into the HTML, by SWR key. */
+  preloadedData: Record<string, unknown>;
 }
 
-export function App({ embeddedBusiness }: AppProps): ReactElement {
+export function App({ preloadedData }: AppProps): ReactElement {
   return (
-    <SWRConfig value={{ shouldRetryOnError: false, dedupingInterval: 0 }}>
+    <SWRConfig value={{ fallback: preloadedData, shouldRetryOnError: false, dedupingInterval: 0 }}>
       <OfflineBanner />
       <ErrorBoundary>
         <Suspense fallback={<LoadingPage />}>
           <Switch>
             <Route path="/book/:slug" nest>
-              {({ slug }) => <BookingFlow slug={slug} embeddedBusiness={embeddedBusiness} />}
+              {({ slug }) => <BookingFlow slug={slug} />}
             </Route>
             <Route path="/m/:token" nest>
               {({ token }) => <LinkFlow key={token} token={token} />}

@@ -6,7 +6,6 @@ import '@/theme/global.css';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import type { PublicBusiness } from '@/api/generated/schema';
 import { App } from '@/app';
 import { initializeI18n } from '@/i18n';
 
@@ -16,11 +15,9 @@ function getElement(id: string): HTMLElement {
   return element;
 }
 
-const embeddedBusiness: PublicBusiness | null = JSON.parse(getElement('business').textContent);
-
 initializeI18n();
 createRoot(getElement('root')).render(
   <StrictMode>
-    <App embeddedBusiness={embeddedBusiness ?? undefined} />
+    <App preloadedData={JSON.parse(getElement('preloaded').textContent)} />
   </StrictMode>,
 );

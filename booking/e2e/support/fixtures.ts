@@ -29,6 +29,7 @@ export const test = baseTest.extend<TestFixtures, { server: DevServer }>({
     { scope: 'worker' },
   ],
 
+  locale: ({ language }, provide) => provide(language),
   baseURL: ({ server }, provide) => provide(server.url),
 
   async business({ server, language }, provide) {

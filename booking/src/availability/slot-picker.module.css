@@ -1,7 +1,7 @@
 .groups {
   display: grid;
   gap: var(--space-card);
-  --slot-width: 4.5rem;
+  --slot-width: max(3.75rem, 20%);
 
   @media (width >= 600px) {
     --slot-width: 6rem;

@@ -4,7 +4,6 @@ import useSessionStorageState from 'use-session-storage-state';
 import { Route, Switch } from 'wouter';
 
 import { getPublicBusiness } from '@/api/booking-api';
-import type { PublicBusiness } from '@/api/generated/schema';
 import { ProfileContext } from '@/hooks/use-profile';
 import { QueryFallback } from '@/layout/query-fallback';
 
@@ -15,15 +14,9 @@ import { BookingContext, type Booking } from './use-booking';
 
 const LaterSteps = lazy(() => import('./later-steps'));
 
-interface BookingFlowProps {
-  slug: string;
-  embeddedBusiness?: PublicBusiness;
-}
-
 /** The routes under `/book/{slug}`. */
-export function BookingFlow({ slug, embeddedBusiness }: BookingFlowProps): ReactElement {
-  const businessQuery = useSWR(['business', slug], () => getPublicBusiness(slug), {
-    fallbackData: embeddedBusiness,
+export function BookingFlow({ slug }: { slug: string }): ReactElement {
+  const businessQuery = useSWR(`business:${slug}`, () => getPublicBusiness(slug), {
     revalidateIfStale: false,
   });
   const [draft, setDraft] = useSessionStorageState(`draft:${slug}`, { defaultValue: createDraft });
@@ -44,6 +37,7 @@ export function BookingFlow({ slug, embeddedBusiness }: BookingFlowProps): React
     selection,
     hasRemovedService: selection.length < draft.items.length,
     draft: { ...draft, items: toServiceChoices(selection), slot },
+    refreshBusiness: () => void businessQuery.mutate(),
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     resetDraft: () =>
       setDraft(({ phone, verification }) => ({ ...createDraft(), phone, verification })),

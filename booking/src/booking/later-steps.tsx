@@ -1,6 +1,6 @@
 import '@/i18n/add-deferred-texts';
 
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { Redirect, useLocation } from 'wouter';
 
 import { getRedirectPath } from './get-redirect-path';
@@ -29,6 +29,12 @@ const stepsByPath: Record<string, ComponentType> = {
 export default function LaterSteps(): ReactElement {
   const { draft, hasRemovedService } = useBooking();
   const [path] = useLocation();
+
+  useEffect(() => {
+    // Downloads the confirmation page before the booking is made.
+    void import('@/links/link-flow');
+  }, []);
+
   const Step = stepsByPath[path];
   const redirectPath = hasRemovedService ? '/' : getRedirectPath(path, draft);
   if (Step && !redirectPath) return <Step />;

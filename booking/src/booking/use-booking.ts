@@ -13,6 +13,7 @@ export interface Booking {
   selection: SelectedService[];
   /** Whether the business has stopped offering a service that the visitor selected. */
   hasRemovedService: boolean;
+  refreshBusiness: () => void;
   updateDraft: (changes: Partial<Draft>) => void;
   /** Starts a new draft, in which the phone stays verified. */
   resetDraft: () => void;

@@ -57,7 +57,8 @@
 }
 
 .tinted {
-  padding-inline: 14px;
+  min-width: 4.75rem;
+  padding-inline: var(--space-gap);
   border-color: var(--color-primary-border);
   border-radius: var(--radius-chip);
   background: var(--color-primary-tint);

@@ -11,6 +11,7 @@
 
   & span {
     padding: 5px 10px;
+    border: 1px solid color-mix(in srgb, currentColor 18%, transparent);
     border-radius: inherit;
     background: var(--tone-background);
     color: var(--tone-text);

@@ -3,7 +3,7 @@
   --page-gutter: max(var(--space-screen), (100vw - var(--page-width)) / 2);
   display: grid;
   grid-template-rows: auto 1fr;
-  min-height: 100dvh;
+  flex: 1;
 }
 
 .main {
@@ -71,7 +71,7 @@
 }
 
 .bare {
-  max-width: var(--width-narrow);
+  width: min(100%, var(--width-narrow));
   margin-inline: auto;
   padding: 18vh var(--space-screen) var(--space-screen);
 }

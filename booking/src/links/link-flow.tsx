@@ -25,7 +25,7 @@ const pagesByKind: Record<LinkKind, ComponentType<LinkProps>> = {
 
 /** The routes under `/m/{token}`. Opening one changes nothing. */
 export default function LinkFlow({ token }: LinkProps): ReactElement {
-  const linkQuery = useSWR(['link', token], () => getLink(token));
+  const linkQuery = useSWR(`link:${token}`, () => getLink(token), { revalidateIfStale: false });
   if (!linkQuery.data) return <QueryFallback query={linkQuery} />;
   const LinkPage = pagesByKind[linkQuery.data.kind];
   return (

@@ -29,6 +29,12 @@ body {
   overflow-wrap: anywhere;
 }
 
+#root {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+}
+
 h1 {
   font-size: var(--font-title);
   line-height: 1.2;

@@ -4,7 +4,10 @@ import (
 	"fmt"
 	"html/template"
 	"io/fs"
+	"mime"
 	"net/http"
+	"path"
+	"strings"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/samber/lo"
@@ -29,8 +32,8 @@ type pageData struct {
 	Description string
 	// ImageURL is empty for a business without a logo.
 	ImageURL string
-	// Business saves the booking page a round trip before it shows the services. It is nil on other pages.
-	Business *api.PublicBusiness
+	// Preloaded saves the page its first API request. Its keys are those of the page's request cache.
+	Preloaded map[string]any
 }
 
 func (p pageHandlers) addRoutes(router chi.Router) {
@@ -42,25 +45,35 @@ func (p pageHandlers) addRoutes(router chi.Router) {
 }
 
 func (p pageHandlers) serveBookingPage(w http.ResponseWriter, r *http.Request) {
-	business, err := p.booking.GetPublicBusiness(r.Context(), chi.URLParam(r, "slug"))
-	p.renderPage(w, r, business.Profile, lo.Ternary(err == nil, &business, nil), err)
+	slug := chi.URLParam(r, "slug")
+	business, err := p.booking.GetPublicBusiness(r.Context(), slug)
+	p.renderPage(w, r, business.Profile, map[string]any{"business:" + slug: business}, err)
 }
 
 func (p pageHandlers) serveLinkPage(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("X-Robots-Tag", "noindex")
-	link, err := p.booking.GetLink(r.Context(), chi.URLParam(r, "token"))
-	link.Business.Language = link.Language
-	p.renderPage(w, r, link.Business, nil, err)
+	token := chi.URLParam(r, "token")
+	link, err := p.booking.GetLink(r.Context(), token)
+	profile := link.Business
+	profile.Language = link.Language
+	p.renderPage(w, r, profile, map[string]any{"link:" + token: link}, err)
 }
 
-// serveAsset relies on the content hash in each asset's name.
+// serveAsset relies on the content hash in each asset's name. It prefers the build's Brotli file, which
+// is a quarter smaller than what the compression middleware produces.
 func (p pageHandlers) serveAsset(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("Cache-Control", "public, max-age=31536000, immutable")
-	http.FileServerFS(p.files).ServeHTTP(w, r)
+	name := "assets/" + chi.URLParam(r, "name")
+	if _, err := fs.Stat(p.files, name+".br"); err == nil && strings.Contains(r.Header.Get("Accept-Encoding"), "br") {
+		w.Header().Set("Content-Encoding", "br")
+		w.Header().Set("Content-Type", mime.TypeByExtension(path.Ext(name)))
+		name += ".br"
+	}
+	http.ServeFileFS(w, r, p.files, name)
 }
 
 // renderPage sends the page with the status of lookupError, which the page's script then explains.
-func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile api.PublicProfile, business *api.PublicBusiness, lookupError error) {
+func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile api.PublicProfile, preloaded map[string]any, lookupError error) {
 	page, err := template.ParseFS(p.files, "index.html")
 	if err != nil {
 		writeError(w, r, fmt.Errorf("parse the built booking page: %w", err))
@@ -70,13 +83,14 @@ func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile
 	if lookupError != nil {
 		_, statusCode = reportError(r, lookupError)
 		profile = api.PublicProfile{Name: "Kavua", Language: getRequester(r.Context()).Language}
+		preloaded = map[string]any{}
 	}
 	data := pageData{
 		Language:    profile.Language,
 		Direction:   lo.Ternary(profile.Language == api.LanguageHe, "rtl", "ltr"),
 		Title:       profile.Name,
 		Description: i18n.Translate(profile.Language, "page.description", i18n.Data{"Business": profile.Name}),
-		Business:    business,
+		Preloaded:   preloaded,
 	}
 	if profile.LogoPath != nil {
 		data.ImageURL = p.publicURL + *profile.LogoPath

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { mutate } from 'swr';
 import { useLocation } from 'wouter';
 
 import { ApiError } from '@/api/api-error';
@@ -16,7 +15,7 @@ import { useBooking } from '../use-booking';
  * where the visitor can recover, if there is one, and rejects.
  */
 export function useSubmission(clientName: string): (form?: FormSubmission) => Promise<void> {
-  const { business, selection, draft, updateDraft, resetDraft } = useBooking();
+  const { selection, draft, refreshBusiness, updateDraft, resetDraft } = useBooking();
   const [, navigate] = useLocation();
   const { goal, slot, waitlistRequest, idempotencyKey } = draft;
   const phoneToken = draft.verification?.token ?? '';
@@ -51,7 +50,7 @@ export function useSubmission(clientName: string): (form?: FormSubmission) => Pr
         break;
       case 'invalid_input':
         // A service or staff member may have been removed since the page loaded.
-        void mutate(['business', business.profile.slug]);
+        refreshBusiness();
         break;
       case 'idempotency_key_reused':
         // An earlier request succeeded, its response was lost, and the draft has changed since.

@@ -63,7 +63,13 @@ function ServiceOption({ service }: { service: PublicService }): ReactElement {
 
   function toggleService(): void {
     const items = isSelected ? otherItems : [...otherItems, { serviceId: service.id }];
-    updateDraft({ items, date: undefined, slot: undefined, interruption: undefined });
+    updateDraft({
+      items,
+      date: undefined,
+      slot: undefined,
+      waitlistRequest: undefined,
+      interruption: undefined,
+    });
   }
 
   return (

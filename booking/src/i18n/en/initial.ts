@@ -38,7 +38,7 @@ export const common = {
 
 export const services = {
   category: 'Category',
-  chooseHint: 'Choose one service or more',
+  chooseHint: 'Select your services',
   chooseTime: 'Choose a time',
   closed: 'Closed',
   closedNow: 'Closed now · book online any time',

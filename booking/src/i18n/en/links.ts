@@ -13,7 +13,7 @@ export const appointment = {
   addToCalendar: 'Add to calendar',
   reschedule: 'Reschedule',
   cancel: 'Cancel',
-  bookAgain: 'Book another appointment',
+  bookAgain: 'Book a new appointment',
   beforeDeadline: {
     withoutDeposit: 'You can reschedule or cancel here until {{deadline}}.',
     withDeposit: 'Cancel by {{deadline}} and the deposit is refunded.',

@@ -9,7 +9,7 @@ export const appointment: typeof en.appointment = {
   addToCalendar: 'הוספה ליומן',
   reschedule: 'שינוי מועד',
   cancel: 'ביטול התור',
-  bookAgain: 'קביעת תור נוסף',
+  bookAgain: 'קביעת תור חדש',
   beforeDeadline: {
     withoutDeposit: 'אפשר להזיז או לבטל כאן עד {{deadline}}.',
     withDeposit: 'בביטול עד {{deadline}} המקדמה מוחזרת.',
