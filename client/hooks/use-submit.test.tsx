@@ -1,13 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components';
+import type { ConfirmOptions } from '@/components/overlay/overlay-context';
 import type { ApiError } from '@/services/api/api-error';
-import { pressButton, renderComponent } from '@/tests/support';
+import { confirmDialog, pressButton, renderComponent } from '@/tests/support';
 
 import { useSubmit } from './use-submit';
 
-function SaveButton({ action }: { action: () => Promise<unknown> }) {
-  const { submit } = useSubmit(action, { successMessage: 'Saved' });
+function SaveButton({
+  action,
+  confirmation,
+}: {
+  action: () => Promise<unknown>;
+  confirmation?: ConfirmOptions;
+}) {
+  const { submit } = useSubmit(action, { confirmation, successMessage: 'Saved' });
   return <Button label="Save" onPress={submit} />;
 }
 
@@ -44,4 +51,17 @@ test('shows a field error as a toast if there is no such field', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a valid phone')).toBeOnTheScreen();
+});
+
+test('does not run the action if its confirmation is declined', async () => {
+  const action = jest.fn();
+  await renderComponent(
+    <SaveButton action={action} confirmation={{ title: 'Replace it?', confirmLabel: 'Replace' }} />,
+  );
+  await pressButton('Save');
+
+  await confirmDialog('Cancel');
+
+  await screen.findByRole('button', { name: 'Save' });
+  expect(action).not.toHaveBeenCalled();
 });

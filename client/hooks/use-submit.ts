@@ -2,9 +2,10 @@ import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ConfirmOptions } from '@/components/overlay/overlay-context';
 import { isApiError, type ApiError } from '@/services/api/api-error';
 
-import { useToast } from './use-overlays';
+import { useConfirm, useToast } from './use-overlays';
 
 type ErrorTarget<Values extends FieldValues> = Pick<
   UseFormReturn<Values>,
@@ -18,6 +19,8 @@ interface SubmitOptions<Result, Values extends FieldValues> {
   fieldPrefix?: string;
   /** The field of `form` that shows a 4xx error that names no field. */
   errorField?: Path<NoInfer<Values>>;
+  /** A dialog that the user must confirm before the action runs. */
+  confirmation?: ConfirmOptions;
   successMessage?: string;
   onSuccess?: (result: Result) => void;
   /** Returns true if it presented `error` itself, which suppresses the error toast. */
@@ -55,6 +58,7 @@ export function useSubmit<Args extends unknown[], Result, Values extends FieldVa
   options: SubmitOptions<Result, Values> = {},
 ): Submission<Args> {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const { showSuccess, showError } = useToast();
   const [isSubmitting, setIsSubmitting] = useState(false);
   // State alone would admit a second tap that arrives before the next render.
@@ -67,6 +71,7 @@ export function useSubmit<Args extends unknown[], Result, Values extends FieldVa
   }
 
   async function submit(...args: Args): Promise<void> {
+    if (options.confirmation && !(await confirm(options.confirmation))) return;
     if (isLocked.current) return;
     isLocked.current = true;
     setIsSubmitting(true);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, ListCard, ListRow, Row } from '@/components';
-import { useBusiness, useConfirm, useDevice, useSubmit, useToast } from '@/hooks';
+import { useBusiness, useDevice, useSubmit, useToast } from '@/hooks';
 import { useDeleteLogoMutation, useUploadLogoMutation } from '@/services/api/generated/api';
 import { toFilePart } from '@/services/api/multipart';
 import { spacing } from '@/theme';
@@ -14,7 +14,6 @@ const maxLogoDimension = 1024;
 /** Shows the logo, and saves a change to it at once. */
 export function LogoRow(): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { showSuccess } = useToast();
   const { imagePicker } = useDevice();
   const hasLogo = useBusiness().logoPath !== undefined;
@@ -28,18 +27,14 @@ export function LogoRow(): ReactNode {
     showSuccess(t('business.logo.saved'));
   });
   const removal = useSubmit(() => deleteLogo().unwrap(), {
-    successMessage: t('business.logo.removed'),
-  });
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+    confirmation: {
       title: t('business.logo.removeTitle'),
       message: t('business.logo.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removal.submit();
-  }
+    },
+    successMessage: t('business.logo.removed'),
+  });
 
   return (
     <ListCard>
@@ -63,7 +58,7 @@ export function LogoRow(): ReactNode {
                 label={t('business.logo.remove')}
                 requiresConnection
                 isDisabled={removal.isSubmitting}
-                onPress={confirmRemoval}
+                onPress={removal.submit}
               />
             )}
           </Row>

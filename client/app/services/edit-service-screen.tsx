@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormSwitchRow, ListCard, QueryView, Screen } from '@/components';
-import { useConfirm, useServices, useSubmit, useUnsavedChangesGuard } from '@/hooks';
+import { useServices, useSubmit, useUnsavedChangesGuard } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
   useCreateServiceMutation,
@@ -34,7 +34,6 @@ export function EditServiceScreen({ route }: ScreenProps<'EditService'>): ReactN
 
 function ServiceEditor({ service }: { service?: Service }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { activeServices } = useServices();
   const form = useServiceForm(service);
   const { exitScreen } = useUnsavedChangesGuard(form.formState.isDirty);
@@ -51,19 +50,15 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
     { form, successMessage: t('services.saved'), onSuccess: exitScreen },
   );
   const removal = useSubmit((id: string) => deleteService({ id }).unwrap(), {
-    successMessage: t('services.removed'),
-    onSuccess: exitScreen,
-  });
-
-  async function confirmRemoval({ id, name }: Service): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('services.removeTitle', { name }),
+    confirmation: service && {
+      title: t('services.removeTitle', { name: service.name }),
       message: t('services.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await removal.submit(id);
-  }
+    },
+    successMessage: t('services.removed'),
+    onSuccess: exitScreen,
+  });
 
   return (
     <Screen
@@ -100,7 +95,7 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
           label={t('services.remove')}
           requiresConnection
           isLoading={removal.isSubmitting}
-          onPress={() => confirmRemoval(service)}
+          onPress={() => removal.submit(service.id)}
         />
       )}
     </Screen>
