@@ -51,6 +51,8 @@ test('a new owner gets a calendar and a booking page that lists the services', a
   await continueTo('Set your booking rules');
   await continueTo('Your booking page is live');
   await pressButton('Open my calendar');
+  await pressButton('View: Day');
+  await pressButton(/^List/);
 
   expect(await screen.findByText('No appointments on this day')).toBeOnTheScreen();
   const { services } = await createApiClient(server).get<{ services: Service[] }>(
