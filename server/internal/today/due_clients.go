@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
@@ -40,7 +41,7 @@ func (s *Service) ListDueClients(ctx context.Context, actor auth.Actor, limit *i
 			UsualIntervalDays: row.IntervalDays, LinkStatus: getLinkStatus(row),
 		}
 	})
-	return api.DueClientList{Clients: clients, HasMore: nextCursor != nil}, nil
+	return api.DueClientList{Clients: lo.Uniq(clients), HasMore: nextCursor != nil}, nil
 }
 
 // SendRebookingLink queues at most one "rebooking" message per absence. It returns apperror.ErrNotFound

@@ -34,8 +34,8 @@ SELECT
 
 -- name: ListDueClients :many
 -- Scans visits from the latest backwards, so it stops at row_limit instead of aggregating every client.
-SELECT DISTINCT ON (last_visit.starts_at, clients.id)
-    clients.id, clients.name, (clients.marketing_opt_in AND clients.phone IS NOT NULL)::boolean AS accepts_marketing,
+-- A client whose last visit was two simultaneous appointments has two rows: DISTINCT would force a full sort.
+SELECT clients.id, clients.name, (clients.marketing_opt_in AND clients.phone IS NOT NULL)::boolean AS accepts_marketing,
     last_visit.starts_at AS last_visit_at, usual.interval_days::int AS interval_days,
     EXISTS (
         SELECT FROM messages
@@ -53,13 +53,14 @@ FROM (
             WHERE other.client_id = visit.client_id AND other.status NOT IN ('cancelled', 'no_show'))
         AND (sqlc.narg(staff_id)::uuid IS NULL OR sqlc.narg(staff_id) IN (
             SELECT items.staff_id FROM appointment_items AS items WHERE items.appointment_id = visit.id))
+    ORDER BY visit.starts_at DESC
 ) AS last_visit
 CROSS JOIN LATERAL (
     SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY gaps.day_count) AS interval_days
     FROM (
-        SELECT recent.date - lag(recent.date) OVER (ORDER BY recent.date) AS day_count
+        SELECT lag(recent.date) OVER (ORDER BY recent.starts_at DESC) - recent.date AS day_count
         FROM (
-            SELECT (history.starts_at AT TIME ZONE sqlc.arg(time_zone)::text)::date AS date
+            SELECT history.starts_at, (history.starts_at AT TIME ZONE sqlc.arg(time_zone)::text)::date AS date
             FROM appointments AS history
             WHERE history.client_id = last_visit.client_id AND history.status NOT IN ('cancelled', 'no_show')
             ORDER BY history.starts_at DESC
@@ -71,5 +72,5 @@ CROSS JOIN LATERAL (
 JOIN clients ON clients.id = last_visit.client_id
 WHERE clients.deleted_at IS NULL AND NOT clients.is_blocked
     AND last_visit.absence_days > usual.interval_days AND last_visit.absence_days <= 3 * usual.interval_days
-ORDER BY last_visit.starts_at DESC, clients.id
+ORDER BY last_visit.starts_at DESC
 LIMIT @row_limit::int;
