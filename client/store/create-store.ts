@@ -11,6 +11,10 @@ import { api } from '@/services/api/generated/api';
 import type { Environment } from '@/services/environment';
 
 import { createCacheListener } from './cache-listener';
+import {
+  calendarPreferencesSlice,
+  type CalendarPreferencesState,
+} from './calendar-preferences-slice';
 import { connectivitySlice, type ConnectivityState } from './connectivity-slice';
 import {
   createOfflineCacheReducer,
@@ -28,6 +32,7 @@ export interface RootState {
   session: SessionState;
   connectivity: ConnectivityState;
   preferences: PreferencesState;
+  calendarPreferences: CalendarPreferencesState;
   offlineCache: OfflineCacheState;
   sync: SyncState;
   photoQueue: PhotoQueueState;
@@ -42,6 +47,7 @@ export interface PersistedStore {
 
 export function createStore(environment: Environment): PersistedStore {
   const { secureStorage, cacheStorage, clock } = environment.device;
+  const cacheOptions = { ...persistOptions, storage: cacheStorage };
 
   const reducer = combineReducers({
     api: api.reducer,
@@ -50,19 +56,17 @@ export function createStore(environment: Environment): PersistedStore {
       { ...persistOptions, key: 'session', storage: secureStorage },
       sessionSlice.reducer,
     ),
-    preferences: persistReducer(
-      { ...persistOptions, key: 'preferences', storage: cacheStorage },
-      preferencesSlice.reducer,
+    preferences: persistReducer({ ...cacheOptions, key: 'preferences' }, preferencesSlice.reducer),
+    calendarPreferences: persistReducer(
+      { ...cacheOptions, key: 'calendarPreferences' },
+      calendarPreferencesSlice.reducer,
     ),
     photoQueue: persistReducer(
-      { ...persistOptions, key: 'photoQueue', storage: cacheStorage, whitelist: ['photos'] },
+      { ...cacheOptions, key: 'photoQueue', whitelist: ['photos'] },
       photoQueueSlice.reducer,
     ),
+    sync: persistReducer({ ...cacheOptions, key: 'sync' }, syncSlice.reducer),
     offlineCache: createOfflineCacheReducer(cacheStorage),
-    sync: persistReducer(
-      { ...persistOptions, key: 'sync', storage: cacheStorage },
-      syncSlice.reducer,
-    ),
   });
 
   const store = configureStore({

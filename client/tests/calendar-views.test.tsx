@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createTestClient,
@@ -164,6 +164,19 @@ test('filters by staff member', async () => {
 
   expect(await findBlock('Avi Peretz')).toBeOnTheScreen();
   expect(queryBlock('Noa Cohen')).not.toBeOnTheScreen();
+});
+
+test('remembers the view after a restart', async () => {
+  const { owner } = await createTwoStaffFixture();
+  const { device, restart } = await renderApp({ server, user: owner });
+  await selectPhoneView(/^List/);
+  await waitFor(() =>
+    expect(device.cacheStorage.values.get('kavua.calendarPreferences')).toContain('list'),
+  );
+
+  await restart();
+
+  expect(await screen.findByRole('button', { name: 'View: List' })).toBeOnTheScreen();
 });
 
 test('shows only their own column to a member without calendar.all', async () => {

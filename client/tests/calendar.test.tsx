@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import type { Appointment, Calendar } from '@/services/api/generated/api';
@@ -11,7 +11,7 @@ import {
   setUpTestServer,
   type ApiClient,
 } from '@/tests/support';
-import { createCalendarFixture, dragBlock, findBlock } from '@/tests/support/calendar';
+import { createCalendarFixture, dragBlock, findBlock, pressSlot } from '@/tests/support/calendar';
 
 const server = setUpTestServer();
 
@@ -21,6 +21,95 @@ async function listStartTimes(member: ApiClient, from: string, to: string): Prom
   const { appointments } = await member.get<Calendar>(`/calendar?from=${from}&to=${to}`);
   return appointments.map(({ startsAt }) => new Date(startsAt).toISOString()).sort();
 }
+
+/** Books Noa's usual service as a weekly series of six, from an open New appointment form. */
+async function bookWeeklySeries(): Promise<void> {
+  await pressButton(/Choose a client/);
+  await pressButton(/^Noa Cohen/);
+  await screen.findByText(/Same as last time/);
+  await pressButton(/^Repeat/);
+  await pressButton('Done');
+  await pressButton('Book');
+}
+
+describe('booking from the grid', () => {
+  test('books a weekly series of 6 and reports the conflicting date as skipped', async () => {
+    const { owner, staffId, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('15:30', { date: '2027-01-26' });
+    await renderApp({ server, user: owner });
+
+    await pressSlot({ staffId, time: '15:00' });
+    await bookWeeklySeries();
+
+    expect(await screen.findByText(/Skipped:\sTue, Jan 26 · the time is taken/)).toBeOnTheScreen();
+    await confirmDialog('Done');
+    expect(await findBlock('Noa Cohen', '15:00–16:00', 'Repeats')).toBeOnTheScreen();
+    expect(await listStartTimes(owner, '2027-01-12', '2027-02-28')).toEqual([
+      '2027-01-12T13:00:00.000Z',
+      '2027-01-19T13:00:00.000Z',
+      '2027-01-26T13:30:00.000Z',
+      '2027-02-02T13:00:00.000Z',
+      '2027-02-09T13:00:00.000Z',
+      '2027-02-16T13:00:00.000Z',
+    ]);
+  });
+
+  test('keeps a series at 10:00 across the start of daylight saving time', async () => {
+    const { owner, staffId, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('12:00');
+    const date = '2027-03-21';
+    await renderApp({ server, user: owner, route: { name: 'Calendar', params: { date } } });
+
+    await pressSlot({ date, staffId, time: '10:00' });
+    await bookWeeklySeries();
+
+    await screen.findByText('6 appointments booked');
+    expect(await listStartTimes(owner, date, '2027-03-28')).toEqual([
+      '2027-03-21T08:00:00.000Z',
+      '2027-03-28T07:00:00.000Z',
+    ]);
+  });
+
+  test('opens Tuesday 10:00 from that slot of the Hebrew week', async () => {
+    const { owner, staffId } = await createCalendarFixture(server);
+    const route = { name: 'Calendar', params: { date: '2027-01-17' } } as const;
+    await renderApp({ server, user: owner, route, isTablet: true, language: 'he' });
+
+    await pressSlot({ date: '2027-01-19', staffId, time: '10:00' });
+
+    expect(await screen.findByText(/ג׳, 19 בינו׳ · 10:00/)).toBeOnTheScreen();
+  });
+
+  test("opens a free slot with a screen reader's activation", async () => {
+    const { owner, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('15:00');
+    await renderApp({ server, user: owner });
+
+    fireEvent(await findBlock('^Free', '16:00–'), 'accessibilityAction');
+
+    expect(await screen.findByText('Tue, Jan 12 · 16:00')).toBeOnTheScreen();
+  });
+
+  test("opens a block's sheet", async () => {
+    const { owner, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('12:00');
+    await renderApp({ server, user: owner });
+
+    fireEvent.press(await findBlock('Noa Cohen'));
+
+    expect(await screen.findByText('Haircut with Dana')).toBeOnTheScreen();
+  });
+
+  test("opens Edit with a screen reader's Move action", async () => {
+    const { owner, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('12:00');
+    await renderApp({ server, user: owner });
+
+    fireEvent(await findBlock('Noa Cohen'), 'accessibilityAction');
+
+    expect(await screen.findAllByText('Edit appointment')).toHaveLength(1);
+  });
+});
 
 describe('drag to move', () => {
   test('moves the appointment and sends the client a moved message', async () => {

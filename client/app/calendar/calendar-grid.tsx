@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { getFirstName } from '@kavua/common/format-contact';
 import type { LocalDate } from '@kavua/common/local-date';
@@ -15,7 +15,7 @@ import { buildGridLayout } from './layout/grid-layout';
 import type { CalendarNavigation } from './use-calendar-navigation';
 
 const emptyCalendar: Calendar = { days: [], appointments: [] };
-const minReadableColumnWidth = 35;
+const minTappableColumnWidth = 26;
 
 interface CalendarGridProps {
   /** Undefined while the week loads. */
@@ -49,12 +49,14 @@ export function CalendarGrid({
     [calendar, columnsWidth, date, isSingleStaff, period, staff, weekMember],
   );
 
-  /** Opens the day view, unless selecting the day first widens it in a crowded week. */
+  // A tap on a day whose columns are too narrow to tap selects it, which widens it.
+  const compressedDays = layout.days.filter(
+    (day) => day.date !== date && day.columns[0].width < minTappableColumnWidth,
+  );
+
   function selectDay(dayDate: LocalDate): void {
-    const columns = layout.columns.filter((column) => column.date === dayDate);
-    const isCompressed = columns.length > 1 && columns[0].width < minReadableColumnWidth;
     setDate(dayDate);
-    if (dayDate === date || !isCompressed) setView('day');
+    if (!compressedDays.some((day) => day.date === dayDate)) setView('day');
   }
 
   return (
@@ -76,6 +78,14 @@ export function CalendarGrid({
             <DayGridHeader columns={layout.columns} />
           )
         }
+        overlay={compressedDays.map((day) => (
+          <Pressable
+            key={day.date}
+            aria-hidden
+            onPress={() => setDate(day.date)}
+            style={[styles.dayOverlay, { start: day.x, width: day.width }]}
+          />
+        ))}
         isLoading={calendar === emptyCalendar}
         scrollResetKey={scrollResetKey}
         onChangePage={changePage}
@@ -85,5 +95,6 @@ export function CalendarGrid({
 }
 
 const styles = StyleSheet.create({
+  dayOverlay: { position: 'absolute', top: 0, bottom: 0 },
   staffControl: { marginHorizontal: spacing.screen, marginBottom: spacing.small },
 });

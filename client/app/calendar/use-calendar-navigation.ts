@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { getWeekStart, shiftDate, type LocalDate } from '@kavua/common/local-date';
 import { useToday } from '@/hooks';
 import type { TabScreenProps } from '@/navigation/param-lists';
+import { setCalendarView, type CalendarView } from '@/store/calendar-preferences-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useIsTablet } from '@/theme';
-
-export const calendarViews = ['day', 'week', 'list'] as const;
-
-export type CalendarView = (typeof calendarViews)[number];
 
 export interface CalendarNavigation {
   date: LocalDate;
@@ -28,9 +26,10 @@ export function useCalendarNavigation({
   navigation,
   route,
 }: TabScreenProps<'Calendar'>): CalendarNavigation {
+  const dispatch = useAppDispatch();
   const today = useToday();
   const defaultView = useIsTablet() ? 'week' : 'day';
-  const [view = defaultView, setView] = useState<CalendarView>();
+  const view = useAppSelector((state) => state.calendarPreferences.view) ?? defaultView;
   const [scrollResetKey, setScrollResetKey] = useState(0);
   const date = route.params?.date ?? today;
   const period = view === 'week' ? 'week' : 'day';
@@ -46,7 +45,7 @@ export function useCalendarNavigation({
     isTodayVisible: period === 'week' ? getWeekStart(date) === getWeekStart(today) : date === today,
     scrollResetKey,
     setDate,
-    setView,
+    setView: (nextView) => dispatch(setCalendarView(nextView)),
     changePage: (step) => setDate(shiftDate(date, period === 'week' ? step * 7 : step)),
     showToday: () => {
       setDate(today);

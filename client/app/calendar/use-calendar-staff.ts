@@ -1,7 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useHasPermission, useMembership, useStaff } from '@/hooks';
 import type { Calendar, StaffMember } from '@/services/api/generated/api';
+import { setStaffFilter } from '@/store/calendar-preferences-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { canTakeBookings } from './layout/grid-layout';
 
@@ -19,7 +21,8 @@ export function useCalendarStaff(calendar: Calendar | undefined): CalendarStaff 
   const { staffById } = useStaff();
   const ownStaffId = useMembership().staffId;
   const canSeeAll = useHasPermission('calendar.all');
-  const [filter, setFilter] = useState<string[]>([]);
+  const dispatch = useAppDispatch();
+  const filter = useAppSelector((state) => state.calendarPreferences.staffFilter);
 
   return useMemo(() => {
     const bookedStaffIds = new Set(
@@ -31,6 +34,11 @@ export function useCalendarStaff(calendar: Calendar | undefined): CalendarStaff 
     const matchingStaff = availableStaff.filter((member) => filter.includes(member.id));
     const filteredStaff = matchingStaff.length > 0 ? matchingStaff : availableStaff;
     const isFiltered = filteredStaff.length < availableStaff.length;
-    return { availableStaff, filteredStaff, isFiltered, setFilter };
-  }, [calendar, canSeeAll, filter, ownStaffId, staffById]);
+    return {
+      availableStaff,
+      filteredStaff,
+      isFiltered,
+      setFilter: (staffIds) => dispatch(setStaffFilter(staffIds)),
+    };
+  }, [calendar, canSeeAll, dispatch, filter, ownStaffId, staffById]);
 }

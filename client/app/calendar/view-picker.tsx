@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, IconCircle, OptionSheet, SegmentedControl, Text, Touchable } from '@/components';
 import { useDisclosure } from '@/hooks';
+import { calendarViews } from '@/store/calendar-preferences-slice';
 import { createStyles, radii, spacing, useIsTablet } from '@/theme';
 
-import { calendarViews, type CalendarNavigation } from './use-calendar-navigation';
+import type { CalendarNavigation } from './use-calendar-navigation';
 
 const viewIcons = { day: 'columns', week: 'grid', list: 'list' } as const;
 

@@ -1,4 +1,4 @@
-import type { CalendarView } from '@/app/calendar/use-calendar-navigation';
+import type { CalendarView } from '@/store/calendar-preferences-slice';
 
 import type { Scene, SceneContext } from '../screenshots/scene';
 import { fillCalendar } from './calendar-scene-data';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +22,7 @@ export function MoveSheet({ move, onClose }: { move: Move; onClose: () => void }
   const { formatDate, formatTime, toInstant } = useFormatters();
   const { staffById } = useStaff();
   const { updateAppointment, scopeSheetProps } = useSaveAppointment();
+  const [isSaved, setIsSaved] = useState(false);
   const { appointment } = move;
   const from = getStartDateTime(move.origin);
   const to = getStartDateTime(move.target);
@@ -29,7 +30,10 @@ export function MoveSheet({ move, onClose }: { move: Move; onClose: () => void }
   async function saveMove(): Promise<void> {
     const changes = { startsAt: toInstant(to), items: listMovedItems(move) };
     const result = await updateAppointment(appointment, changes);
-    if (result) await updateCachedAppointment(dispatch, result.appointment);
+    if (!result) return;
+    // The sheet closes now; the drag preview stays until the grid shows the new position.
+    setIsSaved(true);
+    await updateCachedAppointment(dispatch, result.appointment);
   }
 
   const { submit, isSubmitting } = useSubmit(saveMove, {
@@ -73,11 +77,13 @@ export function MoveSheet({ move, onClose }: { move: Move; onClose: () => void }
 
   return (
     <Sheet
-      isOpen
+      isOpen={!isSaved}
       isContentVisible
       title={title}
       footer={footer}
-      onClose={() => isSubmitting || onClose()}
+      onClose={() => {
+        if (!isSubmitting) onClose();
+      }}
     >
       <Row canWrap gap={spacing.small}>
         <Text color="textSecondary" style={styles.previousTime}>

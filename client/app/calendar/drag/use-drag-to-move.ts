@@ -74,6 +74,11 @@ export function useDragToMove(
     );
   }
 
+  /** Has no effect on a later drag, which can begin while this one's move is being saved. */
+  function clearDrag(): void {
+    setDrag((current) => (current === drag ? null : current));
+  }
+
   function playSnapHaptic(): void {
     void selectionAsync();
   }
@@ -139,5 +144,5 @@ export function useDragToMove(
     onChangePage,
   });
 
-  return { dragGesture, drag, previewTarget, hitColumns, clearDrag: () => setDrag(null) };
+  return { dragGesture, drag, previewTarget, hitColumns, clearDrag };
 }

@@ -69,7 +69,7 @@ function AppointmentBlockView({ columnLabel, ...props }: AppointmentBlockProps):
   const serviceText = kind === 'finish' ? t('calendar.finish') : item.serviceName;
   const hasStatusText = status === 'requested' || status === 'no_show';
   const timeRange = formatTimeRange(startMinute, endMinute);
-  const { density, lineCount, title, detail, hasTime, inlineMarkCount, footerMarkCount } =
+  const { density, lineCount, title, detailLines, hasTime, inlineMarkCount, footerMarkCount } =
     planBlockContent({
       width: bounds.width / props.metrics.fontScale,
       height: bounds.height / props.metrics.fontScale,
@@ -118,11 +118,11 @@ function AppointmentBlockView({ columnLabel, ...props }: AppointmentBlockProps):
           {marks.slice(0, inlineMarkCount).map(renderMark)}
         </View>
       )}
-      {detail && (
-        <GridText density={density} tone={toneName}>
-          {detail}
+      {detailLines.map((line, index) => (
+        <GridText key={index} density={density} tone={toneName}>
+          {line}
         </GridText>
-      )}
+      ))}
       {hasTime && <GridText tone={toneName}>{timeRange}</GridText>}
       {footerMarkCount > 0 && (
         <View style={styles.footer}>

@@ -47,7 +47,6 @@ const useStyles = createStyles(({ colors }) => ({
     gap: 6,
     paddingTop: spacing.screen,
     paddingEnd: 6,
-    pointerEvents: 'none',
     backgroundColor: colors.surface,
   },
 }));

@@ -29,6 +29,8 @@ interface TimeGridProps {
   layout: GridLayout;
   /** Pinned above the columns, and as wide as they are. */
   header: ReactNode;
+  /** Covers the columns and scrolls with them. */
+  overlay: ReactNode;
   /** The grid stays mounted while a week loads, so that its scroll position and a drag continue. */
   isLoading: boolean;
   scrollResetKey: number;
@@ -36,7 +38,7 @@ interface TimeGridProps {
 }
 
 export function TimeGrid(props: TimeGridProps): ReactNode {
-  const { layout, header, isLoading, scrollResetKey, onChangePage } = props;
+  const { layout, header, overlay, isLoading, scrollResetKey, onChangePage } = props;
   const styles = useStyles();
   const metrics = useGridMetrics();
   const directionSign = useDirectionSign();
@@ -107,6 +109,7 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
                       metrics={metrics}
                     />
                   ))}
+                  {overlay}
                   <CurrentTimeLine days={layout.days} />
                   {drag && <DragPreview {...previewProps} drag={drag} layout={layout} />}
                 </Animated.View>

@@ -26,7 +26,7 @@ export interface BlockContent {
   density: keyof typeof textMetrics;
   lineCount: number;
   title?: string;
-  detail?: string;
+  detailLines: string[];
   hasTime: boolean;
   /** The number of marks beside the title, and in a row at the bottom. */
   inlineMarkCount: number;
@@ -39,7 +39,9 @@ function estimateCharacterWidth(character: string): number {
   if (" .,'-ijlIויןז׳".includes(character)) return 0.28;
   if ('frtנג'.includes(character)) return 0.39;
   if ('mwMW'.includes(character)) return 0.9;
-  return character === character.toLowerCase() ? 0.59 : 0.7;
+  if ('bdghnopqu'.includes(character)) return 0.62;
+  if ('ACDGHNOQUV'.includes(character)) return 0.76;
+  return character === character.toLowerCase() ? 0.59 : 0.67;
 }
 
 /** Returns the first of `texts` that fits on one line of `width`. */
@@ -69,28 +71,36 @@ function listNameForms(name: string, density: BlockContent['density']): string[]
   return [name, `${firstName} ${lastInitial}.`, firstName, initials];
 }
 
+/** Wraps `text` over at most `lineCount` lines, and drops the words that do not fit. */
+function wrapText(text: string, width: number, fontSize: number, lineCount: number): string[] {
+  const line = lineCount > 0 && findFittingText(listTruncations(text), width, fontSize);
+  if (!line) return [];
+  const remainder = text.slice(line.length + 1).trim();
+  return [line, ...wrapText(remainder, width, fontSize, lineCount - 1)];
+}
+
 /** Chooses the text and marks that fit a block, so that text is shortened or dropped, not clipped. */
 export function planBlockContent(input: BlockContentInput): BlockContent {
-  const { width, height, markCount } = input;
+  const { width, height, clientName, detail } = input;
   const density = width >= minRegularWidth ? 'regular' : 'compact';
   const { fontSize, lineHeight, paddingStart, paddingEnd } = textMetrics[density];
   const textWidth = width - accentWidth - paddingStart - paddingEnd;
   const lineCount = Math.max(0, Math.floor((height - 3) / lineHeight));
 
+  const markCount = density === 'regular' ? input.markCount : Math.min(input.markCount, 1);
   const maxInlineMarkCount = width >= minInlineMarksWidth ? markCount : Math.min(markCount, 1);
   const inlineMarkCount = density === 'regular' && lineCount > 0 ? maxInlineMarkCount : 0;
-  const titleWidth = textWidth - inlineMarkCount * (markSize + markGap);
-  const title =
-    lineCount > 0
-      ? findFittingText(listNameForms(input.clientName, density), titleWidth, fontSize)
-      : undefined;
-  const detail =
-    title && lineCount > 1
-      ? findFittingText(listTruncations(input.detail), textWidth, fontSize)
-      : undefined;
   const footerCapacity = Math.max(0, Math.floor((textWidth + markGap) / (markSize + markGap)));
   const footerMarkCount = lineCount > 2 ? Math.min(markCount - inlineMarkCount, footerCapacity) : 0;
-  const hasTime = width >= minTimeWidth && lineCount > (footerMarkCount > 0 ? 3 : 2);
 
-  return { density, lineCount, title, detail, hasTime, inlineMarkCount, footerMarkCount };
+  const titles = listNameForms(clientName, density);
+  if (lineCount === 1) titles.unshift(`${titles[0]} · ${detail}`);
+  const titleWidth = textWidth - inlineMarkCount * (markSize + markGap);
+  const title = lineCount > 0 ? findFittingText(titles, titleWidth, fontSize) : undefined;
+
+  const freeLineCount = title ? lineCount - (footerMarkCount > 0 ? 2 : 1) : 0;
+  const detailLines = wrapText(detail, textWidth, fontSize, Math.min(freeLineCount, 2));
+  const hasTime = width >= minTimeWidth && freeLineCount > detailLines.length;
+
+  return { density, lineCount, title, detailLines, hasTime, inlineMarkCount, footerMarkCount };
 }
