@@ -11,11 +11,13 @@ import {
 
 import { depositTones, getDepositState } from './deposit-state';
 import { MethodFields, type MethodChoice } from './method-fields';
+import { joinDetails } from './payment-text';
 import { useDepositAction, type DepositCommand } from './use-deposit-action';
 
 interface DepositSheetProps {
   appointmentId: string;
   clientName: string;
+  clientPhone?: string;
   startsAt: string;
   onClose: () => void;
 }
@@ -39,11 +41,12 @@ function toCommand(
 export function DepositSheet({
   appointmentId,
   clientName,
+  clientPhone,
   startsAt,
   onClose,
 }: DepositSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatInstant, formatPhone } = useFormatters();
   const query = useGetAppointmentBillingQuery({ id: appointmentId });
   const { runCommand, pendingAction } = useDepositAction(appointmentId, onClose);
   const [edits, setEdits] = useState<DepositValues>({});
@@ -133,7 +136,10 @@ export function DepositSheet({
       }
     >
       <Text color="textSecondary">
-        {t('register.deposit.appointmentAt', { time: formatInstant(startsAt) })}
+        {joinDetails(
+          clientPhone && formatPhone(clientPhone),
+          t('register.deposit.appointmentAt', { time: formatInstant(startsAt) }),
+        )}
       </Text>
       <QueryView query={query} isCompact>
         {renderFields}

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components';
-import { useDevice, useRemoteSource, useSubmit } from '@/hooks';
+import { useSubmit } from '@/hooks';
+import { useShareRemoteFile } from '@/hooks/use-share-remote-file';
 import { useAppNavigation } from '@/navigation/navigation-hooks';
 import {
   useIssueReceiptFileMutation,
@@ -16,8 +17,7 @@ export function ReceiptActions({ payment }: { payment: Payment }): ReactNode {
   const { id, receipt, canSendReceipt } = payment;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { files } = useDevice();
-  const toRemoteSource = useRemoteSource();
+  const shareFile = useShareRemoteFile();
   const [sendReceipt] = useSendReceiptMutation();
   const [issueFile] = useIssueReceiptFileMutation();
 
@@ -26,9 +26,7 @@ export function ReceiptActions({ payment }: { payment: Payment }): ReactNode {
   });
   const sharing = useSubmit(async (name: string) => {
     const { path } = await issueFile({ id }).unwrap();
-    await files.shareFile(
-      await files.downloadFile(toRemoteSource(path), { name, mimeType: 'application/pdf' }),
-    );
+    await shareFile(path, { name, mimeType: 'application/pdf' });
   });
   if (!receipt) return null;
 

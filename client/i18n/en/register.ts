@@ -41,7 +41,6 @@ export const register = {
     buttonPunchCard: 'Use punch card',
     chooseClient: 'Choose a client, or leave as a walk-in',
     addItem: 'Service, product or punch card',
-    recorded: 'Sale recorded',
     splitIncomplete: 'Give each part a method and an amount',
     noDiscount: 'None',
     otherDiscount: 'Other',

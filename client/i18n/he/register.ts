@@ -44,7 +44,6 @@ export const register: Translation<typeof en> = {
     buttonPunchCard: 'ניקוב כרטיסייה',
     chooseClient: 'אפשר לבחור לקוח מהרשימה',
     addItem: 'טיפול, מוצר או כרטיסייה',
-    recorded: 'המכירה נרשמה',
     splitIncomplete: 'בחרו לכל חלק אמצעי תשלום וסכום',
     noDiscount: 'ללא',
     otherDiscount: 'אחר',

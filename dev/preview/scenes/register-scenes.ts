@@ -98,9 +98,18 @@ export const registerScenes: Scene[] = [
     },
     steps: async ({ tap, t }) => {
       await tap('₪200');
+      await tap('10%');
       await tap(t('register.methods.bit'));
-      await tap(t('register.charge.recordAndSend', { amount: '₪200' }));
+      await tap(t('register.charge.recordAndSend', { amount: '₪180' }));
     },
+  },
+  {
+    name: 'charge-punch-card',
+    route: async (context) => ({
+      name: 'Charge',
+      params: { clientId: (await findPaidDeposit(context)).clientId },
+    }),
+    steps: ({ tap, language }) => tap(language === 'he' ? /^פן/ : 'Blow-dry'),
   },
   saleScene,
   { ...saleScene, name: 'void', steps: ({ tap, t }) => tap(t('register.payment.void')) },

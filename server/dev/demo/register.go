@@ -2,6 +2,7 @@ package demo
 
 import (
 	"context"
+	"slices"
 	"strconv"
 	"time"
 
@@ -49,8 +50,9 @@ func (s *salon) seedRegister(ctx context.Context) error {
 }
 
 func (s *salon) endVisitsUntil(ctx context.Context, until time.Time, catalogLines map[string]api.SaleLineInput) error {
-	for index := range s.appointments {
-		visit := &s.appointments[index]
+	visits := lo.ToSlicePtr(s.appointments)
+	slices.SortStableFunc(visits, func(a, b *appointment.Appointment) int { return a.EndsAt.Compare(b.EndsAt) })
+	for _, visit := range visits {
 		if visit.EndsAt.After(until) || !visit.CanChangeTo(api.AppointmentStatusCompleted) {
 			continue
 		}

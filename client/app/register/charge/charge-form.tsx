@@ -54,7 +54,6 @@ export function ChargeForm({
   const { submit, isSubmitting } = useSubmit(
     (saleInput: SaleInput) => createSale({ 'Idempotency-Key': idempotencyKey, saleInput }).unwrap(),
     {
-      successMessage: t('register.charge.recorded'),
       onSuccess: (payment) =>
         onSuccess({ payment, isReceiptSent: sendReceipt && payment.canSendReceipt }),
     },

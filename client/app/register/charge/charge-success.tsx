@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen } from '@/components';
+import { Button, Column, IconCircle, Screen, Text } from '@/components';
 import { useFormatters } from '@/hooks';
 import { useAppNavigation } from '@/navigation/navigation-hooks';
 import type { Payment } from '@/services/api/generated/api';
+import { spacing } from '@/theme';
 
 import { PaymentSummary } from '../payment-summary';
 import { describeReceipt } from '../payment-text';
@@ -20,6 +22,9 @@ export function ChargeSuccess({ payment, isReceiptSent }: ChargeResult): ReactNo
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const { receipt, clientId, clientName = '', appointmentId, receivedAgorot } = payment;
+
+  // This screen replaces the success toast, which would cover its buttons.
+  useEffect(() => void notificationAsync(NotificationFeedbackType.Success), []);
 
   function describeOutcome(): string {
     if (!receipt) return t('register.done.noReceipt');
@@ -54,16 +59,17 @@ export function ChargeSuccess({ payment, isReceiptSent }: ChargeResult): ReactNo
         </>
       }
     >
-      <EmptyState
-        isCompact
-        icon="check"
-        title={
-          receipt
+      <Column align="center" gap={spacing.small} style={{ paddingBottom: spacing.screen }}>
+        <IconCircle name="check" tone="primary" size={72} />
+        <Text role="heading" preset="title" isCentered>
+          {receipt
             ? t('register.done.received', { amount: formatMoney(receivedAgorot) })
-            : t('register.done.completed')
-        }
-        message={describeOutcome()}
-      />
+            : t('register.done.completed')}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {describeOutcome()}
+        </Text>
+      </Column>
       <ReceiptActions payment={payment} />
       <PaymentSummary payment={payment} />
     </Screen>
