@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   confirmDialog,
+  createFakeDevice,
   createTestBusiness,
   createTestMember,
   createTestStaff,
@@ -18,7 +19,9 @@ import {
 const server = setUpTestServer();
 
 async function openAccount(user: TestUser): Promise<void> {
-  await renderApp({ server, user, route: { name: 'Account' } });
+  await renderApp({ server, user, route: { name: 'More' } });
+  await pressButton('Settings');
+  await pressButton('Account');
 }
 
 async function enterCode(address: string): Promise<void> {
@@ -76,7 +79,7 @@ test('a user without a business accepts an invitation', async () => {
   await inviteToSecondBusiness(user.email);
   await renderApp({ server, user });
 
-  await pressButton(/invited/i);
+  await pressButton('Join it');
   await pressButton('Send code');
   await enterCode(user.email);
 
@@ -116,6 +119,21 @@ test('signs out after a confirmation', async () => {
   await confirmDialog('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('warns about a photo that has not uploaded before signing out', async () => {
+  const owner = await createTestBusiness(server);
+  const device = createFakeDevice();
+  const photos = [{ id: 'photo', staffId: owner.staffId, rejectionMessage: 'Too large' }];
+  await device.cacheStorage.setItem(
+    'kavua.photoQueue',
+    JSON.stringify({ photos: JSON.stringify(photos) }),
+  );
+  await renderApp({ server, user: owner, device, route: { name: 'Account' } });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 photo hasn't uploaded yet/)).toBeOnTheScreen();
 });
 
 test('a sole owner is told that the business closes, and deletes their account', async () => {

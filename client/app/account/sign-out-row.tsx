@@ -1,19 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingPhotoCount } from '@/app/photos/use-pending-photo-count';
 import { ListRow } from '@/components';
 import { useConfirm, useSignOut, useSubmit } from '@/hooks';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const pendingPhotoCount = usePendingPhotoCount();
   const { submit, isSubmitting } = useSubmit(useSignOut());
 
   async function confirmSignOut(): Promise<void> {
+    const hasPendingPhotos = pendingPhotoCount > 0;
     const isConfirmed = await confirm({
       title: t('account.signOut.title'),
-      message: t('account.signOut.message'),
+      message: hasPendingPhotos
+        ? t('account.signOut.pendingPhotos', { count: pendingPhotoCount })
+        : t('account.signOut.message'),
       confirmLabel: t('common.signOut'),
+      isDestructive: hasPendingPhotos,
     });
     if (isConfirmed) await submit();
   }

@@ -3,18 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Row, StatCard, Text } from '@/components';
 import type { AppointmentStatus, StatusCount } from '@/services/api/generated/api';
-import { spacing, type ToneName } from '@/theme';
+import { spacing } from '@/theme';
 
 import { ShareList } from './share-list';
 
 const headlineStatuses = ['completed', 'cancelled', 'no_show'] as const;
-
-const statusTones: Partial<Record<AppointmentStatus, ToneName>> = {
-  requested: 'warning',
-  booked: 'blue',
-  cancelled: 'neutral',
-  no_show: 'danger',
-};
 
 export function AppointmentHeadlines({ statusCounts }: { statusCounts: StatusCount[] }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +32,6 @@ export function AppointmentsCard({ statusCounts }: { statusCounts: StatusCount[]
   const shares = statusCounts.map(({ status, count }) => ({
     label: t(`appointment.statuses.${status}`),
     value: count,
-    tone: statusTones[status],
   }));
 
   return (

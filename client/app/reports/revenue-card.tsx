@@ -24,7 +24,7 @@ import { useFormatPeriod } from './use-format-period';
 
 function ChangeBadge({ percent }: { percent: number }): ReactNode {
   const { t } = useTranslation();
-  const values = { percent: String(Math.abs(percent)) };
+  const values = { percent: Math.abs(percent).toLocaleString('en') };
 
   if (percent > 0)
     return <Badge tone="success" icon="arrow-up" label={t('reports.change.up', values)} />;

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Column, ProgressBar, Row, Text } from '@/components';
-import type { ToneName } from '@/theme';
 
 export interface Share {
   label: string;
   value: number;
-  tone?: ToneName;
 }
 
 interface ShareListProps {
@@ -18,13 +16,13 @@ interface ShareListProps {
 export function ShareList({ shares, formatValue }: ShareListProps): ReactNode {
   const total = shares.reduce((sum, share) => sum + Math.max(0, share.value), 0);
 
-  return shares.map(({ label, value, tone }, index) => (
+  return shares.map(({ label, value }, index) => (
     <Column key={index} accessible aria-label={`${label}, ${formatValue(value)}`} gap={6}>
       <Row>
         <Text style={{ flex: 1 }}>{label}</Text>
         <Text preset="label">{formatValue(value)}</Text>
       </Row>
-      <ProgressBar progress={value / total} tone={tone} />
+      <ProgressBar progress={value / total} />
     </Column>
   ));
 }

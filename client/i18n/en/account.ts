@@ -18,7 +18,7 @@ export const account = {
   },
   businesses: {
     title: 'Your businesses',
-    current: 'Open now',
+    current: 'Current',
     switch: 'Switch',
     switchTo: 'Switch to {{name}}',
     add: 'Add a business',

@@ -35,7 +35,6 @@ export const staff = {
   access: {
     title: 'App access',
     hasLogin: 'Signs in to the app',
-    hasLoginHint: 'With the permissions of their role',
     noLogin: 'No login',
     noLoginHint: 'Invite them to see their calendar on their own phone',
     pending: 'Waiting for them to join',

@@ -21,7 +21,7 @@ export const account: Translation<typeof en> = {
   },
   businesses: {
     title: 'העסקים שלי',
-    current: 'פתוח עכשיו',
+    current: 'נוכחי',
     switch: 'מעבר',
     switchTo: 'מעבר אל {{name}}',
     add: 'הוספת עסק',

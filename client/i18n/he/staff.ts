@@ -38,7 +38,6 @@ export const staff: Translation<typeof en> = {
   access: {
     title: 'גישה לאפליקציה',
     hasLogin: 'יש גישה לאפליקציה',
-    hasLoginHint: 'לפי ההרשאות של התפקיד',
     noLogin: 'אין גישה לאפליקציה',
     noLoginHint: 'אחרי הזמנה, היומן יופיע גם בטלפון שלהם',
     pending: 'מחכים לאישור ההזמנה',
