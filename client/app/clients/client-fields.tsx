@@ -21,6 +21,8 @@ import type { ClientFormValues } from './use-client-form';
 import { useSearchIndex } from './use-client-search';
 
 const initialBirthday = '1990-01-01';
+// An import stores this year for a birthday that has none.
+const unknownBirthYear = '1904';
 
 interface ClientFieldsProps {
   control: Control<ClientFormValues>;
@@ -40,6 +42,7 @@ export function ClientFields(props: ClientFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { control } = props;
+  const birthday = useWatch({ control, name: 'birthday' });
 
   return (
     <>
@@ -64,6 +67,7 @@ export function ClientFields(props: ClientFieldsProps): ReactNode {
         name="birthday"
         label={t('clients.fields.birthday')}
         placeholder={t('clients.fields.optional')}
+        hint={birthday?.startsWith(unknownBirthYear) ? t('clients.fields.unknownYear') : undefined}
         initialDate={initialBirthday}
         maxDate={today}
         isClearable

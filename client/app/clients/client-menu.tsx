@@ -5,6 +5,7 @@ import { ActionSheet, IconButton, type SheetAction } from '@/components';
 import { useAppNavigation, useDisclosure, useHasPermission } from '@/hooks';
 import type { ClientFile } from '@/services/api/generated/api';
 
+import { useBlockClient } from '../client-data/use-block-client';
 import { useClientDeletion } from './use-client-deletion';
 
 interface ClientMenuProps {
@@ -21,6 +22,7 @@ export function ClientMenu({
   const navigation = useAppNavigation();
   const menu = useDisclosure();
   const canDelete = useHasPermission('clients.delete');
+  const block = useBlockClient(client);
   const deleteClient = useClientDeletion('delete', onDeleted);
   const purgeClient = useClientDeletion('purge', onDeleted);
 
@@ -31,6 +33,7 @@ export function ClientMenu({
       description: t('clients.merge.description'),
       onPress: () => navigation.navigate('MergeClient', { clientId: client.id }),
     },
+    { icon: 'slash', label: block.label, onPress: block.toggleBlock },
     {
       icon: 'trash-2',
       label: t('clients.delete.action'),

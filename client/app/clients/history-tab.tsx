@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { countDaysBetween } from '@kavua/common/local-date';
 import { Column, EmptyState, ListCard, ListRow, QueryView, Text } from '@/components';
 import { LoadMoreButton } from '@/components/load-more-button';
 import { useAppNavigation, useFormatters, useStaff, useToday } from '@/hooks';
@@ -11,6 +12,8 @@ import { formatServiceNames } from '../appointment/appointment-row';
 import { AppointmentStatusBadge } from '../appointment/appointment-status-badge';
 import { ActivePunchCards } from '../register/client-punch-cards';
 import { useListHistoryPagesInfiniteQuery } from './client-file-api';
+
+const maxDaysWithoutYear = 182;
 
 export function HistoryTab({ clientId }: { clientId: string }): ReactNode {
   const { t } = useTranslation();
@@ -60,8 +63,7 @@ function HistoryRow({
   const { formatDate, formatMoney, formatTime } = useFormatters();
   const { staffById } = useStaff();
   const { id, date, items, status } = appointment;
-  const year = date.slice(0, 4);
-  const isCurrentYear = useToday().startsWith(year);
+  const needsYear = Math.abs(countDaysBetween(useToday(), date)) > maxDaysWithoutYear;
 
   function describeSale({ totalAgorot, methods, punchCardVisit }: HistorySale): string[] {
     const methodNames = methods
@@ -89,7 +91,7 @@ function HistoryRow({
             {formatDate(date, 'month')}
           </Text>
           <Text preset="subheading">{formatDate(date, 'day')}</Text>
-          {!isCurrentYear && <Text preset="caption">{year}</Text>}
+          {needsYear && <Text preset="caption">{date.slice(0, 4)}</Text>}
         </Column>
       }
       trailing={<AppointmentStatusBadge status={status} />}

@@ -28,6 +28,7 @@ export function PhotoTile({ photo, onPress }: { photo: AnyPhoto; onPress: () => 
   return (
     <Touchable
       aria-label={uploadState ? `${name}, ${t(`photos.states.${uploadState}`)}` : name}
+      aria-busy={uploadState !== undefined}
       onPress={onPress}
       style={[styles.tile, styles.photoTile]}
     >

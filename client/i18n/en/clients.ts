@@ -26,6 +26,7 @@ export const clients = {
     phoneHint: 'For reminders. Leave it empty for a walk-in or a child.',
     birthday: 'Birthday',
     optional: 'Optional',
+    unknownYear: 'Imported without a year. Only the day and month are known.',
     language: 'Language for messages',
     marketing: 'Agreed to greetings and offers',
     marketingHint: 'Turn on only if the client said yes. Reminders are sent either way.',

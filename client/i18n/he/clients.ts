@@ -30,6 +30,7 @@ export const clients: Translation<typeof en> = {
     phoneHint: 'לשליחת תזכורות. אפשר להשאיר ריק ללקוח מזדמן או לילד.',
     birthday: 'תאריך לידה',
     optional: 'לא חובה',
+    unknownYear: 'התאריך יובא בלי שנה. רק היום והחודש ידועים.',
     language: 'שפת ההודעות',
     marketing: 'יש אישור לברכות ולמבצעים',
     marketingHint: 'מפעילים רק אחרי שהתקבלה הסכמה. תזכורות נשלחות בכל מקרה.',

@@ -1,3 +1,42 @@
-import type { Scene } from '../screenshots/scene';
+import type { Scene, SceneContext } from '../screenshots/scene';
+import { openDemoClient, openNewClientFile } from './client-routes';
 
-export const photosScenes: Scene[] = [];
+const pairs = openDemoClient('ClientFile', 'photos');
+
+/** Goes offline, so that the demo salon stays unchanged, and picks a copy of a photo on screen. */
+async function queuePhoto({ page, goOffline, tap, t }: SceneContext): Promise<void> {
+  const buffer = await page
+    .getByRole('img', { name: t('photos.photoOf.before') })
+    .first()
+    .screenshot();
+  await goOffline();
+  await tap(t('photos.add'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await tap(t('photos.gallery'));
+  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
+export const photosScenes: Scene[] = [
+  { ...pairs, name: 'pairs' },
+  { ...openNewClientFile('photos'), name: 'empty' },
+  { ...pairs, name: 'add', steps: ({ tap, t }) => tap(t('photos.add')) },
+  {
+    ...pairs,
+    name: 'camera-denied',
+    deniesPermissions: true,
+    steps: async ({ tap, t }) => {
+      await tap(t('photos.add'));
+      await tap(t('photos.camera'));
+    },
+  },
+  { ...pairs, name: 'queued', steps: queuePhoto },
+  { ...pairs, name: 'slider', steps: ({ tap, t }) => tap(t('photos.photoOf.after')) },
+  {
+    ...pairs,
+    name: 'both',
+    steps: async ({ tap, t }) => {
+      await tap(t('photos.photoOf.after'));
+      await tap(t('photos.compare.both'));
+    },
+  },
+];

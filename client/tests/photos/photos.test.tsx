@@ -1,0 +1,142 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import type { PhotoPage, SessionGrant } from '@/services/api/generated/api';
+import {
+  confirmDialog,
+  createTestClient,
+  createTestMember,
+  pressButton,
+  renderApp,
+  selectTab,
+  setUpTestServer,
+  testPassword,
+} from '@/tests/support';
+
+import { createClientFixture } from '../clients/client-file-support';
+
+const server = setUpTestServer();
+
+async function takePhoto() {
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
+}
+
+function findStoredPhoto(name = 'Before photo') {
+  return screen.findByRole('button', { name, busy: false });
+}
+
+/** Leaves the app offline, with one photo in its stored queue. */
+async function queuePhotoOffline() {
+  const fixture = await createClientFixture(server);
+  const app = await fixture.openFile('photos');
+  await screen.findByText('No photos yet');
+  act(() => app.device.connectivity.setConnected(false));
+  await takePhoto();
+  await screen.findByText('Waiting');
+  await waitFor(async () =>
+    expect(await app.device.cacheStorage.getItem('kavua.photoQueue')).toContain(fixture.client.id),
+  );
+  return { ...fixture, ...app, route: fixture.getFileRoute('photos') };
+}
+
+test('pairs a before and an after photo for comparison', async () => {
+  await (await createClientFixture(server)).openFile('photos');
+
+  await takePhoto();
+  await findStoredPhoto();
+  await takePhoto();
+  await findStoredPhoto('After photo');
+  await pressButton('After photo');
+
+  expect(await screen.findByLabelText('Comparison divider')).toBeOnTheScreen();
+});
+
+test('deletes a photo', async () => {
+  await (await createClientFixture(server)).openFile('photos');
+  await takePhoto();
+  await findStoredPhoto();
+
+  await pressButton('Before photo');
+  await pressButton('Delete photo');
+  await pressButton('Delete the before photo');
+  await confirmDialog('Delete');
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
+
+test('uploads a queued photo after a restart and removes the local copy', async () => {
+  const { device, restart, route } = await queuePhotoOffline();
+
+  await restart({ isConnected: true, route });
+
+  expect(await findStoredPhoto()).toBeOnTheScreen();
+  await waitFor(() => expect(device.documents.listNames()).toEqual([]));
+});
+
+test('keeps a queued photo through an expired session', async () => {
+  const { owner, device, route } = await queuePhotoOffline();
+  await owner.post('/auth/logout');
+  act(() => device.connectivity.setConnected(true));
+  await screen.findByLabelText('Password');
+  screen.unmount();
+
+  const user = await owner.post<SessionGrant>('/auth/login', {
+    email: owner.email,
+    password: testPassword,
+  });
+  await renderApp({ server, user, device, route });
+
+  expect(await findStoredPhoto()).toBeOnTheScreen();
+});
+
+test('hides a queued photo from another user of the device', async () => {
+  const { owner, device, route } = await queuePhotoOffline();
+  screen.unmount();
+
+  await renderApp({
+    server,
+    user: await createTestMember(server, owner, 'receptionist'),
+    device,
+    route,
+  });
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  expect(device.files.appendToForm).not.toHaveBeenCalled();
+});
+
+test('retries a failed upload by itself', async () => {
+  const { device } = await (await createClientFixture(server)).openFile('photos');
+  device.files.appendToForm.mockRejectedValueOnce(new Error('read failed'));
+
+  await takePhoto();
+
+  expect(await findStoredPhoto()).toBeOnTheScreen();
+  expect(device.files.appendToForm).toHaveBeenCalledTimes(2);
+});
+
+test('moves a photo whose client was deleted to another client', async () => {
+  const { owner, path, device } = await queuePhotoOffline();
+  await owner.delete(path);
+  const otherClient = await createTestClient(owner, { name: 'Shira Levi' });
+  act(() => device.connectivity.setConnected(true));
+  await pressButton('Back');
+  await selectTab('Clients');
+
+  await pressButton('Review');
+  await pressButton('Move to another client');
+  await pressButton(/Shira Levi/);
+
+  await waitFor(() => expect(device.documents.listNames()).toEqual([]));
+  expect((await owner.get<PhotoPage>(`/clients/${otherClient.id}/photos`)).photos).toHaveLength(1);
+});
+
+test('explains a denied camera and opens the system settings', async () => {
+  const { device } = await (await createClientFixture(server)).openFile('photos');
+  device.imagePicker.pickImage.mockResolvedValue({ status: 'denied' });
+
+  await takePhoto();
+  await screen.findByText(/Allow camera access in Settings/);
+  await pressButton('Open settings');
+
+  expect(device.system.openSettings).toHaveBeenCalled();
+});
