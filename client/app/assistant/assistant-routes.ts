@@ -1,9 +1,9 @@
 import type { FlowRoutes } from '@/navigation/flow-routes';
 
-export type AssistantParamList = {
-  Assistant: undefined;
-};
+import { AssistantScreen } from './assistant-screen';
+
+export type AssistantParamList = { Assistant: undefined };
 
 export const assistantRoutes: FlowRoutes = {
-  screens: [],
+  screens: [{ name: 'Assistant', component: AssistantScreen }],
 };

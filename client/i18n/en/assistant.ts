@@ -1,1 +1,20 @@
-export const assistant = {} as const;
+export const assistant = {
+  title: 'Assistant',
+  welcome: 'How can I help?',
+  welcomeHint: 'Ask how to do anything in Kavua, in your own words.',
+  suggestions: 'Popular topics',
+  related: 'Related',
+  noMatch: "I don't have an answer for that. Try other words, or pick a topic.",
+  noAccess: "Your role doesn't have access to this. Ask the owner.",
+  open: 'Open {{screen}}',
+  question: 'Your question',
+  placeholder: 'Ask, or hold to talk',
+  listening: 'Listening…',
+  send: 'Send',
+  holdToTalk: 'Hold to talk',
+  voice: {
+    unsupported: "To speak your question on this device, tap the keyboard's microphone key.",
+    denied: 'Kavua needs the microphone to hear your question. No audio leaves this device.',
+    noSpeech: 'Keep holding the microphone while you speak.',
+  },
+} as const;

@@ -1,4 +1,23 @@
 import type { assistant as en } from '../en/assistant';
 import type { Translation } from '../translation';
 
-export const assistant: Translation<typeof en> = {};
+export const assistant: Translation<typeof en> = {
+  title: 'עוזר',
+  welcome: 'במה אפשר לעזור?',
+  welcomeHint: 'שאלו במילים שלכם איך עושים כל דבר באפליקציה.',
+  suggestions: 'נושאים נפוצים',
+  related: 'עוד בנושא',
+  noMatch: 'אין לי תשובה לזה. נסו לנסח אחרת, או בחרו נושא.',
+  noAccess: 'לתפקיד שלך אין גישה לזה. אפשר לבקש מבעלי העסק.',
+  open: 'מעבר אל {{screen}}',
+  question: 'השאלה שלך',
+  placeholder: 'הקלידו, או החזיקו ודברו',
+  listening: 'מקשיב…',
+  send: 'שליחה',
+  holdToTalk: 'החזיקו ודברו',
+  voice: {
+    unsupported: 'כדי לשאול בקול במכשיר הזה, לחצו על המיקרופון שבמקלדת.',
+    denied: 'צריך גישה למיקרופון כדי לשמוע את השאלה. ההקלטה לא יוצאת מהמכשיר.',
+    noSpeech: 'המשיכו להחזיק את המיקרופון בזמן הדיבור.',
+  },
+};

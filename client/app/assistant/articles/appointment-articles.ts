@@ -1,0 +1,205 @@
+import type { Article } from './article';
+
+export const appointmentArticles: Article[] = [
+  {
+    id: 'bookAppointment',
+    route: 'NewAppointment',
+    patterns: ['book', 'add appointment', 'book appointment', 'book appointment client'],
+    relatedIds: ['repeatAppointment', 'moveAppointment'],
+    en: {
+      title: 'Book an appointment',
+      steps: [
+        'In [common.tabs.Calendar], tap a free time.',
+        'Choose the client and the service.',
+        'Check the time and tap [appointment.form.book].',
+      ],
+    },
+    he: {
+      title: 'קביעת תור',
+      steps: [
+        'ב[common.tabs.Calendar], לחצו על שעה פנויה.',
+        'בחרו לקוח ושירות.',
+        'בדקו את השעה ולחצו על [appointment.form.book].',
+      ],
+    },
+  },
+  {
+    id: 'moveAppointment',
+    route: 'Calendar',
+    patterns: [
+      'move',
+      'move appointment',
+      'edit appointment time',
+      'edit appointment day',
+      'move appointment staff',
+      'edit appointment',
+    ],
+    relatedIds: ['cancelAppointment', 'repeatAppointment'],
+    en: {
+      title: 'Move or edit an appointment',
+      steps: [
+        'In [common.tabs.Calendar], hold the appointment and drag it to another time or staff member.',
+        'Tap [calendar.move.confirm]. The client gets a message.',
+        'For another date, service or length, tap the appointment, then [common.edit].',
+      ],
+    },
+    he: {
+      title: 'הזזה או עריכה של תור',
+      steps: [
+        'ב[common.tabs.Calendar], לחצו לחיצה ארוכה על התור וגררו אותו לשעה אחרת או לאיש צוות אחר.',
+        'לחצו על [calendar.move.confirm]. הלקוח יקבל הודעה.',
+        'לשינוי התאריך, השירות או המשך, לחצו על התור ואז על [common.edit].',
+      ],
+    },
+  },
+  {
+    id: 'cancelAppointment',
+    route: 'Calendar',
+    patterns: [
+      'cancel',
+      'cancel appointment',
+      'remove appointment',
+      'cancel recurrence appointment',
+    ],
+    relatedIds: ['markNoShow', 'addToWaitlist'],
+    en: {
+      title: 'Cancel an appointment',
+      steps: [
+        'Tap the appointment, then [appointment.cancel.action].',
+        'Choose who asked for it and, in a series, which dates.',
+        'Confirm. The client gets a message, and the waitlist is offered the time.',
+      ],
+    },
+    he: {
+      title: 'ביטול תור',
+      steps: [
+        'לחצו על התור ואז על [appointment.cancel.action].',
+        'בחרו מי ביקש לבטל, ובתור קבוע גם אילו תאריכים.',
+        'אשרו. הלקוח יקבל הודעה, והשעה תוצע לרשימת ההמתנה.',
+      ],
+    },
+  },
+  {
+    id: 'repeatAppointment',
+    route: 'NewAppointment',
+    patterns: [
+      'recurrence',
+      'recurrence appointment',
+      'recurrence book',
+      'recurrence book appointment client',
+    ],
+    relatedIds: ['bookAppointment', 'rebookClient'],
+    en: {
+      title: 'Book a recurring appointment',
+      steps: [
+        'Start a new appointment and tap [appointment.recurrence.title].',
+        'Choose the weeks between visits and when to end.',
+        'Check any skipped dates and tap [appointment.form.book].',
+      ],
+    },
+    he: {
+      title: 'קביעת תור קבוע',
+      steps: [
+        'פתחו תור חדש ולחצו על [appointment.recurrence.title].',
+        'בחרו כל כמה שבועות ומתי לסיים.',
+        'בדקו אם יש תאריכים תפוסים ולחצו על [appointment.form.book].',
+      ],
+    },
+  },
+  {
+    id: 'bookSeveralServices',
+    route: 'NewAppointment',
+    patterns: [
+      'several service',
+      'several service appointment',
+      'several service book',
+      'add service appointment',
+      'several service book appointment client',
+    ],
+    relatedIds: ['setProcessingTime', 'bookAppointment'],
+    en: {
+      title: 'Book several services in one visit',
+      steps: [
+        'Start a new appointment and choose the first service.',
+        'Tap [appointment.form.addService]. Each service can have its own staff member.',
+        'Choose a time and tap [appointment.form.book].',
+      ],
+    },
+    he: {
+      title: 'כמה שירותים בתור אחד',
+      steps: [
+        'פתחו תור חדש ובחרו את השירות הראשון.',
+        'לחצו על [appointment.form.addService]. לכל שירות אפשר לבחור איש צוות אחר.',
+        'בחרו שעה ולחצו על [appointment.form.book].',
+      ],
+    },
+  },
+  {
+    id: 'rebookClient',
+    route: 'Calendar',
+    patterns: ['rebook', 'rebook book client'],
+    relatedIds: ['repeatAppointment', 'inviteDueClients'],
+    en: {
+      title: "Book the client's next visit",
+      steps: [
+        'Tap their appointment, then [appointment.sheet.rebook].',
+        'Choose a time and tap [appointment.form.book].',
+      ],
+    },
+    he: {
+      title: 'קביעת התור הבא',
+      steps: [
+        'לחצו על התור ואז על [appointment.sheet.rebook].',
+        'בחרו שעה ולחצו על [appointment.form.book].',
+      ],
+    },
+  },
+  {
+    id: 'markArrival',
+    route: 'Calendar',
+    patterns: [
+      'arrival',
+      'arrival client',
+      'mark arrival',
+      'arrival appointment',
+      'mark appointment',
+    ],
+    relatedIds: ['markNoShow', 'chargeClient'],
+    en: {
+      title: 'Mark a client as confirmed or arrived',
+      steps: [
+        'Tap the appointment.',
+        'Choose [appointment.statuses.confirmed] or [appointment.statuses.arrived].',
+        'Clients can also confirm by the link in their reminder, or by replying 1.',
+      ],
+    },
+    he: {
+      title: 'סימון אישור או הגעה',
+      steps: [
+        'לחצו על התור.',
+        'בחרו [appointment.statuses.confirmed] או [appointment.statuses.arrived].',
+        'לקוחות יכולים לאשר גם בקישור שבתזכורת, או להשיב 1.',
+      ],
+    },
+  },
+  {
+    id: 'markNoShow',
+    route: 'Calendar',
+    patterns: ['noShow', 'noShow client', 'mark noShow', 'noShow appointment'],
+    relatedIds: ['requireDeposit', 'blockClient'],
+    en: {
+      title: 'Mark a no-show',
+      steps: [
+        'Tap the appointment, then [appointment.statuses.no_show]. A paid deposit stays with you.',
+        'To fit in a walk-in, tap [appointment.noShow.release].',
+      ],
+    },
+    he: {
+      title: 'לקוח שלא הגיע',
+      steps: [
+        'לחצו על התור ואז על [appointment.statuses.no_show]. מקדמה ששולמה נשארת אצלכם.',
+        'כדי לקבל לקוח אחר, לחצו על [appointment.noShow.release].',
+      ],
+    },
+  },
+];

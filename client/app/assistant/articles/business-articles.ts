@@ -1,0 +1,213 @@
+import type { Article } from './article';
+
+export const businessArticles: Article[] = [
+  {
+    id: 'addService',
+    route: 'Services',
+    patterns: ['add service', 'add service price'],
+    relatedIds: ['editService', 'setStaffServices'],
+    en: {
+      title: 'Add a service',
+      steps: [
+        'Open [common.tabs.More], then [more.items.Services.title], and tap +.',
+        'Enter its name, duration and price.',
+        "Save. It's on your booking page at once.",
+      ],
+    },
+    he: {
+      title: 'הוספת שירות',
+      steps: [
+        'פתחו את [common.tabs.More], אחר כך [more.items.Services.title], ולחצו על +.',
+        'הזינו שם, משך ומחיר.',
+        'שמרו. השירות יופיע מיד בדף קביעת התורים.',
+      ],
+    },
+  },
+  {
+    id: 'editService',
+    route: 'Services',
+    patterns: [
+      'price',
+      'edit price',
+      'edit service',
+      'edit service price',
+      'edit service time',
+      'remove service',
+      'stop service',
+    ],
+    relatedIds: ['addService', 'setBuffer'],
+    en: {
+      title: 'Change or remove a service',
+      steps: [
+        'Open [more.items.Services.title] and tap the service.',
+        'Change its [services.form.price] or [services.form.duration] and save, or tap [services.remove].',
+        'Appointments already booked stay as they are.',
+      ],
+    },
+    he: {
+      title: 'שינוי או הסרה של שירות',
+      steps: [
+        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'שנו [services.form.price] או [services.form.duration] ושמרו, או לחצו על [services.remove].',
+        'תורים שכבר נקבעו לא ישתנו.',
+      ],
+    },
+  },
+  {
+    id: 'setBuffer',
+    route: 'Services',
+    patterns: [
+      'buffer',
+      'buffer appointment',
+      'add buffer service time',
+      'switch appointment time',
+      'break switch appointment',
+      'break switch client',
+    ],
+    relatedIds: ['setProcessingTime', 'editService'],
+    en: {
+      title: 'Leave time between appointments',
+      steps: [
+        'Open [more.items.Services.title] and tap the service.',
+        'Set [services.form.buffer] and save.',
+      ],
+    },
+    he: {
+      title: 'מרווח בין תורים',
+      steps: [
+        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'קבעו [services.form.buffer] ושמרו.',
+      ],
+    },
+  },
+  {
+    id: 'setProcessingTime',
+    route: 'Services',
+    patterns: [
+      'processing',
+      'processing time',
+      'processing book appointment client',
+      'add processing service time',
+    ],
+    relatedIds: ['setBuffer', 'bookSeveralServices'],
+    en: {
+      title: 'Take another client while color develops',
+      steps: [
+        'Open [more.items.Services.title] and tap the service.',
+        'Turn on [services.form.processing], and set when it starts and how long it lasts.',
+        'Save. That gap can now be booked.',
+      ],
+    },
+    he: {
+      title: 'קבלת לקוח נוסף בזמן שהצבע נספג',
+      steps: [
+        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'הפעילו את [services.form.processing] וקבעו מתי הוא מתחיל וכמה הוא נמשך.',
+        'שמרו. מעכשיו אפשר לקבוע תור בזמן הזה.',
+      ],
+    },
+  },
+  {
+    id: 'setOpeningHours',
+    route: 'BusinessHours',
+    patterns: ['edit hours', 'hours business', 'break', 'add break', 'edit hours business'],
+    relatedIds: ['setStaffHours', 'setDateHours'],
+    en: {
+      title: 'Set opening hours and breaks',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.BusinessHours.title].',
+        'Tap a day to change its hours or [business.hours.addBreak].',
+        'Save.',
+      ],
+    },
+    he: {
+      title: 'שעות פתיחה והפסקות',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.BusinessHours.title].',
+        'לחצו על יום כדי לשנות את השעות, או על [business.hours.addBreak].',
+        'שמרו.',
+      ],
+    },
+  },
+  {
+    id: 'shareBookingLink',
+    route: 'BookingLink',
+    patterns: [
+      'link',
+      'send link',
+      'link book',
+      'online book',
+      'online book client',
+      'link book appointment client',
+      'online book appointment client',
+    ],
+    relatedIds: ['setBookingRules', 'requireDeposit'],
+    en: {
+      title: 'Let clients book online',
+      steps: [
+        'Open [common.tabs.More] and tap your business at the top.',
+        'Tap [business.link.share], or copy it into your Instagram bio.',
+        'Put the QR code at the front desk.',
+      ],
+    },
+    he: {
+      title: 'קביעת תורים אונליין',
+      steps: [
+        'פתחו את [common.tabs.More] ולחצו על העסק שלכם למעלה.',
+        'לחצו על [business.link.share], או העתיקו אותו לביו באינסטגרם.',
+        'הציבו את קוד ה־QR בקבלה.',
+      ],
+    },
+  },
+  {
+    id: 'setBookingRules',
+    route: 'BookingRules',
+    patterns: [
+      'rules',
+      'cancel rules',
+      'advance book',
+      'advance cancel',
+      'advance book appointment client',
+      'advance cancel appointment client',
+      'cancel online client',
+      'cancel online appointment client',
+    ],
+    relatedIds: ['shareBookingLink', 'requireDeposit'],
+    en: {
+      title: 'Set booking and cancellation rules',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.BookingRules.title].',
+        'Set [business.rules.minLeadMinutes.title] and [business.rules.maxAdvanceDays.title].',
+        'Under [business.rules.cancelWindowHours.title], choose until when clients can change it themselves.',
+      ],
+    },
+    he: {
+      title: 'כללי קביעה וביטול',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.BookingRules.title].',
+        'קבעו [business.rules.minLeadMinutes.title] ו[business.rules.maxAdvanceDays.title].',
+        'תחת [business.rules.cancelWindowHours.title], בחרו עד מתי לקוחות יכולים לשנות בעצמם.',
+      ],
+    },
+  },
+  {
+    id: 'editBusinessProfile',
+    route: 'BusinessProfile',
+    patterns: ['logo', 'edit logo', 'add logo business', 'edit business', 'edit business details'],
+    relatedIds: ['shareBookingLink', 'setOpeningHours'],
+    en: {
+      title: 'Change your business name, logo or address',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.BusinessProfile.title].',
+        'Edit the details or the [business.logo.title], and save.',
+      ],
+    },
+    he: {
+      title: 'שם העסק, הלוגו והכתובת',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.BusinessProfile.title].',
+        'עדכנו את הפרטים או את ה[business.logo.title] ושמרו.',
+      ],
+    },
+  },
+];

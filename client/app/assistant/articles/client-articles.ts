@@ -1,0 +1,124 @@
+import type { Article } from './article';
+
+export const clientArticles: Article[] = [
+  {
+    id: 'addClient',
+    route: 'Clients',
+    patterns: ['add client'],
+    relatedIds: ['importClients', 'editClient'],
+    en: {
+      title: 'Add a client',
+      steps: [
+        'Open [common.tabs.Clients] and tap +.',
+        'Enter a name and, for reminders, a phone.',
+        'Save the client.',
+      ],
+    },
+    he: {
+      title: 'הוספת לקוח',
+      steps: [
+        'פתחו את [common.tabs.Clients] ולחצו על +.',
+        'הזינו שם, ולתזכורות גם טלפון.',
+        'שמרו את הלקוח.',
+      ],
+    },
+  },
+  {
+    id: 'findClient',
+    route: 'Clients',
+    patterns: [
+      'find client',
+      'find client details',
+      'client history',
+      'view client',
+      'client history appointment',
+      'view client history service',
+    ],
+    relatedIds: ['editClient', 'addNote'],
+    en: {
+      title: 'Find a client and their history',
+      steps: [
+        'Open [common.tabs.Clients] and type any part of a name or phone.',
+        'Tap the client. Their visits are under [clients.tabs.history].',
+      ],
+    },
+    he: {
+      title: 'חיפוש לקוח והיסטוריית ביקורים',
+      steps: [
+        'פתחו את [common.tabs.Clients] והקלידו חלק מהשם או מהטלפון.',
+        'לחצו על הלקוח. הביקורים מופיעים תחת [clients.tabs.history].',
+      ],
+    },
+  },
+  {
+    id: 'editClient',
+    route: 'Clients',
+    patterns: [
+      'edit client',
+      'edit client details',
+      'edit client birthday',
+      'edit client language',
+    ],
+    relatedIds: ['mergeClients', 'stopMarketing'],
+    en: {
+      title: "Edit a client's details",
+      steps: [
+        "Open the client's file and tap the three dots.",
+        'Tap [clients.editClient].',
+        'Change the name, phone, birthday or language, and save.',
+      ],
+    },
+    he: {
+      title: 'עריכת פרטי לקוח',
+      steps: [
+        'פתחו את תיק הלקוח ולחצו על שלוש הנקודות.',
+        'לחצו על [clients.editClient].',
+        'עדכנו שם, טלפון, תאריך לידה או שפה ושמרו.',
+      ],
+    },
+  },
+  {
+    id: 'addNote',
+    route: 'Clients',
+    patterns: ['note', 'add note client', 'note service', 'add note service'],
+    relatedIds: ['addPhotos', 'findClient'],
+    en: {
+      title: 'Write a treatment note',
+      steps: [
+        "In the client's file, open [clients.tabs.notes].",
+        'Tap [clients.notes.add], write it and save.',
+        'The latest note also shows on their appointments.',
+      ],
+    },
+    he: {
+      title: 'כתיבת הערת טיפול',
+      steps: [
+        'בתיק הלקוח, פתחו את [clients.tabs.notes].',
+        'לחצו על [clients.notes.add], כתבו ושמרו.',
+        'ההערה האחרונה מופיעה גם בתורים של הלקוח.',
+      ],
+    },
+  },
+  {
+    id: 'addPhotos',
+    route: 'Clients',
+    patterns: ['photo', 'add photo client', 'photo import client'],
+    relatedIds: ['addNote', 'workOffline'],
+    en: {
+      title: 'Add before and after photos',
+      steps: [
+        "In the client's file, tap [clients.file.photo].",
+        'Take a photo, or choose one from the gallery.',
+        'Under [clients.tabs.photos], add the second photo and tap the pair to compare.',
+      ],
+    },
+    he: {
+      title: 'תמונות לפני ואחרי',
+      steps: [
+        'בתיק הלקוח, לחצו על [clients.file.photo].',
+        'צלמו, או בחרו תמונה מהגלריה.',
+        'תחת [clients.tabs.photos], הוסיפו את התמונה השנייה ולחצו על הזוג כדי להשוות.',
+      ],
+    },
+  },
+];

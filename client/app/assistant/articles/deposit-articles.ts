@@ -1,0 +1,110 @@
+import type { Article } from './article';
+
+export const depositArticles: Article[] = [
+  {
+    id: 'setPaymentDetails',
+    route: 'PaymentSettings',
+    patterns: [
+      'method details',
+      'edit method details',
+      'method details deposit',
+      'edit payment details',
+    ],
+    relatedIds: ['requireDeposit', 'recordDeposit'],
+    en: {
+      title: 'Tell clients where to send a deposit',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.PaymentSettings.title].',
+        'Enter your Bit, PayBox or bank details and save.',
+      ],
+    },
+    he: {
+      title: 'לאן לקוחות מעבירים מקדמה',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.PaymentSettings.title].',
+        'הזינו את פרטי הביט, הפייבוקס או חשבון הבנק ושמרו.',
+      ],
+    },
+  },
+  {
+    id: 'requireDeposit',
+    route: 'Services',
+    patterns: [
+      'deposit',
+      'edit deposit',
+      'deposit service',
+      'deposit book',
+      'deposit online',
+      'charge deposit',
+      'payment advance',
+      'deposit book appointment client',
+    ],
+    relatedIds: ['setPaymentDetails', 'recordDeposit'],
+    en: {
+      title: 'Take a deposit at booking',
+      steps: [
+        'Open [more.items.Services.title] and tap the service.',
+        'Enter the [services.form.deposit] and save.',
+        'An online booking then holds its time for 30 minutes while the client pays.',
+      ],
+    },
+    he: {
+      title: 'גביית מקדמה בקביעת תור',
+      steps: [
+        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'הזינו [services.form.deposit] ושמרו.',
+        'תור שנקבע אונליין יישמר 30 דקות, עד לתשלום.',
+      ],
+    },
+  },
+  {
+    id: 'recordDeposit',
+    route: 'Register',
+    patterns: [
+      'mark deposit',
+      'payment deposit',
+      'arrival deposit',
+      'mark payment deposit',
+      'payment deposit method client',
+    ],
+    relatedIds: ['refundDeposit', 'requireDeposit'],
+    en: {
+      title: 'Mark a deposit as paid',
+      steps: [
+        'Check that the money arrived.',
+        'Open it under [register.history.tasks], or tap the deposit on the appointment.',
+        "Choose the method and tap [register.deposit.actions.record]. It's credited when you charge.",
+      ],
+    },
+    he: {
+      title: 'סימון מקדמה ששולמה',
+      steps: [
+        'ודאו שהכסף הגיע.',
+        'פתחו אותה תחת [register.history.tasks], או לחצו על המקדמה בתור.',
+        'בחרו אמצעי תשלום ולחצו על [register.deposit.actions.record]. היא תקוזז בגבייה.',
+      ],
+    },
+  },
+  {
+    id: 'refundDeposit',
+    route: 'Register',
+    patterns: ['refund deposit', 'cancel deposit', 'refund deposit cancel appointment client'],
+    relatedIds: ['recordDeposit', 'voidPayment'],
+    en: {
+      title: 'Refund a deposit',
+      steps: [
+        'After a timely cancellation, the refund appears under [register.history.tasks].',
+        'Send the money back to the client.',
+        'Tap [register.deposit.actions.refund].',
+      ],
+    },
+    he: {
+      title: 'החזר מקדמה',
+      steps: [
+        'אחרי ביטול בזמן, ההחזר מופיע תחת [register.history.tasks].',
+        'העבירו את הכסף ללקוח.',
+        'לחצו על [register.deposit.actions.refund].',
+      ],
+    },
+  },
+];

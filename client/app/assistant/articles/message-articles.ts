@@ -1,0 +1,161 @@
+import type { Article } from './article';
+
+export const messageArticles: Article[] = [
+  {
+    id: 'setReminder',
+    route: 'MessageSettings',
+    patterns: [
+      'reminder',
+      'edit reminder',
+      'reminder advance',
+      'edit reminder time',
+      'send reminder client',
+      'reminder advance appointment',
+    ],
+    relatedIds: ['editTemplate', 'retryMessage'],
+    en: {
+      title: 'Set when reminders go out',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.MessageSettings.title].',
+        'Under [messages.settings.reminder], choose how long before.',
+        'Reminders go out by themselves, on WhatsApp or else by SMS.',
+      ],
+    },
+    he: {
+      title: 'מתי נשלחות תזכורות',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.MessageSettings.title].',
+        'תחת [messages.settings.reminder], בחרו כמה זמן לפני התור.',
+        'התזכורות נשלחות אוטומטית בוואטסאפ, ואם לא הצליח אז ב־SMS.',
+      ],
+    },
+  },
+  {
+    id: 'editTemplate',
+    route: 'MessageSettings',
+    patterns: [
+      'template',
+      'edit message',
+      'edit template message',
+      'edit template reminder',
+      'edit message reminder',
+      'edit note message',
+    ],
+    relatedIds: ['setReminder', 'setBirthdayGreeting'],
+    en: {
+      title: 'Change the wording of a message',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.MessageSettings.title].',
+        'Under [messages.templates.title], tap the message.',
+        'Edit the text, check the preview and save.',
+      ],
+    },
+    he: {
+      title: 'שינוי נוסח של הודעה',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.MessageSettings.title].',
+        'תחת [messages.templates.title], לחצו על ההודעה.',
+        'ערכו את הנוסח, בדקו את התצוגה המקדימה ושמרו.',
+      ],
+    },
+  },
+  {
+    id: 'setBirthdayGreeting',
+    route: 'MessageSettings',
+    patterns: ['birthday', 'birthday message', 'send birthday client', 'stop birthday message'],
+    relatedIds: ['editTemplate', 'stopMarketing'],
+    en: {
+      title: 'Send birthday greetings',
+      steps: [
+        'In [more.items.MessageSettings.title], turn the birthday greeting on or off.',
+        'It goes out at 09:00 to clients who have a birthday saved and agreed to marketing.',
+      ],
+    },
+    he: {
+      title: 'ברכות ליום הולדת',
+      steps: [
+        'במסך [more.items.MessageSettings.title], הפעילו או כבו את ברכת יום ההולדת.',
+        'הברכה נשלחת ב־09:00 ללקוחות עם תאריך לידה שהסכימו לדיוור.',
+      ],
+    },
+  },
+  {
+    id: 'setQuietHours',
+    route: 'MessageSettings',
+    patterns: [
+      'quiet message',
+      'quiet reminder',
+      'quiet hours',
+      'send quiet message',
+      'send quiet reminder client',
+      'edit quiet hours',
+    ],
+    relatedIds: ['setReminder', 'editTemplate'],
+    en: {
+      title: 'Keep messages from going out at night',
+      steps: [
+        'In [more.items.MessageSettings.title], turn on [messages.settings.quietHours].',
+        'Choose the hours. Reminders and waitlist offers wait until they end.',
+      ],
+    },
+    he: {
+      title: 'בלי הודעות בלילה',
+      steps: [
+        'במסך [more.items.MessageSettings.title], הפעילו את [messages.settings.quietHours].',
+        'בחרו שעות. תזכורות והצעות לרשימת ההמתנה יחכו עד שיסתיימו.',
+      ],
+    },
+  },
+  {
+    id: 'retryMessage',
+    route: 'Messages',
+    patterns: [
+      'fail message',
+      'fail reminder',
+      'view message',
+      'message history',
+      'fail reminder client',
+      'noShow message',
+      'noShow reminder',
+    ],
+    relatedIds: ['setReminder', 'editClient'],
+    en: {
+      title: 'Check or resend a message',
+      steps: [
+        "Open [common.tabs.More], then [more.items.Messages.title], to see each message's status.",
+        'Tap a failed one.',
+        'Tap [common.retry] or [messages.sendFromWhatsApp].',
+      ],
+    },
+    he: {
+      title: 'בדיקה ושליחה חוזרת של הודעה',
+      steps: [
+        'פתחו את [common.tabs.More] ואז [more.items.Messages.title] כדי לראות מה נמסר.',
+        'לחצו על הודעה שנכשלה.',
+        'לחצו על [common.retry] או על [messages.sendFromWhatsApp].',
+      ],
+    },
+  },
+  {
+    id: 'stopMarketing',
+    route: 'Clients',
+    patterns: ['marketing', 'marketing client', 'stop message client', 'remove marketing client'],
+    relatedIds: ['setBirthdayGreeting', 'editClient'],
+    en: {
+      title: 'Turn marketing on or off for a client',
+      steps: [
+        "In the client's file, tap the three dots, then [clients.editClient].",
+        'Switch their marketing consent and save.',
+        'Clients can also opt out by the link in a message, or by replying "stop".',
+      ],
+    },
+    he: {
+      title: 'הסרה או צירוף של לקוח לדיוור',
+      steps: [
+        'בתיק הלקוח, לחצו על שלוש הנקודות ואז על [clients.editClient].',
+        'שנו את ההסכמה לדיוור ושמרו.',
+        'לקוחות יכולים להסיר את עצמם בקישור שבהודעה, או להשיב "הסר".',
+      ],
+    },
+  },
+];

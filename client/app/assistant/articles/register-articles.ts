@@ -1,0 +1,206 @@
+import type { Article } from './article';
+
+export const registerArticles: Article[] = [
+  {
+    id: 'chargeClient',
+    route: 'Register',
+    patterns: [
+      'charge',
+      'payment',
+      'charge client',
+      'payment method',
+      'payment client',
+      'add payment',
+      'charge payment',
+      'till',
+      'mark payment',
+    ],
+    relatedIds: ['giveDiscount', 'sendReceipt'],
+    en: {
+      title: 'Charge a client',
+      steps: [
+        'Tap the appointment, then [register.charge.button]. For a walk-in, start a new sale in [common.tabs.Register].',
+        'Choose how they paid.',
+        'Record the payment. The receipt is issued at once.',
+      ],
+    },
+    he: {
+      title: 'גביית תשלום',
+      steps: [
+        'לחצו על התור ואז על [register.charge.button]. ללקוח מזדמן, פתחו מכירה חדשה ב[common.tabs.Register].',
+        'בחרו אמצעי תשלום.',
+        'רשמו את התשלום. הקבלה מופקת מיד.',
+      ],
+    },
+  },
+  {
+    id: 'giveDiscount',
+    route: 'Register',
+    patterns: [
+      'discount',
+      'discount client',
+      'discount payment',
+      'discount charge',
+      'discount till',
+    ],
+    relatedIds: ['chargeClient', 'splitPayment'],
+    en: {
+      title: 'Give a discount',
+      steps: [
+        'Start the charge as usual.',
+        'Under [register.totals.discount], choose a percent, or [register.charge.otherDiscount] for any percent or amount.',
+        'Record the payment.',
+      ],
+    },
+    he: {
+      title: 'מתן הנחה',
+      steps: [
+        'התחילו לגבות כרגיל.',
+        'תחת [register.totals.discount], בחרו אחוז, או [register.charge.otherDiscount] לכל אחוז או סכום.',
+        'רשמו את התשלום.',
+      ],
+    },
+  },
+  {
+    id: 'splitPayment',
+    route: 'Register',
+    patterns: [
+      'split payment',
+      'split method',
+      'split payment method',
+      'split charge',
+      'several payment method',
+    ],
+    relatedIds: ['chargeClient', 'giveDiscount'],
+    en: {
+      title: 'Split a payment',
+      steps: [
+        'Start the charge and tap [register.charge.split].',
+        'Enter the method and amount of each part.',
+        'Record the payment.',
+      ],
+    },
+    he: {
+      title: 'פיצול תשלום',
+      steps: [
+        'התחילו לגבות ולחצו על [register.charge.split].',
+        'הזינו אמצעי תשלום וסכום לכל חלק.',
+        'רשמו את התשלום.',
+      ],
+    },
+  },
+  {
+    id: 'sendReceipt',
+    route: 'Register',
+    patterns: ['receipt', 'send receipt', 'send receipt client'],
+    relatedIds: ['voidPayment', 'setTaxDetails'],
+    en: {
+      title: 'Send a receipt',
+      steps: [
+        'Every payment gets a receipt. Find the payment in [common.tabs.Register], or tap [register.receipt.title] on the appointment.',
+        'Tap [register.receipt.send] to message it, or share the PDF.',
+      ],
+    },
+    he: {
+      title: 'שליחת קבלה',
+      steps: [
+        'לכל תשלום מופקת קבלה. מצאו את התשלום ב[common.tabs.Register], או לחצו על [register.receipt.title] בתור.',
+        'לחצו על [register.receipt.send] כדי לשלוח בהודעה, או שתפו את הקובץ.',
+      ],
+    },
+  },
+  {
+    id: 'voidPayment',
+    route: 'Register',
+    patterns: [
+      'refund',
+      'refund payment',
+      'refund client',
+      'refund report client',
+      'cancel receipt',
+      'cancel payment',
+      'cancel charge',
+      'remove receipt',
+      'remove payment',
+      'mistake charge',
+      'mistake receipt',
+      'mistake payment',
+      'refund receipt',
+    ],
+    relatedIds: ['refundDeposit', 'sendReceipt'],
+    en: {
+      title: 'Void a payment or refund it',
+      steps: [
+        'In [common.tabs.Register], tap the payment.',
+        'Tap [register.payment.void] and confirm. A refund is recorded and the appointment reopens.',
+        'Give the money back, or charge the right amount.',
+      ],
+    },
+    he: {
+      title: 'ביטול תשלום והחזר כספי',
+      steps: [
+        'ב[common.tabs.Register], לחצו על התשלום.',
+        'לחצו על [register.payment.void] ואשרו. נרשם החזר והתור נפתח מחדש.',
+        'החזירו את הכסף, או גבו את הסכום הנכון.',
+      ],
+    },
+  },
+  {
+    id: 'viewPayments',
+    route: 'Register',
+    patterns: [
+      'payment history',
+      'view payment',
+      'find payment',
+      'payment today',
+      'till today',
+      'amount till',
+      'method today',
+      'amount method today',
+      'till day',
+    ],
+    relatedIds: ['viewReports', 'sendReceipt'],
+    en: {
+      title: "See the day's payments",
+      steps: [
+        "Open [common.tabs.Register] for today's totals by method.",
+        'Use the arrows for another day, or search for a payment.',
+      ],
+    },
+    he: {
+      title: 'תשלומי היום',
+      steps: [
+        'פתחו את ה[common.tabs.Register] כדי לראות את סיכום היום לפי אמצעי תשלום.',
+        'עברו ליום אחר בעזרת החצים, או חפשו תשלום.',
+      ],
+    },
+  },
+  {
+    id: 'setTaxDetails',
+    route: 'PaymentSettings',
+    patterns: [
+      'tax',
+      'tax receipt',
+      'edit tax',
+      'edit receipt details',
+      'edit tax details business',
+    ],
+    relatedIds: ['sendReceipt', 'setPaymentDetails'],
+    en: {
+      title: 'Set your tax details',
+      steps: [
+        'Open [more.items.Settings.title], then [more.items.PaymentSettings.title].',
+        'Choose your dealer type and enter your [register.settings.taxId].',
+        'Before your first receipt, you can also set the [register.settings.firstNumber].',
+      ],
+    },
+    he: {
+      title: 'פרטי העוסק והמע״מ',
+      steps: [
+        'פתחו את [more.items.Settings.title] ואז [more.items.PaymentSettings.title].',
+        'בחרו סוג עוסק והזינו [register.settings.taxId].',
+        'לפני הקבלה הראשונה אפשר לקבוע גם [register.settings.firstNumber].',
+      ],
+    },
+  },
+];

@@ -1,0 +1,135 @@
+import type { Article } from './article';
+
+export const staffArticles: Article[] = [
+  {
+    id: 'addStaff',
+    route: 'Staff',
+    patterns: ['add staff', 'invite staff', 'invite app'],
+    relatedIds: ['editRole', 'setStaffHours'],
+    en: {
+      title: 'Add a staff member',
+      steps: [
+        'Open [common.tabs.More], then [more.items.Staff.title].',
+        'Tap +, enter a name and choose a role.',
+        'To give them a login, enter their phone or email. They join with a code.',
+      ],
+    },
+    he: {
+      title: 'הוספת איש צוות',
+      steps: [
+        'פתחו את [common.tabs.More] ואז [more.items.Staff.title].',
+        'לחצו על +, הזינו שם ובחרו תפקיד.',
+        'כדי לתת גישה לאפליקציה, הזינו טלפון או אימייל. ההצטרפות נעשית עם קוד.',
+      ],
+    },
+  },
+  {
+    id: 'editRole',
+    route: 'Staff',
+    patterns: [
+      'permission',
+      'permission staff',
+      'limit staff',
+      'permission staff report',
+      'permission staff till',
+      'limit staff view report',
+      'stop staff view report',
+      'remove staff report',
+    ],
+    relatedIds: ['addStaff', 'removeStaff'],
+    en: {
+      title: 'Change what a role can do',
+      steps: [
+        'In [more.items.Staff.title], open [staff.tabs.roles].',
+        'Tap a role, switch its [staff.roles.permissions] and save. It applies at once.',
+        'To give someone another role, edit them under [staff.tabs.team].',
+      ],
+    },
+    he: {
+      title: 'שינוי הרשאות של תפקיד',
+      steps: [
+        'במסך [more.items.Staff.title], פתחו את [staff.tabs.roles].',
+        'לחצו על תפקיד, שנו את ה[staff.roles.permissions] ושמרו. השינוי חל מיד.',
+        'כדי לתת למישהו תפקיד אחר, ערכו אותו תחת [staff.tabs.team].',
+      ],
+    },
+  },
+  {
+    id: 'setStaffHours',
+    route: 'Staff',
+    patterns: [
+      'staff hours',
+      'edit staff hours',
+      'staff break',
+      'edit staff day',
+      'specific staff hours',
+    ],
+    relatedIds: ['setOpeningHours', 'addTimeOff'],
+    en: {
+      title: 'Set working hours for a staff member',
+      steps: [
+        'In [more.items.Staff.title], tap the person, then [staff.hours.title].',
+        'Turn on [staff.hours.own].',
+        'Set their days and save.',
+      ],
+    },
+    he: {
+      title: 'שעות עבודה לאיש צוות',
+      steps: [
+        'במסך [more.items.Staff.title], לחצו על איש הצוות ואז על [staff.hours.title].',
+        'הפעילו את [staff.hours.own].',
+        'קבעו את הימים ושמרו.',
+      ],
+    },
+  },
+  {
+    id: 'setStaffServices',
+    route: 'Services',
+    patterns: [
+      'staff service',
+      'staff price',
+      'edit staff service',
+      'edit staff price',
+      'specific staff price service',
+    ],
+    relatedIds: ['addService', 'addStaff'],
+    en: {
+      title: 'Choose who performs a service, and at what price',
+      steps: [
+        'Open [more.items.Services.title] and tap the service.',
+        'Under [services.form.staff], choose the people.',
+        'Tap a person to give them their own price or duration, and save.',
+      ],
+    },
+    he: {
+      title: 'מי מבצע שירות ובאיזה מחיר',
+      steps: [
+        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'תחת [services.form.staff], בחרו את אנשי הצוות.',
+        'לחצו על איש צוות כדי לקבוע לו מחיר או משך משלו, ושמרו.',
+      ],
+    },
+  },
+  {
+    id: 'removeStaff',
+    route: 'Staff',
+    patterns: ['remove staff', 'leave staff', 'stop staff', 'remove leave staff permission'],
+    relatedIds: ['addStaff', 'moveAppointment'],
+    en: {
+      title: 'Remove someone who left',
+      steps: [
+        'In [more.items.Staff.title], tap the person.',
+        "Tap [staff.deactivation.action]. They're signed out at once.",
+        'Move the appointments listed there to someone else.',
+      ],
+    },
+    he: {
+      title: 'הסרת איש צוות שעזב',
+      steps: [
+        'במסך [more.items.Staff.title], לחצו על איש הצוות.',
+        'לחצו על [staff.deactivation.action]. הגישה נחסמת מיד.',
+        'העבירו את התורים שמופיעים שם לאיש צוות אחר.',
+      ],
+    },
+  },
+];

@@ -1,0 +1,33 @@
+import { radii, sizes, spacing } from '@kavua/common/design-tokens';
+
+import { createStyles } from '@/theme';
+
+export const useStyles = createStyles(({ colors }) => ({
+  conversation: {
+    gap: spacing.screen,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.small,
+  },
+  question: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: spacing.small,
+    maxWidth: '88%',
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.gap,
+    borderRadius: radii.sheet,
+    borderBottomEndRadius: spacing.tiny,
+    backgroundColor: colors.primary,
+  },
+  questionText: { flexShrink: 1 },
+  stepText: { flex: 1, paddingTop: spacing.tiny },
+  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  topicTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  topic: {
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.small,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

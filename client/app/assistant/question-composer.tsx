@@ -1,0 +1,80 @@
+import { sizes } from '@kavua/common/design-tokens';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { Banner, IconCircle, Row, TextField, Touchable } from '@/components';
+import { useDevice } from '@/hooks';
+
+import { useVoiceInput } from './use-voice-input';
+
+const maxQuestionLength = 300;
+
+export function QuestionComposer({
+  onAsk,
+}: {
+  onAsk: (question: string, isSpoken: boolean) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useDevice();
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const voice = useVoiceInput({
+    onResult: (transcript) => onAsk(transcript, true),
+    onUnsupported: () => input.current?.focus(),
+  });
+  const isListening = voice.transcript !== null;
+  const question = text.trim();
+
+  function submitQuestion(): void {
+    if (!question) return;
+    onAsk(question, false);
+    setText('');
+    voice.clearNotice();
+    input.current?.blur();
+  }
+
+  return (
+    <>
+      {voice.notice && (
+        <Banner
+          tone={voice.notice === 'denied' ? 'warning' : 'neutral'}
+          icon="mic"
+          message={t(`assistant.voice.${voice.notice}`)}
+          action={
+            voice.notice === 'denied'
+              ? { label: t('common.openSettings'), onPress: system.openSettings }
+              : undefined
+          }
+        />
+      )}
+      <Row>
+        <TextField
+          ref={input}
+          isFlexible
+          isLabelHidden
+          label={t('assistant.question')}
+          placeholder={t(isListening ? 'assistant.listening' : 'assistant.placeholder')}
+          value={voice.transcript ?? text}
+          maxLength={maxQuestionLength}
+          returnKeyType="send"
+          onChangeText={setText}
+          onSubmitEditing={submitQuestion}
+        />
+        {question ? (
+          <Touchable aria-label={t('assistant.send')} onPress={submitQuestion}>
+            <IconCircle name="arrow-up" tone="primary" size={sizes.control} />
+          </Touchable>
+        ) : (
+          <Touchable
+            aria-label={t('assistant.holdToTalk')}
+            onPressIn={voice.startListening}
+            onPressOut={voice.stopListening}
+          >
+            <IconCircle name="mic" tone={isListening ? 'danger' : 'primary'} size={sizes.control} />
+          </Touchable>
+        )}
+      </Row>
+    </>
+  );
+}

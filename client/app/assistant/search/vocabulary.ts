@@ -1,0 +1,69 @@
+import MiniSearch from 'minisearch';
+
+import { actionSynonyms } from './action-synonyms';
+import { featureSynonyms } from './feature-synonyms';
+import { stopWords } from './stop-words';
+import { subjectSynonyms } from './subject-synonyms';
+import { listStems, splitWords, stripSuffix } from './words';
+
+const minCorrectableLength = 5;
+
+/** Maps a stem, or two joined by a space, to its concepts. A stop word has none. */
+const conceptsByTerm = new Map<string, string[]>(
+  splitWords(stopWords).map((word) => [stripSuffix(word), []]),
+);
+for (const [concept, { en, he }] of Object.entries({
+  ...actionSynonyms,
+  ...subjectSynonyms,
+  ...featureSynonyms,
+})) {
+  for (const synonym of `${en} ${he}`.split(' ')) {
+    const term = splitWords(synonym).map(stripSuffix).join(' ');
+    conceptsByTerm.set(term, [...(conceptsByTerm.get(term) ?? []), concept]);
+  }
+}
+
+const spellingIndex = new MiniSearch<{ id: string }>({
+  fields: ['id'],
+  tokenize: (term) => [term],
+});
+spellingIndex.addAll([...conceptsByTerm.keys()].map((id) => ({ id })));
+
+function findConcepts(terms: string[]): string[] | undefined {
+  return terms.map((term) => conceptsByTerm.get(term)).find(Boolean);
+}
+
+/** Returns the known terms that `word` can be a misspelling of. A typo rarely changes the first letter. */
+function listCorrections(word: string): string[] {
+  if (word.length < minCorrectableLength) return [];
+  return listStems(word).flatMap((stem) =>
+    spellingIndex
+      .search(stem, { fuzzy: Math.min(Math.floor((stem.length - 2) / 2), 2) })
+      .map((result): string => result.id)
+      .filter((term) => term[0] === stem[0]),
+  );
+}
+
+export interface ParsedQuestion {
+  /** The possible concepts of each recognized word or phrase. */
+  terms: string[][];
+  unknownWordCount: number;
+}
+
+export function parseQuestion(question: string): ParsedQuestion {
+  const words = splitWords(question);
+  const parsed: ParsedQuestion = { terms: [], unknownWordCount: 0 };
+  for (let index = 0; index < words.length; index++) {
+    const stems = listStems(words[index]);
+    const phrases = stems.flatMap((stem) =>
+      listStems(words[index + 1] ?? '').map((nextStem) => `${stem} ${nextStem}`),
+    );
+    const phraseConcepts = findConcepts(phrases);
+    const concepts =
+      phraseConcepts ?? findConcepts(stems) ?? findConcepts(listCorrections(words[index]));
+    if (phraseConcepts) index++;
+    if (!concepts) parsed.unknownWordCount++;
+    else if (concepts.length > 0) parsed.terms.push(concepts);
+  }
+  return parsed;
+}
