@@ -23,8 +23,9 @@ interface EntryRowProps {
 
 function EntryMarker({ entry, position }: Pick<EntryRowProps, 'entry' | 'position'>): ReactNode {
   const { getTone } = useTheme();
+  const offer = getCurrentOffer(entry, useToday());
   if (entry.status === 'booked') return <IconCircle name="check" tone="success" />;
-  if (entry.status === 'expired') return <IconCircle name="clock" />;
+  if ((offer ?? entry).status === 'expired') return <IconCircle name="clock" />;
   const tone = entry.status === 'offered' ? 'warning' : 'neutral';
   return (
     <Circle size={sizes.iconCircle} backgroundColor={getTone(tone).background}>

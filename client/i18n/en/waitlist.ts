@@ -6,8 +6,7 @@ export const waitlist = {
   noSelection: 'Choose a client to see their offers',
   add: 'Add to waitlist',
   added: 'Added to the waitlist',
-  howItWorks:
-    'When a matching time opens up, clients get a message in turn and have an hour to take it.',
+  howItWorks: 'When a time opens up, each client in turn gets a message and an hour to take it.',
   stillWaitingHint: 'Still in line for other times on these dates.',
   anyStaff: 'Any staff',
   minutesLeft: '{{minutes}} min left',

@@ -84,3 +84,9 @@ func (s *testServer) acceptOffer(t *testing.T, offerPath string) api.ManagedAppo
 	token := decodeResponse[api.PublicBookingResult](t, s.postAcceptance(t, offerPath)).LinkToken
 	return decodeResponse[api.ManagedAppointment](t, s.newClient().get(t, "/public/links/"+token+"/appointment"))
 }
+
+func (s *testServer) blockPhone(t *testing.T, phone string) {
+	t.Helper()
+	_, err := s.DB.Pool.Exec(t.Context(), "UPDATE clients SET is_blocked = true WHERE phone = $1", phone)
+	require.NoError(t, err)
+}

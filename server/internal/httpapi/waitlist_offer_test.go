@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"kavua/server/api"
 )
@@ -142,8 +141,7 @@ func TestDeletedClientGetsNoOffer(t *testing.T) {
 func TestBlockedClientGetsNoOffer(t *testing.T) {
 	t.Parallel()
 	business := createWaitlistBusiness(t)
-	_, err := business.server.DB.Pool.Exec(t.Context(), "UPDATE clients SET is_blocked = true WHERE phone = $1", firstEntryPhone)
-	require.NoError(t, err)
+	business.server.blockPhone(t, firstEntryPhone)
 
 	business.freeTuesdaySlot(t, "10:00")
 
