@@ -9,6 +9,7 @@
 
 .row {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: var(--space-gap);
 
@@ -20,13 +21,14 @@
 
 .text {
   display: grid;
-  flex: 1;
+  flex: 1 1 5rem;
   white-space: pre-line;
 }
 
 .value {
   display: flex;
   flex: none;
+  margin-inline-start: auto;
   gap: var(--space-small);
   font-weight: 600;
 }

@@ -1,6 +1,6 @@
 .bar {
   display: grid;
-  grid-template-columns: minmax(4.25rem, 1fr) auto minmax(4.25rem, 1fr);
+  grid-template-columns: minmax(min-content, 1fr) auto minmax(min-content, 1fr);
   align-items: center;
   gap: var(--space-tiny);
   padding: var(--space-small) var(--page-gutter) 0;
