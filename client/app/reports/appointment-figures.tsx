@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Row, StatCard, Text } from '@/components';
-import type { AppointmentStatus, StatusCount } from '@/services/api/generated/api';
+import type { StatusCount } from '@/services/api/generated/api';
 import { spacing } from '@/theme';
 
 import { ShareList } from './share-list';

@@ -14,16 +14,19 @@ interface PermissionSwitchesProps {
   onChange?: (permissions: Permission[]) => void;
 }
 
-/** A permission that the user lacks is disabled, because they cannot grant it. */
+/** While editing, a permission that the user lacks is hidden, because they cannot grant it. */
 export function PermissionSwitches({ value, onChange }: PermissionSwitchesProps): ReactNode {
   const { t } = useTranslation();
   const ownPermissions = useMembership().permissions;
+  const visibleItems = permissionItems.filter(
+    ({ permission }) => !onChange || ownPermissions.includes(permission),
+  );
 
   return (
     <>
       <SectionHeader title={t('staff.roles.permissions')} />
       <ListCard>
-        {permissionItems.map(({ permission, textKey, icon }) => (
+        {visibleItems.map(({ permission, textKey, icon }) => (
           <SwitchRow
             key={permission}
             icon={icon}
@@ -31,7 +34,7 @@ export function PermissionSwitches({ value, onChange }: PermissionSwitchesProps)
             title={t(`staff.permissions.${textKey}.title`)}
             subtitle={t(`staff.permissions.${textKey}.description`)}
             value={value.includes(permission)}
-            isDisabled={!onChange || !ownPermissions.includes(permission)}
+            isDisabled={!onChange}
             onChange={(isGranted) => onChange?.(setIncluded(value, permission, isGranted).sort())}
           />
         ))}

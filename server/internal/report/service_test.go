@@ -2,6 +2,7 @@ package report
 
 import (
 	_ "embed"
+	"slices"
 	"testing"
 	"time"
 
@@ -29,9 +30,15 @@ func BenchmarkYearReport(b *testing.B) {
 	business, err := db.GetBusinessBySlug(ctx, "salon")
 	require.NoError(b, err)
 
+	var durations []time.Duration
 	for b.Loop() {
+		startTime := time.Now()
 		report, err := NewService(db).GetReport(ctx, auth.Actor{Business: business}, api.LanguageEn, parsePeriod("2026-01-01", "2026-12-31"))
+		durations = append(durations, time.Since(startTime))
 		require.NoError(b, err)
 		require.Equal(b, 17_000*200_00, report.Revenue.ReceivedAgorot)
 	}
+	slices.Sort(durations)
+	b.ReportMetric(durations[0].Seconds()*1000, "min-ms")
+	b.ReportMetric(durations[len(durations)/2].Seconds()*1000, "median-ms")
 }
