@@ -24,4 +24,6 @@ CREATE TABLE clients (
 );
 CREATE INDEX ON clients (business_id, search_name, id) WHERE deleted_at IS NULL;
 CREATE INDEX ON clients (phone, business_id);
+CREATE INDEX ON clients (created_by_staff_id);
+CREATE INDEX ON clients USING gin (business_id, search_name gin_trgm_ops);
 CREATE INDEX ON clients (business_id, search_name, id) WHERE deleted_at IS NOT NULL AND purged_at IS NULL;

@@ -1,8 +1,8 @@
 -- A staff member's own clients: those they created or who booked with them. A pair can repeat.
 CREATE VIEW staff_clients AS
-SELECT created_by_staff_id AS staff_id, id AS client_id FROM clients
+SELECT business_id, created_by_staff_id AS staff_id, id AS client_id FROM clients
 UNION ALL
-SELECT appointment_items.staff_id, appointments.client_id
+SELECT appointment_items.business_id, appointment_items.staff_id, appointments.client_id
 FROM appointments JOIN appointment_items ON appointment_items.appointment_id = appointments.id;
 
 -- What a note or a photo says about its appointment.

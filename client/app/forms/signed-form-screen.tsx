@@ -3,22 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Screen } from '@/components';
 import { RemotePdf } from '@/components/remote-pdf';
-import { useDevice, useFormatters, useRemoteSource, useSubmit } from '@/hooks';
+import { useFormatters, useSubmit } from '@/hooks';
+import { useShareRemoteFile } from '@/hooks/use-share-remote-file';
 import type { ScreenProps } from '@/navigation/param-lists';
 
 const sharedFile = { name: 'health-declaration.pdf', mimeType: 'application/pdf' };
 
 export function SignedFormScreen({ route }: ScreenProps<'SignedForm'>): ReactNode {
   const { t } = useTranslation();
-  const { files } = useDevice();
   const { formatInstant } = useFormatters();
-  const getRemoteSource = useRemoteSource();
+  const shareFile = useShareRemoteFile();
   const { pdfKey, signedAt } = route.params;
   const path = `/media/${pdfKey}`;
 
-  const { submit: sharePdf, isSubmitting } = useSubmit(async () =>
-    files.shareFile(await files.downloadFile(getRemoteSource(path), sharedFile)),
-  );
+  const { submit: sharePdf, isSubmitting } = useSubmit(() => shareFile(path, sharedFile));
   const shareButton = (
     <Button
       icon="share"

@@ -4,6 +4,7 @@ package client
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
@@ -21,6 +22,8 @@ import (
 
 const minBirthYear = 1900
 
+var wildcardEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
 type Service struct {
 	db         *database.DB
 	mediaStore *media.Store
@@ -37,7 +40,7 @@ func (s *Service) ListClients(ctx context.Context, actor auth.Actor, params api.
 		return s.listByPhone(ctx, actor, phone)
 	}
 	rows, err := s.db.ListClients(ctx, store.ListClientsParams{
-		BusinessID: actor.Business.ID, Search: search, Cursor: lo.FromPtr(params.Cursor),
+		BusinessID: actor.Business.ID, NamePattern: "%" + wildcardEscaper.Replace(search) + "%", Cursor: lo.FromPtr(params.Cursor),
 		StaffID: actor.GetStaffFilter(), RowLimit: database.GetRowLimit(params.Limit),
 	})
 	return toClientPage(rows, params.Limit), err

@@ -105,8 +105,8 @@ func TestPurgeClientKeepsPaymentAndReceipt(t *testing.T) {
 
 	business.purgeClientData(t)
 
-	keptSale := decodeResponse[api.Payment](t, business.get(t, getPaymentPath(sale.ID)))
-	assert.Equal(t, sale.Receipt.Number, keptSale.Receipt.Number)
+	storedSale := decodeResponse[api.Payment](t, business.get(t, getPaymentPath(sale.ID)))
+	assert.Equal(t, sale.Receipt.Number, storedSale.Receipt.Number)
 	requireSuccess(t, business.get(t, getPaymentPath(sale.ID)+"/receipt.pdf"))
 }
 

@@ -21,13 +21,14 @@ ORDER BY created_at, name;
 -- name: ListClients :many
 SELECT * FROM clients
 WHERE clients.business_id = @business_id AND deleted_at IS NULL
-    AND strpos(search_name, (SELECT lower(@search::text))) > 0
+    AND search_name LIKE lower(@name_pattern::text)
     AND (search_name, id) > (
         coalesce((SELECT previous.search_name FROM clients AS previous
             WHERE previous.business_id = @business_id AND previous.id = @cursor::uuid), ''),
         @cursor::uuid)
-    AND (sqlc.narg(staff_id)::uuid IS NULL OR EXISTS (
-        SELECT FROM staff_clients WHERE client_id = clients.id AND staff_clients.staff_id = sqlc.narg(staff_id)))
+    AND (sqlc.narg(staff_id)::uuid IS NULL OR clients.id IN (
+        SELECT client_id FROM staff_clients
+        WHERE staff_clients.business_id = @business_id AND staff_clients.staff_id = sqlc.narg(staff_id)))
 ORDER BY search_name, id
 LIMIT @row_limit::int;
 
@@ -37,8 +38,9 @@ WHERE clients.business_id = @business_id AND deleted_at IS NOT NULL AND purged_a
     AND (sqlc.narg(cursor)::uuid IS NULL OR (search_name, id) > (
         SELECT previous.search_name, previous.id FROM clients AS previous
         WHERE previous.business_id = @business_id AND previous.id = sqlc.narg(cursor)))
-    AND (sqlc.narg(staff_id)::uuid IS NULL OR EXISTS (
-        SELECT FROM staff_clients WHERE client_id = clients.id AND staff_clients.staff_id = sqlc.narg(staff_id)))
+    AND (sqlc.narg(staff_id)::uuid IS NULL OR clients.id IN (
+        SELECT client_id FROM staff_clients
+        WHERE staff_clients.business_id = @business_id AND staff_clients.staff_id = sqlc.narg(staff_id)))
 ORDER BY search_name, id
 LIMIT @row_limit::int;
 
