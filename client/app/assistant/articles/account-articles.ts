@@ -2,6 +2,26 @@ import type { Article } from './article';
 
 export const accountArticles: Article[] = [
   {
+    id: 'askByVoice',
+    route: 'Assistant',
+    patterns: ['voice'],
+    relatedIds: ['changeLanguage', 'workOffline'],
+    en: {
+      title: 'Ask by voice',
+      steps: [
+        'Hold the microphone below, speak and let go.',
+        "If your device can't do that in your language, use the keyboard's microphone key.",
+      ],
+    },
+    he: {
+      title: 'שאלה בקול',
+      steps: [
+        'החזיקו את המיקרופון שלמטה, דברו ושחררו.',
+        'אם המכשיר לא תומך בזה בעברית, השתמשו במיקרופון שבמקלדת.',
+      ],
+    },
+  },
+  {
     id: 'changeLanguage',
     route: 'Account',
     patterns: ['language', 'edit language', 'switch language'],

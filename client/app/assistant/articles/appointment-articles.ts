@@ -4,7 +4,14 @@ export const appointmentArticles: Article[] = [
   {
     id: 'bookAppointment',
     route: 'NewAppointment',
-    patterns: ['book', 'add appointment', 'book appointment', 'book appointment client'],
+    patterns: [
+      'book',
+      'add appointment',
+      'book appointment',
+      'book appointment client',
+      'add client calendar',
+      'add calendar',
+    ],
     relatedIds: ['repeatAppointment', 'moveAppointment'],
     en: {
       title: 'Book an appointment',
@@ -33,6 +40,9 @@ export const appointmentArticles: Article[] = [
       'edit appointment day',
       'move appointment staff',
       'edit appointment',
+      'move time',
+      'move edit time',
+      'move appointment time',
     ],
     relatedIds: ['cancelAppointment', 'repeatAppointment'],
     en: {
@@ -60,6 +70,11 @@ export const appointmentArticles: Article[] = [
       'cancel appointment',
       'remove appointment',
       'cancel recurrence appointment',
+      'remove calendar',
+      'remove appointment mistake',
+      'remove book appointment',
+      'cancel book appointment',
+      'remove client calendar timeOff',
     ],
     relatedIds: ['markNoShow', 'addToWaitlist'],
     en: {
@@ -115,6 +130,10 @@ export const appointmentArticles: Article[] = [
       'several service book',
       'add service appointment',
       'several service book appointment client',
+      'service service',
+      'book service service',
+      'amount service appointment',
+      'amount service book',
     ],
     relatedIds: ['setProcessingTime', 'bookAppointment'],
     en: {

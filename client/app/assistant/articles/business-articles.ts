@@ -4,7 +4,7 @@ export const businessArticles: Article[] = [
   {
     id: 'addService',
     route: 'Services',
-    patterns: ['add service', 'add service price'],
+    patterns: ['add service', 'add service price time'],
     relatedIds: ['editService', 'setStaffServices'],
     en: {
       title: 'Add a service',
@@ -34,6 +34,9 @@ export const businessArticles: Article[] = [
       'edit service time',
       'remove service',
       'stop service',
+      'service time',
+      'service price',
+      'edit service time price',
     ],
     relatedIds: ['addService', 'setBuffer'],
     en: {
@@ -140,6 +143,7 @@ export const businessArticles: Article[] = [
       'online book client',
       'link book appointment client',
       'online book appointment client',
+      'online',
     ],
     relatedIds: ['setBookingRules', 'requireDeposit'],
     en: {
@@ -160,6 +164,36 @@ export const businessArticles: Article[] = [
     },
   },
   {
+    id: 'explainSelfService',
+    route: 'BookingRules',
+    patterns: [
+      'cancel online',
+      'move online',
+      'edit online appointment',
+      'cancel link',
+      'move link',
+      'cancel online appointment client',
+      'move online appointment client',
+    ],
+    relatedIds: ['setBookingRules', 'shareBookingLink'],
+    en: {
+      title: 'How clients reschedule or cancel by themselves',
+      steps: [
+        'Every confirmation and reminder has a link to the appointment.',
+        'There the client picks a new time or cancels, and your calendar updates at once.',
+        "Close to the appointment they're asked to call. Set how close in [more.items.BookingRules.title].",
+      ],
+    },
+    he: {
+      title: 'איך לקוחות מזיזים או מבטלים תור לבד',
+      steps: [
+        'בכל אישור ותזכורת יש קישור לתור.',
+        'בקישור בוחרים מועד חדש או מבטלים, והיומן שלכם מתעדכן מיד.',
+        'סמוך לתור הם יתבקשו להתקשר. את הטווח קובעים במסך [more.items.BookingRules.title].',
+      ],
+    },
+  },
+  {
     id: 'setBookingRules',
     route: 'BookingRules',
     patterns: [
@@ -169,8 +203,11 @@ export const businessArticles: Article[] = [
       'advance cancel',
       'advance book appointment client',
       'advance cancel appointment client',
-      'cancel online client',
-      'cancel online appointment client',
+      'stop book advance',
+      'advance cancel client',
+      'advance cancel edit client',
+      'rules advance book',
+      'rules advance cancel',
     ],
     relatedIds: ['shareBookingLink', 'requireDeposit'],
     en: {

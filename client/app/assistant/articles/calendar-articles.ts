@@ -40,6 +40,10 @@ export const calendarArticles: Article[] = [
       'view today appointment',
       'today calendar',
       'amount appointment today',
+      'today',
+      'attention today',
+      'attention',
+      'view today',
     ],
     relatedIds: ['changeCalendarView', 'viewReports'],
     en: {
@@ -71,6 +75,7 @@ export const calendarArticles: Article[] = [
       'block calendar time',
       'block calendar hours',
       'timeOff hours business',
+      'several time hours',
     ],
     relatedIds: ['setDateHours', 'setOpeningHours'],
     en: {
@@ -100,6 +105,7 @@ export const calendarArticles: Article[] = [
       'specific day hours',
       'edit specific day hours',
       'edit holidayEve hours',
+      'specific hours',
     ],
     relatedIds: ['addTimeOff', 'setOpeningHours'],
     en: {

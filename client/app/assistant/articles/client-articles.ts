@@ -33,6 +33,7 @@ export const clientArticles: Article[] = [
       'view client',
       'client history appointment',
       'view client history service',
+      'client history service',
     ],
     relatedIds: ['editClient', 'addNote'],
     en: {
@@ -58,6 +59,8 @@ export const clientArticles: Article[] = [
       'edit client details',
       'edit client birthday',
       'edit client language',
+      'add birthday client',
+      'add details client',
     ],
     relatedIds: ['mergeClients', 'stopMarketing'],
     en: {
@@ -80,7 +83,15 @@ export const clientArticles: Article[] = [
   {
     id: 'addNote',
     route: 'Clients',
-    patterns: ['note', 'add note client', 'note service', 'add note service'],
+    patterns: [
+      'note',
+      'add note client',
+      'note service',
+      'add note service',
+      'write client',
+      'write service',
+      'write service client',
+    ],
     relatedIds: ['addPhotos', 'findClient'],
     en: {
       title: 'Write a treatment note',
@@ -102,7 +113,7 @@ export const clientArticles: Article[] = [
   {
     id: 'addPhotos',
     route: 'Clients',
-    patterns: ['photo', 'add photo client', 'photo import client'],
+    patterns: ['photo', 'add photo client', 'photo upload'],
     relatedIds: ['addNote', 'workOffline'],
     en: {
       title: 'Add before and after photos',

@@ -63,6 +63,9 @@ export const dataArticles: Article[] = [
       'block client online',
       'stop client book online',
       'block client book appointment online',
+      'stop book',
+      'stop client book',
+      'block',
     ],
     relatedIds: ['markNoShow', 'requireDeposit'],
     en: {
@@ -89,6 +92,10 @@ export const dataArticles: Article[] = [
       'add client file',
       'move client file',
       'import client file',
+      'upload client file',
+      'upload client data',
+      'upload file',
+      'upload client app',
     ],
     relatedIds: ['addClient', 'exportData'],
     en: {

@@ -9,6 +9,8 @@ export const depositArticles: Article[] = [
       'edit method details',
       'method details deposit',
       'edit payment details',
+      'add method details',
+      'add method details deposit',
     ],
     relatedIds: ['requireDeposit', 'recordDeposit'],
     en: {
@@ -38,6 +40,9 @@ export const depositArticles: Article[] = [
       'charge deposit',
       'payment advance',
       'deposit book appointment client',
+      'add client payment deposit',
+      'require deposit',
+      'require payment deposit',
     ],
     relatedIds: ['setPaymentDetails', 'recordDeposit'],
     en: {
@@ -88,7 +93,13 @@ export const depositArticles: Article[] = [
   {
     id: 'refundDeposit',
     route: 'Register',
-    patterns: ['refund deposit', 'cancel deposit', 'refund deposit cancel appointment client'],
+    patterns: [
+      'refund deposit',
+      'cancel deposit',
+      'refund deposit cancel appointment client',
+      'return deposit',
+      'return deposit payment',
+    ],
     relatedIds: ['recordDeposit', 'voidPayment'],
     en: {
       title: 'Refund a deposit',

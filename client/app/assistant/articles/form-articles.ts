@@ -4,7 +4,7 @@ export const formArticles: Article[] = [
   {
     id: 'signForm',
     route: 'Clients',
-    patterns: ['form', 'sign form', 'send form', 'view form', 'sign form client'],
+    patterns: ['form', 'sign form', 'send form', 'sign form client'],
     relatedIds: ['editFormQuestions', 'requireForm'],
     en: {
       title: 'Have a client sign the health declaration',
@@ -20,6 +20,26 @@ export const formArticles: Article[] = [
         'בתיק הלקוח, פתחו את [clients.tabs.forms].',
         'לחצו על [forms.sendLink], או על [forms.signHere] ותנו ללקוח את המכשיר.',
         'הטופס החתום יופיע באותה לשונית.',
+      ],
+    },
+  },
+  {
+    id: 'viewForm',
+    route: 'Clients',
+    patterns: ['view form', 'find form', 'signed form', 'view signed form'],
+    relatedIds: ['signForm', 'editFormQuestions'],
+    en: {
+      title: "See a client's signed health declaration",
+      steps: [
+        "In the client's file, open [clients.tabs.forms].",
+        'Tap the form to read or share it. Flagged answers also show on their appointments.',
+      ],
+    },
+    he: {
+      title: 'צפייה בהצהרת בריאות חתומה',
+      steps: [
+        'בתיק הלקוח, פתחו את [clients.tabs.forms].',
+        'לחצו על הטופס כדי לקרוא או לשתף אותו. תשובות שסומנו להתראה מופיעות גם בתורים.',
       ],
     },
   },
@@ -48,7 +68,14 @@ export const formArticles: Article[] = [
   {
     id: 'requireForm',
     route: 'Services',
-    patterns: ['form service', 'edit form service', 'sign form service'],
+    patterns: [
+      'form service',
+      'edit form service',
+      'sign form service',
+      'require form',
+      'require form service',
+      'require sign form service',
+    ],
     relatedIds: ['editFormQuestions', 'signForm'],
     en: {
       title: 'Require a health declaration for a service',

@@ -11,6 +11,7 @@ export const messageArticles: Article[] = [
       'edit reminder time',
       'send reminder client',
       'reminder advance appointment',
+      'reminder message',
     ],
     relatedIds: ['editTemplate', 'retryMessage'],
     en: {
@@ -39,7 +40,11 @@ export const messageArticles: Article[] = [
       'edit template message',
       'edit template reminder',
       'edit message reminder',
-      'edit note message',
+      'write message',
+      'add details message',
+      'edit arrival message',
+      'add details arrival message',
+      'write reminder',
     ],
     relatedIds: ['setReminder', 'setBirthdayGreeting'],
     en: {
@@ -117,6 +122,9 @@ export const messageArticles: Article[] = [
       'fail reminder client',
       'noShow message',
       'noShow reminder',
+      'rebook send message',
+      'rebook send reminder',
+      'arrival message',
     ],
     relatedIds: ['setReminder', 'editClient'],
     en: {

@@ -53,6 +53,11 @@ export const productArticles: Article[] = [
       'amount punchCard',
       'view punchCard',
       'use amount punchCard client',
+      'payment punchCard',
+      'amount use',
+      'use use',
+      'charge punchCard',
+      'remove punchCard',
     ],
     relatedIds: ['sellPunchCard', 'chargeClient'],
     en: {

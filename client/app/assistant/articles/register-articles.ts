@@ -42,6 +42,9 @@ export const registerArticles: Article[] = [
       'discount payment',
       'discount charge',
       'discount till',
+      'remove money',
+      'remove money account',
+      'send money',
     ],
     relatedIds: ['chargeClient', 'splitPayment'],
     en: {
@@ -92,7 +95,7 @@ export const registerArticles: Article[] = [
   {
     id: 'sendReceipt',
     route: 'Register',
-    patterns: ['receipt', 'send receipt', 'send receipt client'],
+    patterns: ['receipt', 'send receipt', 'send receipt client', 'rebook send receipt'],
     relatedIds: ['voidPayment', 'setTaxDetails'],
     en: {
       title: 'Send a receipt',
@@ -126,6 +129,7 @@ export const registerArticles: Article[] = [
       'mistake receipt',
       'mistake payment',
       'refund receipt',
+      'return payment',
     ],
     relatedIds: ['refundDeposit', 'sendReceipt'],
     en: {
@@ -158,6 +162,8 @@ export const registerArticles: Article[] = [
       'method today',
       'amount method today',
       'till day',
+      'view day payment',
+      'amount payment today',
     ],
     relatedIds: ['viewReports', 'sendReceipt'],
     en: {

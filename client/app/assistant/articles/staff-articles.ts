@@ -91,6 +91,11 @@ export const staffArticles: Article[] = [
       'edit staff service',
       'edit staff price',
       'specific staff price service',
+      'perform service',
+      'staff perform service',
+      'staff charge service',
+      'perform service price',
+      'staff price service',
     ],
     relatedIds: ['addService', 'addStaff'],
     en: {
@@ -113,7 +118,15 @@ export const staffArticles: Article[] = [
   {
     id: 'removeStaff',
     route: 'Staff',
-    patterns: ['remove staff', 'leave staff', 'stop staff', 'remove leave staff permission'],
+    patterns: [
+      'remove staff',
+      'leave staff',
+      'stop staff',
+      'remove leave staff permission',
+      'leave staff permission',
+      'leave',
+      'leave client',
+    ],
     relatedIds: ['addStaff', 'moveAppointment'],
     en: {
       title: 'Remove someone who left',

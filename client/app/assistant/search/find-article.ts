@@ -26,9 +26,9 @@ function scorePattern(pattern: string, terms: string[][]): number {
   return score;
 }
 
-/** A question is about something else if its unknown words outweigh what was recognized. */
-function isOnTopic({ terms, unknownWordCount }: ParsedQuestion, score: number): boolean {
-  return score > 0 && score + terms.length - 1 > unknownWordCount;
+/** A question is about something else unless it has more recognized terms than unknown words. */
+function isOnTopic({ terms, unknownWordCount }: ParsedQuestion): boolean {
+  return terms.filter((concepts) => !concepts.includes('view')).length > unknownWordCount;
 }
 
 /** Returns the article that answers `question`, in either language, or undefined if none does. */
@@ -38,5 +38,5 @@ export function findArticle(question: string): Article | undefined {
     Math.max(...patterns.map((pattern) => scorePattern(pattern, parsed.terms))),
   );
   const bestScore = Math.max(...scores);
-  return isOnTopic(parsed, bestScore) ? articles[scores.indexOf(bestScore)] : undefined;
+  return bestScore > 0 && isOnTopic(parsed) ? articles[scores.indexOf(bestScore)] : undefined;
 }

@@ -1,10 +1,19 @@
-/** Words that say nothing about a question's subject. */
+/** Words that occur in any salon's questions, and say neither what one is about nor that it is off topic. */
 export const stopWords = `
-a about after all also am an and any are as at be been but by can cant could did do does doesnt dont for
-from get go got had has have he help her here him his how i if im in into is it its just kavua let me my
-need no not now of off on one or our out please she should so some than that the their them then there
-they this to up us want was way we what whats when which who why will with would you your
-אבל או אותה אותו אותם אז אחרי איזה איך אין אל אליו אם אנחנו אני אפשר אצלי את אתה בבקשה גם הוא היא הם הן
-זה זאת זו יכול יכולה יש כבר כדי כי כיצד כל לא לה להם לו לי לנו למה מה מי מתי עד על עם עכשיו עושה עושים
-לעשות צריך צריכה רוצה של שלה שלו שלי שלנו
+a able about actually after afternoon all already also always am an and any anyone are as ask at automatic
+automatically away be because been being best but by call came can cannot cant choose code come coming
+could desk did do does doesnt doing done dont down each either else email end even evening every everyone
+few first five for four free from front full get getting go going got guess had hair happen has have he
+hello help her here hey hi him his how i id if im in instead into is isnt it its ive just kavua keep know
+let like ll lot many me mom month more morning most much my need next no not now of off ok on once one
+only or our out over own per pick please possible really right same she shes should shouldnt so some
+something start still sure take tell than thanks that thats the their them then there these they thing this
+those three to told tomorrow too took turn until up us very want was way we were what whats when where
+which while who whole why will with without wont work would year yet you your
+אבל או אוטומטי אולי אומר אותה אותו אותי אותם אותן אז אחד אחר אחרי אחת איזה איזו איך אילו אין איפה איש איתה
+איתו אל אליה אליו אליי אם אמר אנחנו אני אפשר אפשרות אצל אצלי את אתה בא באה באים בבקשה בדיוק בוא בוקר ביקש
+בלי בעוד בשביל גם דבר דרך היה היו היי הייתה הכול הכי הכל הוא היא הם הן התקשר זאת זה זו חודש חייבת ידע יודע
+יוכל יותר יכול יש כבר כדי כולם כי כיצד כל כמו לא לאן לדעת לה להם להן לו לי למה לנו לעשות לקבל לקחת לשים לתת
+מבקש מה מחר מי מייל מקבל מקום משהו מתי נותן עבודה עד עדיין עכשיו על עליה עם ערב עושה עשה עשיתי עשר עשרים פה
+פחות פעם צריך רוצה שיהיה שיער של שלה שלהם שלו שלום שלי שלנו שנה תודה תוכל
 `;

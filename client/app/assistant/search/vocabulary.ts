@@ -4,21 +4,19 @@ import { actionSynonyms } from './action-synonyms';
 import { featureSynonyms } from './feature-synonyms';
 import { stopWords } from './stop-words';
 import { subjectSynonyms } from './subject-synonyms';
-import { listStems, splitWords, stripSuffix } from './words';
+import { listBaseForms, splitWords, stripPrefixes } from './words';
 
 const minCorrectableLength = 5;
 
-/** Maps a stem, or two joined by a space, to its concepts. A stop word has none. */
-const conceptsByTerm = new Map<string, string[]>(
-  splitWords(stopWords).map((word) => [stripSuffix(word), []]),
-);
+/** Maps a word, or two joined by a space, to its concepts. A stop word has none. */
+const conceptsByTerm = new Map<string, string[]>(splitWords(stopWords).map((word) => [word, []]));
 for (const [concept, { en, he }] of Object.entries({
   ...actionSynonyms,
   ...subjectSynonyms,
   ...featureSynonyms,
 })) {
   for (const synonym of `${en} ${he}`.split(' ')) {
-    const term = splitWords(synonym).map(stripSuffix).join(' ');
+    const term = splitWords(synonym).join(' ');
     conceptsByTerm.set(term, [...(conceptsByTerm.get(term) ?? []), concept]);
   }
 }
@@ -35,13 +33,19 @@ function findConcepts(terms: string[]): string[] | undefined {
 
 /** Returns the known terms that `word` can be a misspelling of. A typo rarely changes the first letter. */
 function listCorrections(word: string): string[] {
-  if (word.length < minCorrectableLength) return [];
-  return listStems(word).flatMap((stem) =>
-    spellingIndex
-      .search(stem, { fuzzy: Math.min(Math.floor((stem.length - 2) / 2), 2) })
-      .map((result): string => result.id)
-      .filter((term) => term[0] === stem[0]),
-  );
+  return stripPrefixes(word)
+    .filter((form) => form.length >= minCorrectableLength)
+    .flatMap((form) =>
+      spellingIndex
+        .search(form, { fuzzy: getMaxEditDistance(form) })
+        .map((result): string => result.id)
+        .filter((term) => term[0] === form[0]),
+    );
+}
+
+/** Hebrew is written without most vowels, so its words are closer to each other than English ones. */
+function getMaxEditDistance(word: string): number {
+  return /^[a-z]{6}|.{8}/.test(word) ? 2 : 1;
 }
 
 export interface ParsedQuestion {
@@ -54,13 +58,13 @@ export function parseQuestion(question: string): ParsedQuestion {
   const words = splitWords(question);
   const parsed: ParsedQuestion = { terms: [], unknownWordCount: 0 };
   for (let index = 0; index < words.length; index++) {
-    const stems = listStems(words[index]);
-    const phrases = stems.flatMap((stem) =>
-      listStems(words[index + 1] ?? '').map((nextStem) => `${stem} ${nextStem}`),
+    const forms = listBaseForms(words[index]);
+    const phrases = forms.flatMap((form) =>
+      listBaseForms(words[index + 1] ?? '').map((nextForm) => `${form} ${nextForm}`),
     );
     const phraseConcepts = findConcepts(phrases);
     const concepts =
-      phraseConcepts ?? findConcepts(stems) ?? findConcepts(listCorrections(words[index]));
+      phraseConcepts ?? findConcepts(forms) ?? findConcepts(listCorrections(words[index]));
     if (phraseConcepts) index++;
     if (!concepts) parsed.unknownWordCount++;
     else if (concepts.length > 0) parsed.terms.push(concepts);
