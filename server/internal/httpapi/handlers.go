@@ -3,7 +3,6 @@
 package httpapi
 
 import (
-	"kavua/server/api/apiserver"
 	"kavua/server/internal/account"
 	"kavua/server/internal/booking"
 	"kavua/server/internal/business"
@@ -46,5 +45,4 @@ type Services struct {
 
 type handlers struct {
 	Services
-	apiserver.StrictServerInterface
 }
