@@ -22,7 +22,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       action={
         <Switch
+          accessible
           accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onChange}
           disabled={rowProps.isDisabled}

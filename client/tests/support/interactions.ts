@@ -21,7 +21,7 @@ export async function typeText(label: Name, text: string): Promise<void> {
 
 export async function toggleSwitch(name: Name): Promise<void> {
   const element = await screen.findByRole('switch', { name });
-  fireEvent(element, 'valueChange', !element.props.value);
+  fireEvent(element, 'valueChange', !element.props.accessibilityState.checked);
 }
 
 /** Presses the button with this label in the open confirmation dialog. */
