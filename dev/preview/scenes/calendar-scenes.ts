@@ -12,16 +12,36 @@ async function selectView({ page, tap, t }: SceneContext, view: CalendarView): P
   await tap(new RegExp(`^${t(`calendar.views.${view}`)}(?! .׳)`));
 }
 
-/** Long-presses the 11:00 beard trim and drops it 45 minutes later. */
-async function dragAppointment({ page }: SceneContext): Promise<void> {
-  const block = page.getByRole('button', { name: /^(Avi Peretz|אבי פרץ).*11:00–.*12/ });
+/** Long-presses today's 11:00 beard trim and returns the pointer's position. */
+async function startDrag({ page }: SceneContext): Promise<{ x: number; y: number }> {
+  const block = page.getByRole('button', { name: /^(Avi Peretz|אבי פרץ).*11:00–11:30.*12/ });
   const bounds = await block.boundingBox();
   if (!bounds) throw new Error('the block to drag is not visible');
-  const x = bounds.x + bounds.width / 2;
-  await page.mouse.move(x, bounds.y + 10);
+  const pointer = { x: bounds.x + bounds.width / 2, y: bounds.y + 10 };
+  await page.mouse.move(pointer.x, pointer.y);
   await page.mouse.down();
-  await page.getByText('11:00–11:30').last().waitFor();
-  await page.mouse.move(x, bounds.y + 70, { steps: 6 });
+  await page.getByText('11:00–11:30').waitFor();
+  return pointer;
+}
+
+async function dragToLaterTime(context: SceneContext): Promise<void> {
+  const { x, y } = await startDrag(context);
+  await context.page.mouse.move(x, y + 60, { steps: 6 });
+  await context.page.mouse.up();
+}
+
+/** Rests on the bottom edge until the grid has scrolled, then on the end edge until the day changes. */
+async function dragToNextDay(context: SceneContext): Promise<void> {
+  const { page, language } = context;
+  const { x, y } = await startDrag(context);
+  await page.mouse.move(x, 735, { steps: 6 });
+  await page.getByText(/(1[89]|2\d):\d\d–/).waitFor();
+  await page.mouse.move(language === 'he' ? 2 : 388, y, { steps: 3 });
+  await page
+    .locator('[data-testid^="calendar-column/2027-01-12"]')
+    .first()
+    .waitFor({ state: 'detached' });
+  await page.mouse.move(x, y);
   await page.mouse.up();
 }
 
@@ -29,7 +49,8 @@ export const calendarScenes: Scene[] = [
   { name: 'day', devices, steps: (context) => selectView(context, 'day') },
   { name: 'week', devices, steps: (context) => selectView(context, 'week') },
   { name: 'list', steps: (context) => selectView(context, 'list') },
-  { name: 'move', steps: dragAppointment },
+  { name: 'move', steps: dragToLaterTime },
+  { name: 'move-to-next-day', devices: ['phone'], steps: dragToNextDay },
   { name: 'month', steps: ({ tap, t }) => tap(t('calendar.goToDate')) },
   { name: 'options', steps: ({ tap, t }) => tap(t('calendar.options')) },
   { name: 'closed', route: { name: 'Calendar', params: { date: '2027-01-23' } } },

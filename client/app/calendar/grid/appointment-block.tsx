@@ -22,6 +22,8 @@ import { GridText } from './grid-text';
 import { getVerticalBounds, type GridMetrics } from './use-grid-metrics';
 
 const blockGap = 2;
+// A longer press is the start of a drag and must not open the sheet when it ends.
+const dragPressProps = { delayLongPress: 300, onLongPress: () => {} };
 const minWideColumnWidth = 76;
 
 const statusTones: Partial<Record<AppointmentStatus, ToneName>> = {
@@ -92,6 +94,7 @@ function AppointmentBlockView({ columnLabel, ...props }: AppointmentBlockProps):
         appointment.isEditable ? [{ name: 'move', label: t('calendar.move.confirm') }] : undefined
       }
       onAccessibilityAction={() => navigation.navigate('EditAppointment', routeParams)}
+      {...(appointment.isEditable && dragPressProps)}
       onPress={() => navigation.navigate('AppointmentSheet', routeParams)}
       style={[
         styles.block,

@@ -8,8 +8,8 @@ import type { BlockedRange, MinuteRange } from '@/services/api/generated/api';
 import { createStyles } from '@/theme';
 
 import { getSlotStart, listFreeRanges, slotMinutes } from '../layout/free-slots';
-import { getColumnKey, type GridColumn } from '../layout/grid-layout';
-import { isBlock, type Segment } from '../layout/segments';
+import { getColumnKey, isClosed, type GridColumn } from '../layout/grid-layout';
+import { isBlock, minutesPerDay, type Segment } from '../layout/segments';
 import { AppointmentBlock } from './appointment-block';
 import { GridText } from './grid-text';
 import { IdleSegment } from './idle-segment';
@@ -18,6 +18,7 @@ import { getVerticalBounds, type GridMetrics } from './use-grid-metrics';
 
 // A touch that becomes a scroll within this time highlights no slot.
 const pressDelayMs = 90;
+const wholeDay = { startMinute: 0, endMinute: minutesPerDay };
 
 function getSegmentKey({ item, kind }: Segment): string {
   return `${item.id}/${kind}`;
@@ -89,6 +90,9 @@ export const StaffColumn = memo(function StaffColumn({
         style={styles.background}
       />
       <View style={[styles.background, styles.untouchable]}>
+        {isClosed(column) && (
+          <RangeLabel {...sizeProps} range={wholeDay} label={t('calendar.closed')} />
+        )}
         {column.blockedRanges.map(renderBlockedRange)}
         {column.segments
           .filter((segment) => !isBlock(segment))

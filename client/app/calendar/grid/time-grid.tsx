@@ -43,8 +43,6 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
   const metrics = useGridMetrics();
   const directionSign = useDirectionSign();
   const [height, setHeight] = useState(0);
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && !isLoading && height > 0) setIsReady(true);
 
   const contentHeight = minutesPerDay * metrics.minuteHeight;
   const maxScrollX = Math.max(0, Math.round(layout.width - metrics.columnsWidth));
@@ -70,7 +68,7 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
     viewport,
     onChangePage,
   );
-  useGridScroll({ layout, viewport, isReady, drag, resetKey: scrollResetKey });
+  useGridScroll({ layout, viewport, isLoading, drag, resetKey: scrollResetKey });
   const gesture = Gesture.Race(dragGesture, swipeGesture.withTestId('calendar-swipe'));
 
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDevice, useFormatters } from '@/hooks';
 
@@ -14,8 +14,7 @@ const moveSheetClearance = 280;
 interface GridScrollOptions {
   layout: GridLayout;
   viewport: GridViewport;
-  /** False until the viewport is measured and a first week has loaded. */
-  isReady: boolean;
+  isLoading: boolean;
   /** A new value scrolls to the current time again. */
   resetKey: number;
   drag: Drag | null;
@@ -23,11 +22,15 @@ interface GridScrollOptions {
 
 /** Opens the grid at the current time, and keeps a dropped block above the move sheet. */
 export function useGridScroll(options: GridScrollOptions): void {
-  const { layout, viewport, isReady, resetKey } = options;
+  const { layout, viewport, isLoading, resetKey } = options;
   const { minuteHeight } = useGridMetrics();
   const { clock } = useDevice();
   const { toLocalDateTime } = useFormatters();
   const droppedMinute = options.drag?.target?.startMinute;
+  const isMeasured = viewport.height > 0;
+  // The first loaded week corrects the position by its hours. Later weeks leave it to the user.
+  const [hasLoaded, setHasLoaded] = useState(!isLoading);
+  if (!hasLoaded && !isLoading) setHasLoaded(true);
 
   const scrollToCurrentTime = useEffectEvent((animated: boolean) => {
     const now = toLocalDateTime(clock.getTime());
@@ -43,8 +46,8 @@ export function useGridScroll(options: GridScrollOptions): void {
   });
 
   useEffect(() => {
-    if (isReady) scrollToCurrentTime(resetKey > 0);
-  }, [isReady, resetKey]);
+    if (isMeasured) scrollToCurrentTime(resetKey > 0);
+  }, [hasLoaded, isMeasured, resetKey]);
 
   useEffect(() => {
     if (droppedMinute !== undefined) revealMinute(droppedMinute);

@@ -85,7 +85,7 @@ function listColumnContents(
   return usedContents.length > 0 ? usedContents : contents;
 }
 
-function isClosed({ openRanges, blockedRanges, segments }: ColumnContent): boolean {
+export function isClosed({ openRanges, blockedRanges, segments }: ColumnContent): boolean {
   return openRanges.length + blockedRanges.length + segments.length === 0;
 }
 
