@@ -19,24 +19,23 @@ func (s *Service) sumRevenue(ctx context.Context, business store.Business, langu
 		BusinessID: business.ID, FirstDate: period.From, LastDate: period.To, ProductsLabel: i18n.Translate(language, "report.products", nil),
 	})
 	if err != nil {
-		return api.Revenue{}, fmt.Errorf("sum revenue from %s to %s: %w", period.From, period.To, err)
+		return api.Revenue{}, fmt.Errorf("sum revenue: %w", err)
 	}
-	previous := period.getPrevious(business.GetDate(s.db.Now()))
-	previousAgorot, err := s.db.SumPeriodRevenue(ctx, store.SumPeriodRevenueParams{BusinessID: business.ID, FirstDate: previous.From, LastDate: previous.To})
-	if err != nil {
-		return api.Revenue{}, fmt.Errorf("sum revenue of the previous period: %w", err)
-	}
-
 	rows = lo.Filter(rows, func(row revenueRow, _ int) bool { return row.ReceivedAgorot != 0 })
 	rowsByDimension := lo.GroupBy(rows, func(row revenueRow) string { return row.Dimension })
 	return api.Revenue{
 		ReceivedAgorot: lo.SumBy(rowsByDimension["day"], func(row revenueRow) int { return row.ReceivedAgorot }),
-		PreviousPeriod: api.PeriodRevenue{From: previous.From, To: previous.To, ReceivedAgorot: previousAgorot},
 		ByDay:          listDayRevenues(period, rowsByDimension["day"]),
 		ByMethod:       database.MapRows(rowsByDimension["method"], toMethodTotal),
 		ByStaff:        database.MapRows(rowsByDimension["staff"], toNamedRevenue),
 		ByService:      database.MapRows(rowsByDimension["service"], toNamedRevenue),
 	}, nil
+}
+
+func (s *Service) sumPreviousRevenue(ctx context.Context, business store.Business, period Period) (api.PeriodRevenue, error) {
+	previous := period.getPrevious(business.GetDate(s.db.Now()))
+	receivedAgorot, err := s.db.SumPeriodRevenue(ctx, store.SumPeriodRevenueParams{BusinessID: business.ID, FirstDate: previous.From, LastDate: previous.To})
+	return api.PeriodRevenue{From: previous.From, To: previous.To, ReceivedAgorot: receivedAgorot}, err
 }
 
 // listDayRevenues returns every date of the period, with 0 for a date that has no row.

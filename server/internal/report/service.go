@@ -22,7 +22,7 @@ func NewService(db *database.DB) *Service {
 	return &Service{db: db}
 }
 
-// GetReport runs four queries, whatever the length of the period.
+// GetReport runs four queries concurrently, whatever the length of the period.
 func (s *Service) GetReport(ctx context.Context, actor auth.Actor, language api.Language, period Period) (api.Report, error) {
 	if err := period.validate(); err != nil {
 		return api.Report{}, err
@@ -31,29 +31,32 @@ func (s *Service) GetReport(ctx context.Context, actor auth.Actor, language api.
 	rangeStart, rangeEnd := localtime.GetBounds(period.From, period.To, business.Location())
 
 	var report api.Report
+	var previousRevenue api.PeriodRevenue
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() (err error) {
 		report.Revenue, err = s.sumRevenue(ctx, business, language, period)
 		return err
 	})
+	group.Go(func() (err error) {
+		previousRevenue, err = s.sumPreviousRevenue(ctx, business, period)
+		return err
+	})
 	group.Go(func() error {
-		statusCounts, err := s.db.CountAppointmentsByStatus(ctx, store.CountAppointmentsByStatusParams{BusinessID: business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd})
-		if err != nil {
-			return fmt.Errorf("count appointments: %w", err)
-		}
-		clients, err := s.db.CountVisitingClients(ctx, store.CountVisitingClientsParams{BusinessID: business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd, Now: s.db.Now()})
-		if err != nil {
-			return fmt.Errorf("count clients: %w", err)
-		}
-		report.AppointmentsByStatus = database.MapRows(statusCounts, func(row store.CountAppointmentsByStatusRow) api.StatusCount {
+		rows, err := s.db.CountAppointmentsByStatus(ctx, store.CountAppointmentsByStatusParams{BusinessID: business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd})
+		report.AppointmentsByStatus = database.MapRows(rows, func(row store.CountAppointmentsByStatusRow) api.StatusCount {
 			return api.StatusCount{Status: row.Status, Count: row.Count}
 		})
+		return err
+	})
+	group.Go(func() error {
+		clients, err := s.db.CountVisitingClients(ctx, store.CountVisitingClientsParams{BusinessID: business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd, Now: s.db.Now()})
 		report.ReturningClientCount = clients.ReturningClientCount
 		report.NewClientCount = clients.ClientCount - clients.ReturningClientCount
-		return nil
+		return err
 	})
 	if err := group.Wait(); err != nil {
-		return api.Report{}, err
+		return api.Report{}, fmt.Errorf("query report from %s to %s: %w", period.From, period.To, err)
 	}
+	report.Revenue.PreviousPeriod = previousRevenue
 	return report, nil
 }
