@@ -171,6 +171,17 @@ describe('client and services', () => {
     ]);
   });
 
+  test('starts with the requested service instead of the usual one', async () => {
+    const { owner, client, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('10:00', lastVisit);
+    const service = await createTestService(owner, { name: 'Blow-dry' });
+    const params = { clientId: client.id, serviceId: service.id };
+
+    await renderApp({ server, user: owner, route: { name: 'NewAppointment', params } });
+
+    expect(await screen.findByText('Blow-dry with Dana')).toBeOnTheScreen();
+  });
+
   test('names every missing value', async () => {
     const { owner } = await createCalendarFixture(server);
     await renderApp({ server, user: owner, route: { name: 'NewAppointment' } });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createTestBusiness,
@@ -8,6 +8,7 @@ import {
   pressButton,
   renderApp,
   setUpTestServer,
+  testNow,
   type ApiClient,
 } from '@/tests/support';
 import { createCalendarFixture } from '@/tests/support/calendar';
@@ -88,6 +89,20 @@ describe('Needs you', () => {
     await renderToday(owner);
 
     expect(await screen.findByRole('button', { name: 'Sign: Noa Cohen' })).toBeOnTheScreen();
+  });
+
+  test('dismisses an occurrence that the nightly extension skipped', async () => {
+    const { owner, bookAppointment } = await createCalendarFixture(server);
+    await bookAppointment('12:30', { startsAt: '2027-07-27T12:30:00+03:00' });
+    await bookAppointment('12:30', { recurrence: { intervalWeeks: 14 } });
+    await server.setClock('2027-02-01T10:00:00+02:00');
+    await server.setClock(testNow);
+    await renderToday(owner);
+    await screen.findByText('Jul 27 was skipped: the time is taken');
+
+    await pressButton('Dismiss: Noa Cohen');
+
+    await waitFor(() => expect(screen.queryByText('Needs you')).not.toBeOnTheScreen());
   });
 
   test('lists a refund that is due', async () => {

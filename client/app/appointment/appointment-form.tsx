@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LocalDate } from '@kavua/common/local-date';
-import {
-  Button,
-  ListCard,
-  ListSkeleton,
-  QueryView,
-  Row,
-  Screen,
-  type QueryState,
-} from '@/components';
+import { Button, ListCard, Row, Screen } from '@/components';
 import type { Appointment } from '@/services/api/generated/api';
 
 import { BookingSummary } from './booking-summary';
@@ -45,7 +37,10 @@ export function AppointmentForm({
 
   const footer = (
     <Row>
-      <BookingSummary values={values} />
+      <BookingSummary
+        values={values}
+        hasTimeError={form.hasConflict || Boolean(errors.startMinute)}
+      />
       <Button
         requiresConnection
         label={t(appointment ? 'common.save' : 'appointment.form.book')}
@@ -84,24 +79,6 @@ export function AppointmentForm({
           <DepositChoiceRow {...sectionProps} depositAgorot={depositAgorot} />
         )}
       </ListCard>
-    </Screen>
-  );
-}
-
-interface FormLoaderProps<Data> {
-  title: string;
-  query: QueryState<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-/** Renders the form's frame with a skeleton or an error until `query` has data. */
-export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactNode {
-  if (query.currentData !== undefined) return children(query.currentData);
-  return (
-    <Screen header="close" title={title}>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
-        {children}
-      </QueryView>
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ export type AppointmentParamList = {
         startMinute?: number;
         staffId?: string;
         clientId?: string;
+        /** Replaces the client's usual services. */
+        serviceId?: string;
         rebookAppointmentId?: string;
       }
     | undefined;

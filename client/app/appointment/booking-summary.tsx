@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Text } from '@/components';
+import { Column, FieldError, Text } from '@/components';
 import { useFormatters } from '@/hooks';
 
 import { sumItems, type FormValues } from './form-values';
 
+interface BookingSummaryProps {
+  values: FormValues;
+  /** Repeats a time error here, because the form may be scrolled away from it. */
+  hasTimeError: boolean;
+}
+
 /** The chosen date and time, above the end time and total price. */
-export function BookingSummary({ values }: { values: FormValues }): ReactNode {
+export function BookingSummary({ values, hasTimeError }: BookingSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatMoney, formatTime } = useFormatters();
   const { date, startMinute, items } = values;
@@ -26,6 +32,7 @@ export function BookingSummary({ values }: { values: FormValues }): ReactNode {
       {items.length > 0 && (
         <Text preset="caption">{`${lengthText} · ${formatMoney(sumItems(items, 'priceAgorot'))}`}</Text>
       )}
+      {hasTimeError && startMinute === null && <FieldError message={t('appointment.time.unset')} />}
     </Column>
   );
 }

@@ -7,7 +7,8 @@ import type { ScreenProps } from '@/navigation/param-lists';
 import type { ApiError } from '@/services/api/api-error';
 import { useGetAppointmentQuery, type Appointment } from '@/services/api/generated/api';
 
-import { AppointmentForm, FormLoader } from './appointment-form';
+import { AppointmentForm } from './appointment-form';
+import { FormLoader } from './form-loader';
 import { diffValues, toFormValues, toItemInputs } from './form-values';
 import { SeriesScopeSheet } from './series-scope-sheet';
 import { useAppointmentForm } from './use-appointment-form';

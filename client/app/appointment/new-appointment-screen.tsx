@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { shiftDate, type LocalDate } from '@kavua/common/local-date';
 import { DepositSheet } from '@/app/register/deposit-sheet';
-import { useAppNavigation, useFormatters, useServices, useStaff, useToday } from '@/hooks';
+import { useAppNavigation, useFormatters, useServices, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useGetClientFileQuery, type Appointment } from '@/services/api/generated/api';
 
-import { AppointmentForm, FormLoader } from './appointment-form';
+import { AppointmentForm } from './appointment-form';
+import { FormFrame, FormLoader } from './form-loader';
 import { createEmptyValues, getFormClient, toItemInputs, type FormValues } from './form-values';
 import { defaultRebookWeekCount, getRebookBaseDate } from './rebook-dates';
 import { useAppointment } from './use-appointment';
@@ -78,11 +79,9 @@ function ClientForm({ clientId, ...props }: NewFormProps & { clientId: string })
 function RebookForm({ appointmentId }: { appointmentId: string }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { repeatItems } = useItemDrafts();
-  const areServicesLoading = useServices().isLoading;
-  const isStaffLoading = useStaff().isLoading;
+  const { repeatItems, isLoading } = useItemDrafts();
   const query = useAppointment(appointmentId);
-  const currentData = areServicesLoading || isStaffLoading ? undefined : query.currentData;
+  const currentData = isLoading ? undefined : query.currentData;
 
   function renderForm(appointment: Appointment): ReactNode {
     const baseDate = getRebookBaseDate(appointment.date, today);
@@ -102,19 +101,26 @@ function RebookForm({ appointmentId }: { appointmentId: string }): ReactNode {
 }
 
 export function NewAppointmentScreen({ route }: ScreenProps<'NewAppointment'>): ReactNode {
+  const { t } = useTranslation();
   const today = useToday();
   const {
     date = today,
     startMinute = null,
     staffId,
     clientId,
+    serviceId,
     rebookAppointmentId,
   } = route.params ?? {};
+  const { createItem, isLoading } = useItemDrafts();
+  const items = useServices()
+    .activeServices.filter((service) => service.id === serviceId)
+    .flatMap((service) => createItem(service, [staffId]) ?? []);
   const formProps = {
-    initialValues: { ...createEmptyValues(date), startMinute },
+    initialValues: { ...createEmptyValues(date), startMinute, items },
     preferredStaffId: staffId,
   };
 
   if (rebookAppointmentId) return <RebookForm appointmentId={rebookAppointmentId} />;
+  if (serviceId && isLoading) return <FormFrame title={t('appointment.form.newTitle')} />;
   return clientId ? <ClientForm {...formProps} clientId={clientId} /> : <NewForm {...formProps} />;
 }

@@ -5,6 +5,8 @@ import type { AppointmentItemInput, Service, StaffMember } from '@/services/api/
 import type { ItemDraft } from './form-values';
 
 interface ItemDrafts {
+  /** While true, the functions know of no service or staff member. */
+  isLoading: boolean;
   /** Returns the members who perform the service and whose calendar the user can book. */
   listStaffChoices: (serviceId: string) => StaffMember[];
   /** Assigns the first possible member of `preferredStaffIds`, else any. Null if there is none. */
@@ -17,8 +19,8 @@ interface ItemDrafts {
 
 /** Returns the functions that build the form's items from the service catalog. */
 export function useItemDrafts(): ItemDrafts {
-  const { servicesById } = useServices();
-  const { bookableStaff } = useStaff();
+  const { servicesById, isLoading: areServicesLoading } = useServices();
+  const { bookableStaff, isLoading: isStaffLoading } = useStaff();
   const ownStaffId = useMembership().staffId;
   const canBookAllStaff = useHasPermission('calendar.all');
 
@@ -59,5 +61,11 @@ export function useItemDrafts(): ItemDrafts {
     return { ...item, staffId, ...(!hasSameTerms && newTerms) };
   }
 
-  return { listStaffChoices, createItem, repeatItems, reassignItem };
+  return {
+    isLoading: areServicesLoading || isStaffLoading,
+    listStaffChoices,
+    createItem,
+    repeatItems,
+    reassignItem,
+  };
 }

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useServices, useStaff } from '@/hooks';
 import { useListUsualItemsQuery } from '@/services/api/generated/api';
 
 import type { FormSectionProps } from './form-values';
@@ -13,11 +12,9 @@ export function useUsualItems(
   clientId: string | undefined,
   preferredStaffId: string | undefined,
 ): void {
-  const { repeatItems } = useItemDrafts();
-  const areServicesLoading = useServices().isLoading;
-  const isStaffLoading = useStaff().isLoading;
+  const { repeatItems, isLoading } = useItemDrafts();
   const usualItems = useListUsualItemsQuery(clientId ? { id: clientId } : skipToken).currentData;
-  const isLoaded = usualItems !== undefined && !areServicesLoading && !isStaffLoading;
+  const isLoaded = usualItems !== undefined && !isLoading;
 
   const applyUsualItems = useEffectEvent(() => {
     if (!usualItems || values.items.some((item) => !item.isUsual)) return;

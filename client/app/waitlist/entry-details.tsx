@@ -97,7 +97,12 @@ export function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
           label={t('waitlist.book')}
           requiresConnection
           onPress={() =>
-            closeAndOpenRoute('NewAppointment', { clientId, staffId, date: firstDate })
+            closeAndOpenRoute('NewAppointment', {
+              serviceId: entry.serviceId,
+              clientId,
+              staffId,
+              date: firstDate,
+            })
           }
         />
       )}

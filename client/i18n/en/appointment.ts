@@ -65,6 +65,7 @@ export const appointment = {
   },
   time: {
     title: 'When',
+    unset: 'No time chosen',
     other: 'Other date or time',
     start: 'Start time',
     startHint: 'Any time, outside working hours too',
