@@ -33,7 +33,7 @@ export function PhotoImage({
 
   return (
     <Image
-      alt={t(`photos.photoOf.${photo.kind}`)}
+      accessibilityLabel={t(`photos.photoOf.${photo.kind}`)}
       source={source}
       cachePolicy="memory"
       contentFit={isThumbnail ? 'cover' : 'contain'}

@@ -72,7 +72,6 @@ const useStyles = createStyles(({ colors, getTone }) => ({
   },
   photoTile: {
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.surfaceMuted,
   },

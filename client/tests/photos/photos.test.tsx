@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PhotoPage, SessionGrant } from '@/services/api/generated/api';
 import {
   confirmDialog,
+  createApiClient,
   createTestClient,
   createTestMember,
   pressButton,
@@ -39,13 +40,16 @@ async function queuePhotoOffline() {
   return { ...fixture, ...app, route: fixture.getFileRoute('photos') };
 }
 
+/** Also returns the owner in a new session, which the device does not have yet. */
 async function queuePhotoAndEndSession() {
   const fixture = await queuePhotoOffline();
   await fixture.owner.post('/auth/logout');
   act(() => fixture.device.connectivity.setConnected(true));
   await screen.findByLabelText('Password');
   screen.unmount();
-  return fixture;
+  const credentials = { email: fixture.owner.email, password: testPassword };
+  const { token } = await createApiClient(server).post<SessionGrant>('/auth/login', credentials);
+  return { ...fixture, owner: createApiClient(server, token) };
 }
 
 test('pairs a before and an after photo for comparison', async () => {
@@ -85,11 +89,7 @@ test('uploads a queued photo after a restart and removes the local copy', async 
 test('keeps a queued photo through an expired session', async () => {
   const { owner, device, route } = await queuePhotoAndEndSession();
 
-  const user = await owner.post<SessionGrant>('/auth/login', {
-    email: owner.email,
-    password: testPassword,
-  });
-  await renderApp({ server, user, device, route });
+  await renderApp({ server, user: owner, device, route });
 
   expect(await findStoredPhoto()).toBeOnTheScreen();
 });
