@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipGrid, EmptyState, QueryView } from '@/components';
-import { useFormatters, useHasPermission } from '@/hooks';
+import { ActionSheet, Button, EmptyState, QueryView, type SheetAction } from '@/components';
+import { useDisclosure, useFormatters, useHasPermission } from '@/hooks';
 import { useAppNavigation } from '@/navigation/navigation-hooks';
 import { useListPunchCardsQuery, type PunchCard } from '@/services/api/generated/api';
 
-import { joinDetails } from './payment-text';
 import { PunchCardView } from './punch-card-view';
 
 /** The cards that can still be used. Renders nothing while loading. */
@@ -62,24 +61,33 @@ export function PunchCardsTab({ clientId }: { clientId: string }): ReactNode {
 /** Links to the card's sale and redemptions, where each can be voided. */
 function CardPayments({ card }: { card: PunchCard }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRelativeDate } = useFormatters();
   const navigation = useAppNavigation();
-  const links = [
-    { paymentId: card.paymentId, label: t('register.cards.purchase') },
-    ...card.visits.map(({ paymentId, date }, index) => ({
-      paymentId,
-      label: joinDetails(
-        t('register.cards.visit', { visit: index + 1 }),
-        formatDate(date, 'monthDay'),
-      ),
+  const sheet = useDisclosure();
+  const openPayment = (paymentId: string): void => navigation.push('Payment', { paymentId });
+  const actions: SheetAction[] = [
+    {
+      icon: 'file-text',
+      label: t('register.cards.purchase'),
+      onPress: () => openPayment(card.paymentId),
+    },
+    ...card.visits.map<SheetAction>(({ paymentId, date }, index) => ({
+      icon: 'check',
+      label: t('register.cards.visit', { visit: index + 1 }),
+      description: formatRelativeDate(date),
+      onPress: () => openPayment(paymentId),
     })),
   ];
 
   return (
-    <ChipGrid>
-      {links.map(({ paymentId, label }) => (
-        <Chip key={label} label={label} onPress={() => navigation.push('Payment', { paymentId })} />
-      ))}
-    </ChipGrid>
+    <>
+      <Button variant="tinted" isSmall label={t('register.cards.history')} onPress={sheet.open} />
+      <ActionSheet
+        isOpen={sheet.isOpen}
+        title={card.name}
+        actions={actions}
+        onClose={sheet.close}
+      />
+    </>
   );
 }

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipGrid, FieldError, TextField } from '@/components';
 import type { PaymentMethod } from '@/services/api/generated/api';
 
 import { selectableMethods } from './payment-methods';
+
+// In a narrower window, or with larger text, the chips wrap instead of breaking their labels.
+const minOneRowWidth = 340;
 
 export interface MethodChoice {
   method?: PaymentMethod;
@@ -21,10 +25,12 @@ interface MethodFieldsProps {
 /** A payment method and its reference. */
 export function MethodFields({ value, onChange, isValidated }: MethodFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width / fontScale >= minOneRowWidth;
 
   return (
     <>
-      <ChipGrid columnCount={selectableMethods.length}>
+      <ChipGrid columnCount={fitsOneRow ? selectableMethods.length : undefined}>
         {selectableMethods.map((method) => (
           <Chip
             key={method}

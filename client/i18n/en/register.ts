@@ -197,6 +197,7 @@ export const register = {
     progress: '{{used}} of {{total}} visits used',
     visit: 'Visit {{visit}}',
     purchase: 'Purchase and receipt',
+    history: 'Visits and receipt',
     statuses: {
       closed: 'Closed',
       expired: 'Expired',

@@ -158,7 +158,7 @@ export const register: Translation<typeof en> = {
       restore: 'החזרת התור',
       refund: 'סימון כהוחזרה',
       request: 'בקשת מקדמה',
-      waive: 'ויתור על המקדמה',
+      waive: 'בלי מקדמה',
       reject_claim: 'הכסף לא הגיע',
     },
     results: {
@@ -197,6 +197,7 @@ export const register: Translation<typeof en> = {
     progress: 'נוצלו {{used}} מתוך {{total}} ביקורים',
     visit: 'ניקוב {{visit}}',
     purchase: 'הרכישה והקבלה',
+    history: 'ניקובים וקבלה',
     statuses: {
       closed: 'נוצלה',
       expired: 'פג תוקף',
