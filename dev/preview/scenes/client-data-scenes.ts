@@ -7,7 +7,7 @@ const csvFiles = {
 Maayan,Shapira,972523456701,maayan@example.com,03/04/1990
 Rivka,Avraham,972523456702,,05/11/1984
 Noa,Cohen,972505550117,,
-Daniel,Paz,97252345,,`,
+Daniel,Paz,972523,,`,
   he: `שם פרטי;שם משפחה;נייד;אימייל;תאריך לידה
 מעיין;שפירא;523456701;maayan@example.com;03/04/1990
 רבקה;אברהם;523456702;;05/11/1984
