@@ -4,7 +4,6 @@ export const accountArticles: Article[] = [
   {
     id: 'askByVoice',
     route: 'Assistant',
-    patterns: ['voice'],
     relatedIds: ['changeLanguage', 'workOffline'],
     en: {
       title: 'Ask by voice',
@@ -24,7 +23,6 @@ export const accountArticles: Article[] = [
   {
     id: 'changeLanguage',
     route: 'Account',
-    patterns: ['language', 'edit language', 'switch language'],
     relatedIds: ['editClient', 'changePassword'],
     en: {
       title: "Change the app's language",
@@ -44,7 +42,6 @@ export const accountArticles: Article[] = [
   {
     id: 'changePassword',
     route: 'Account',
-    patterns: ['password', 'edit password', 'forget password'],
     relatedIds: ['verifyEmail', 'signOut'],
     en: {
       title: 'Change or reset your password',
@@ -64,7 +61,6 @@ export const accountArticles: Article[] = [
   {
     id: 'verifyEmail',
     route: 'Account',
-    patterns: ['verify'],
     relatedIds: ['changePassword', 'switchBusiness'],
     en: {
       title: 'Verify your email',
@@ -84,7 +80,6 @@ export const accountArticles: Article[] = [
   {
     id: 'switchBusiness',
     route: 'Account',
-    patterns: ['switch business', 'add business', 'several business'],
     relatedIds: ['addStaff', 'signOut'],
     en: {
       title: 'Switch or add a business',
@@ -106,7 +101,6 @@ export const accountArticles: Article[] = [
   {
     id: 'signOut',
     route: 'Account',
-    patterns: ['signOut', 'signOut account'],
     relatedIds: ['switchBusiness', 'deleteAccount'],
     en: {
       title: 'Sign out',
@@ -126,13 +120,6 @@ export const accountArticles: Article[] = [
   {
     id: 'deleteAccount',
     route: 'Account',
-    patterns: [
-      'remove account',
-      'hours account',
-      'cancel account',
-      'remove business',
-      'remove account privacy',
-    ],
     relatedIds: ['exportData', 'signOut'],
     en: {
       title: 'Delete your account',

@@ -4,14 +4,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'bookAppointment',
     route: 'NewAppointment',
-    patterns: [
-      'book',
-      'add appointment',
-      'book appointment',
-      'book appointment client',
-      'add client calendar',
-      'add calendar',
-    ],
     relatedIds: ['repeatAppointment', 'moveAppointment'],
     en: {
       title: 'Book an appointment',
@@ -33,17 +25,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'moveAppointment',
     route: 'Calendar',
-    patterns: [
-      'move',
-      'move appointment',
-      'edit appointment time',
-      'edit appointment day',
-      'move appointment staff',
-      'edit appointment',
-      'move time',
-      'move edit time',
-      'move appointment time',
-    ],
     relatedIds: ['cancelAppointment', 'repeatAppointment'],
     en: {
       title: 'Move or edit an appointment',
@@ -65,17 +46,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'cancelAppointment',
     route: 'Calendar',
-    patterns: [
-      'cancel',
-      'cancel appointment',
-      'remove appointment',
-      'cancel recurrence appointment',
-      'remove calendar',
-      'remove appointment mistake',
-      'remove book appointment',
-      'cancel book appointment',
-      'remove client calendar timeOff',
-    ],
     relatedIds: ['markNoShow', 'addToWaitlist'],
     en: {
       title: 'Cancel an appointment',
@@ -97,12 +67,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'repeatAppointment',
     route: 'NewAppointment',
-    patterns: [
-      'recurrence',
-      'recurrence appointment',
-      'recurrence book',
-      'recurrence book appointment client',
-    ],
     relatedIds: ['bookAppointment', 'rebookClient'],
     en: {
       title: 'Book a recurring appointment',
@@ -124,17 +88,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'bookSeveralServices',
     route: 'NewAppointment',
-    patterns: [
-      'several service',
-      'several service appointment',
-      'several service book',
-      'add service appointment',
-      'several service book appointment client',
-      'service service',
-      'book service service',
-      'amount service appointment',
-      'amount service book',
-    ],
     relatedIds: ['setProcessingTime', 'bookAppointment'],
     en: {
       title: 'Book several services in one visit',
@@ -156,7 +109,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'rebookClient',
     route: 'Calendar',
-    patterns: ['rebook', 'rebook book client'],
     relatedIds: ['repeatAppointment', 'inviteDueClients'],
     en: {
       title: "Book the client's next visit",
@@ -176,13 +128,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'markArrival',
     route: 'Calendar',
-    patterns: [
-      'arrival',
-      'arrival client',
-      'mark arrival',
-      'arrival appointment',
-      'mark appointment',
-    ],
     relatedIds: ['markNoShow', 'chargeClient'],
     en: {
       title: 'Mark a client as confirmed or arrived',
@@ -204,7 +149,6 @@ export const appointmentArticles: Article[] = [
   {
     id: 'markNoShow',
     route: 'Calendar',
-    patterns: ['noShow', 'noShow client', 'mark noShow', 'noShow appointment'],
     relatedIds: ['requireDeposit', 'blockClient'],
     en: {
       title: 'Mark a no-show',

@@ -19,8 +19,6 @@ export interface Article extends Record<Language, ArticleText> {
   route: ArticleRoute;
   /** Set if the task needs a permission that opening `route` does not. */
   permission?: Permission;
-  /** Each is a list of concepts from `search/`. The article matches a question that has all of one list. */
-  patterns: string[];
   relatedIds: string[];
 }
 

@@ -4,7 +4,6 @@ export const businessArticles: Article[] = [
   {
     id: 'addService',
     route: 'Services',
-    patterns: ['add service', 'add service price time'],
     relatedIds: ['editService', 'setStaffServices'],
     en: {
       title: 'Add a service',
@@ -26,18 +25,6 @@ export const businessArticles: Article[] = [
   {
     id: 'editService',
     route: 'Services',
-    patterns: [
-      'price',
-      'edit price',
-      'edit service',
-      'edit service price',
-      'edit service time',
-      'remove service',
-      'stop service',
-      'service time',
-      'service price',
-      'edit service time price',
-    ],
     relatedIds: ['addService', 'setBuffer'],
     en: {
       title: 'Change or remove a service',
@@ -59,14 +46,6 @@ export const businessArticles: Article[] = [
   {
     id: 'setBuffer',
     route: 'Services',
-    patterns: [
-      'buffer',
-      'buffer appointment',
-      'add buffer service time',
-      'switch appointment time',
-      'break switch appointment',
-      'break switch client',
-    ],
     relatedIds: ['setProcessingTime', 'editService'],
     en: {
       title: 'Leave time between appointments',
@@ -86,12 +65,6 @@ export const businessArticles: Article[] = [
   {
     id: 'setProcessingTime',
     route: 'Services',
-    patterns: [
-      'processing',
-      'processing time',
-      'processing book appointment client',
-      'add processing service time',
-    ],
     relatedIds: ['setBuffer', 'bookSeveralServices'],
     en: {
       title: 'Take another client while color develops',
@@ -113,7 +86,6 @@ export const businessArticles: Article[] = [
   {
     id: 'setOpeningHours',
     route: 'BusinessHours',
-    patterns: ['edit hours', 'hours business', 'break', 'add break', 'edit hours business'],
     relatedIds: ['setStaffHours', 'setDateHours'],
     en: {
       title: 'Set opening hours and breaks',
@@ -135,16 +107,6 @@ export const businessArticles: Article[] = [
   {
     id: 'shareBookingLink',
     route: 'BookingLink',
-    patterns: [
-      'link',
-      'send link',
-      'link book',
-      'online book',
-      'online book client',
-      'link book appointment client',
-      'online book appointment client',
-      'online',
-    ],
     relatedIds: ['setBookingRules', 'requireDeposit'],
     en: {
       title: 'Let clients book online',
@@ -166,15 +128,6 @@ export const businessArticles: Article[] = [
   {
     id: 'explainSelfService',
     route: 'BookingRules',
-    patterns: [
-      'cancel online',
-      'move online',
-      'edit online appointment',
-      'cancel link',
-      'move link',
-      'cancel online appointment client',
-      'move online appointment client',
-    ],
     relatedIds: ['setBookingRules', 'shareBookingLink'],
     en: {
       title: 'How clients reschedule or cancel by themselves',
@@ -196,19 +149,6 @@ export const businessArticles: Article[] = [
   {
     id: 'setBookingRules',
     route: 'BookingRules',
-    patterns: [
-      'rules',
-      'cancel rules',
-      'advance book',
-      'advance cancel',
-      'advance book appointment client',
-      'advance cancel appointment client',
-      'stop book advance',
-      'advance cancel client',
-      'advance cancel edit client',
-      'rules advance book',
-      'rules advance cancel',
-    ],
     relatedIds: ['shareBookingLink', 'requireDeposit'],
     en: {
       title: 'Set booking and cancellation rules',
@@ -230,7 +170,6 @@ export const businessArticles: Article[] = [
   {
     id: 'editBusinessProfile',
     route: 'BusinessProfile',
-    patterns: ['logo', 'edit logo', 'add logo business', 'edit business', 'edit business details'],
     relatedIds: ['shareBookingLink', 'setOpeningHours'],
     en: {
       title: 'Change your business name, logo or address',

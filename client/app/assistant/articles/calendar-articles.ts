@@ -4,16 +4,6 @@ export const calendarArticles: Article[] = [
   {
     id: 'changeCalendarView',
     route: 'Calendar',
-    patterns: [
-      'view calendar',
-      'view week',
-      'calendar week',
-      'calendar staff',
-      'view calendar staff',
-      'view appointment staff',
-      'view week appointment',
-      'view day',
-    ],
     relatedIds: ['bookAppointment', 'viewToday'],
     en: {
       title: "See the day, the week or one person's calendar",
@@ -35,16 +25,6 @@ export const calendarArticles: Article[] = [
   {
     id: 'viewToday',
     route: 'Today',
-    patterns: [
-      'today appointment',
-      'view today appointment',
-      'today calendar',
-      'amount appointment today',
-      'today',
-      'attention today',
-      'attention',
-      'view today',
-    ],
     relatedIds: ['changeCalendarView', 'viewReports'],
     en: {
       title: "See what's on today",
@@ -64,19 +44,6 @@ export const calendarArticles: Article[] = [
   {
     id: 'addTimeOff',
     route: 'TimeOff',
-    patterns: [
-      'timeOff',
-      'timeOff staff',
-      'timeOff business',
-      'block time',
-      'block calendar',
-      'block day',
-      'block hours',
-      'block calendar time',
-      'block calendar hours',
-      'timeOff hours business',
-      'several time hours',
-    ],
     relatedIds: ['setDateHours', 'setOpeningHours'],
     en: {
       title: 'Block time or take a vacation',
@@ -99,14 +66,6 @@ export const calendarArticles: Article[] = [
     id: 'setDateHours',
     route: 'TimeOff',
     permission: 'settings',
-    patterns: [
-      'holidayEve',
-      'holidayEve hours',
-      'specific day hours',
-      'edit specific day hours',
-      'edit holidayEve hours',
-      'specific hours',
-    ],
     relatedIds: ['addTimeOff', 'setOpeningHours'],
     en: {
       title: 'Set special hours for one date',
@@ -128,12 +87,6 @@ export const calendarArticles: Article[] = [
   {
     id: 'addToWaitlist',
     route: 'Waitlist',
-    patterns: [
-      'waitlist',
-      'add waitlist client',
-      'waitlist appointment',
-      'waitlist cancel appointment',
-    ],
     relatedIds: ['cancelAppointment', 'shareBookingLink'],
     en: {
       title: 'Use the waitlist',
@@ -155,7 +108,6 @@ export const calendarArticles: Article[] = [
   {
     id: 'workOffline',
     route: 'Calendar',
-    patterns: ['offline', 'offline view calendar'],
     relatedIds: ['addPhotos', 'changeCalendarView'],
     en: {
       title: 'Work without a connection',

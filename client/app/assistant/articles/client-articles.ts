@@ -4,7 +4,6 @@ export const clientArticles: Article[] = [
   {
     id: 'addClient',
     route: 'Clients',
-    patterns: ['add client'],
     relatedIds: ['importClients', 'editClient'],
     en: {
       title: 'Add a client',
@@ -26,15 +25,6 @@ export const clientArticles: Article[] = [
   {
     id: 'findClient',
     route: 'Clients',
-    patterns: [
-      'find client',
-      'find client details',
-      'client history',
-      'view client',
-      'client history appointment',
-      'view client history service',
-      'client history service',
-    ],
     relatedIds: ['editClient', 'addNote'],
     en: {
       title: 'Find a client and their history',
@@ -54,14 +44,6 @@ export const clientArticles: Article[] = [
   {
     id: 'editClient',
     route: 'Clients',
-    patterns: [
-      'edit client',
-      'edit client details',
-      'edit client birthday',
-      'edit client language',
-      'add birthday client',
-      'add details client',
-    ],
     relatedIds: ['mergeClients', 'stopMarketing'],
     en: {
       title: "Edit a client's details",
@@ -83,15 +65,6 @@ export const clientArticles: Article[] = [
   {
     id: 'addNote',
     route: 'Clients',
-    patterns: [
-      'note',
-      'add note client',
-      'note service',
-      'add note service',
-      'write client',
-      'write service',
-      'write service client',
-    ],
     relatedIds: ['addPhotos', 'findClient'],
     en: {
       title: 'Write a treatment note',
@@ -113,7 +86,6 @@ export const clientArticles: Article[] = [
   {
     id: 'addPhotos',
     route: 'Clients',
-    patterns: ['photo', 'add photo client', 'photo upload'],
     relatedIds: ['addNote', 'workOffline'],
     en: {
       title: 'Add before and after photos',

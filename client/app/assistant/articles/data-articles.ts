@@ -5,13 +5,6 @@ export const dataArticles: Article[] = [
     id: 'deleteClient',
     route: 'Clients',
     permission: 'clients.delete',
-    patterns: [
-      'remove client',
-      'remove client data',
-      'privacy',
-      'remove client details',
-      'remove data',
-    ],
     relatedIds: ['mergeClients', 'blockClient'],
     en: {
       title: 'Delete a client or erase their data',
@@ -34,7 +27,6 @@ export const dataArticles: Article[] = [
     id: 'mergeClients',
     route: 'Clients',
     permission: 'clients.delete',
-    patterns: ['merge', 'merge client'],
     relatedIds: ['editClient', 'deleteClient'],
     en: {
       title: 'Merge duplicate clients',
@@ -57,16 +49,6 @@ export const dataArticles: Article[] = [
     id: 'blockClient',
     route: 'Clients',
     permission: 'clients.delete',
-    patterns: [
-      'block client',
-      'block client book',
-      'block client online',
-      'stop client book online',
-      'block client book appointment online',
-      'stop book',
-      'stop client book',
-      'block',
-    ],
     relatedIds: ['markNoShow', 'requireDeposit'],
     en: {
       title: 'Block a client from booking online',
@@ -86,17 +68,6 @@ export const dataArticles: Article[] = [
   {
     id: 'importClients',
     route: 'ImportClients',
-    patterns: [
-      'import',
-      'import client',
-      'add client file',
-      'move client file',
-      'import client file',
-      'upload client file',
-      'upload client data',
-      'upload file',
-      'upload client app',
-    ],
     relatedIds: ['addClient', 'exportData'],
     en: {
       title: 'Import clients',
@@ -118,14 +89,6 @@ export const dataArticles: Article[] = [
   {
     id: 'exportData',
     route: 'ExportData',
-    patterns: [
-      'export',
-      'export client',
-      'export appointment',
-      'export data',
-      'export client file',
-      'remove client file',
-    ],
     relatedIds: ['exportPayments', 'importClients'],
     en: {
       title: 'Export clients or appointments',
@@ -147,7 +110,6 @@ export const dataArticles: Article[] = [
   {
     id: 'inviteDueClients',
     route: 'Today',
-    patterns: ['due client', 'due client view', 'due client noShow'],
     relatedIds: ['rebookClient', 'stopMarketing'],
     en: {
       title: 'Bring back clients who are due',

@@ -4,14 +4,6 @@ export const depositArticles: Article[] = [
   {
     id: 'setPaymentDetails',
     route: 'PaymentSettings',
-    patterns: [
-      'method details',
-      'edit method details',
-      'method details deposit',
-      'edit payment details',
-      'add method details',
-      'add method details deposit',
-    ],
     relatedIds: ['requireDeposit', 'recordDeposit'],
     en: {
       title: 'Tell clients where to send a deposit',
@@ -31,19 +23,6 @@ export const depositArticles: Article[] = [
   {
     id: 'requireDeposit',
     route: 'Services',
-    patterns: [
-      'deposit',
-      'edit deposit',
-      'deposit service',
-      'deposit book',
-      'deposit online',
-      'charge deposit',
-      'payment advance',
-      'deposit book appointment client',
-      'add client payment deposit',
-      'require deposit',
-      'require payment deposit',
-    ],
     relatedIds: ['setPaymentDetails', 'recordDeposit'],
     en: {
       title: 'Take a deposit at booking',
@@ -65,13 +44,6 @@ export const depositArticles: Article[] = [
   {
     id: 'recordDeposit',
     route: 'Register',
-    patterns: [
-      'mark deposit',
-      'payment deposit',
-      'arrival deposit',
-      'mark payment deposit',
-      'payment deposit method client',
-    ],
     relatedIds: ['refundDeposit', 'requireDeposit'],
     en: {
       title: 'Mark a deposit as paid',
@@ -93,13 +65,6 @@ export const depositArticles: Article[] = [
   {
     id: 'refundDeposit',
     route: 'Register',
-    patterns: [
-      'refund deposit',
-      'cancel deposit',
-      'refund deposit cancel appointment client',
-      'return deposit',
-      'return deposit payment',
-    ],
     relatedIds: ['recordDeposit', 'voidPayment'],
     en: {
       title: 'Refund a deposit',

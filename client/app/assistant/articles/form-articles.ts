@@ -4,7 +4,6 @@ export const formArticles: Article[] = [
   {
     id: 'signForm',
     route: 'Clients',
-    patterns: ['form', 'sign form', 'send form', 'sign form client'],
     relatedIds: ['editFormQuestions', 'requireForm'],
     en: {
       title: 'Have a client sign the health declaration',
@@ -26,7 +25,6 @@ export const formArticles: Article[] = [
   {
     id: 'viewForm',
     route: 'Clients',
-    patterns: ['view form', 'find form', 'signed form', 'view signed form'],
     relatedIds: ['signForm', 'editFormQuestions'],
     en: {
       title: "See a client's signed health declaration",
@@ -46,7 +44,6 @@ export const formArticles: Article[] = [
   {
     id: 'editFormQuestions',
     route: 'FormQuestions',
-    patterns: ['question form', 'edit form', 'edit question', 'add question'],
     relatedIds: ['requireForm', 'signForm'],
     en: {
       title: 'Change the health questions',
@@ -68,14 +65,6 @@ export const formArticles: Article[] = [
   {
     id: 'requireForm',
     route: 'Services',
-    patterns: [
-      'form service',
-      'edit form service',
-      'sign form service',
-      'require form',
-      'require form service',
-      'require sign form service',
-    ],
     relatedIds: ['editFormQuestions', 'signForm'],
     en: {
       title: 'Require a health declaration for a service',

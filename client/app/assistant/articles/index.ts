@@ -13,7 +13,6 @@ import { registerArticles } from './register-articles';
 import { reportArticles } from './report-articles';
 import { staffArticles } from './staff-articles';
 
-/** Of two articles that match equally well, the earlier one answers. */
 export const articles: Article[] = [
   ...appointmentArticles,
   ...calendarArticles,

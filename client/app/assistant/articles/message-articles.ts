@@ -4,15 +4,6 @@ export const messageArticles: Article[] = [
   {
     id: 'setReminder',
     route: 'MessageSettings',
-    patterns: [
-      'reminder',
-      'edit reminder',
-      'reminder advance',
-      'edit reminder time',
-      'send reminder client',
-      'reminder advance appointment',
-      'reminder message',
-    ],
     relatedIds: ['editTemplate', 'retryMessage'],
     en: {
       title: 'Set when reminders go out',
@@ -34,18 +25,6 @@ export const messageArticles: Article[] = [
   {
     id: 'editTemplate',
     route: 'MessageSettings',
-    patterns: [
-      'template',
-      'edit message',
-      'edit template message',
-      'edit template reminder',
-      'edit message reminder',
-      'write message',
-      'add details message',
-      'edit arrival message',
-      'add details arrival message',
-      'write reminder',
-    ],
     relatedIds: ['setReminder', 'setBirthdayGreeting'],
     en: {
       title: 'Change the wording of a message',
@@ -67,7 +46,6 @@ export const messageArticles: Article[] = [
   {
     id: 'setBirthdayGreeting',
     route: 'MessageSettings',
-    patterns: ['birthday', 'birthday message', 'send birthday client', 'stop birthday message'],
     relatedIds: ['editTemplate', 'stopMarketing'],
     en: {
       title: 'Send birthday greetings',
@@ -87,14 +65,6 @@ export const messageArticles: Article[] = [
   {
     id: 'setQuietHours',
     route: 'MessageSettings',
-    patterns: [
-      'quiet message',
-      'quiet reminder',
-      'quiet hours',
-      'send quiet message',
-      'send quiet reminder client',
-      'edit quiet hours',
-    ],
     relatedIds: ['setReminder', 'editTemplate'],
     en: {
       title: 'Keep messages from going out at night',
@@ -114,18 +84,6 @@ export const messageArticles: Article[] = [
   {
     id: 'retryMessage',
     route: 'Messages',
-    patterns: [
-      'fail message',
-      'fail reminder',
-      'view message',
-      'message history',
-      'fail reminder client',
-      'noShow message',
-      'noShow reminder',
-      'rebook send message',
-      'rebook send reminder',
-      'arrival message',
-    ],
     relatedIds: ['setReminder', 'editClient'],
     en: {
       title: 'Check or resend a message',
@@ -147,7 +105,6 @@ export const messageArticles: Article[] = [
   {
     id: 'stopMarketing',
     route: 'Clients',
-    patterns: ['marketing', 'marketing client', 'stop message client', 'remove marketing client'],
     relatedIds: ['setBirthdayGreeting', 'editClient'],
     en: {
       title: 'Turn marketing on or off for a client',

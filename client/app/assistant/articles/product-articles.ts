@@ -4,7 +4,6 @@ export const productArticles: Article[] = [
   {
     id: 'createPunchCard',
     route: 'Products',
-    patterns: ['add punchCard', 'edit punchCard', 'add punchCard service'],
     relatedIds: ['sellPunchCard', 'usePunchCard'],
     en: {
       title: 'Create a punch card to sell',
@@ -26,7 +25,6 @@ export const productArticles: Article[] = [
   {
     id: 'sellPunchCard',
     route: 'Register',
-    patterns: ['punchCard', 'sell punchCard', 'sell punchCard client'],
     relatedIds: ['createPunchCard', 'usePunchCard'],
     en: {
       title: 'Sell a punch card',
@@ -48,17 +46,6 @@ export const productArticles: Article[] = [
   {
     id: 'usePunchCard',
     route: 'Register',
-    patterns: [
-      'use punchCard',
-      'amount punchCard',
-      'view punchCard',
-      'use amount punchCard client',
-      'payment punchCard',
-      'amount use',
-      'use use',
-      'charge punchCard',
-      'remove punchCard',
-    ],
     relatedIds: ['sellPunchCard', 'chargeClient'],
     en: {
       title: "Use a punch card and see what's left",
@@ -78,7 +65,6 @@ export const productArticles: Article[] = [
   {
     id: 'addProduct',
     route: 'Products',
-    patterns: ['product', 'add product', 'edit product price'],
     relatedIds: ['sellProduct', 'createPunchCard'],
     en: {
       title: 'Add a product',
@@ -98,7 +84,6 @@ export const productArticles: Article[] = [
   {
     id: 'sellProduct',
     route: 'Register',
-    patterns: ['sell product', 'charge product', 'payment product', 'till product'],
     relatedIds: ['addProduct', 'chargeClient'],
     en: {
       title: 'Sell a product',

@@ -4,17 +4,6 @@ export const registerArticles: Article[] = [
   {
     id: 'chargeClient',
     route: 'Register',
-    patterns: [
-      'charge',
-      'payment',
-      'charge client',
-      'payment method',
-      'payment client',
-      'add payment',
-      'charge payment',
-      'till',
-      'mark payment',
-    ],
     relatedIds: ['giveDiscount', 'sendReceipt'],
     en: {
       title: 'Charge a client',
@@ -36,16 +25,6 @@ export const registerArticles: Article[] = [
   {
     id: 'giveDiscount',
     route: 'Register',
-    patterns: [
-      'discount',
-      'discount client',
-      'discount payment',
-      'discount charge',
-      'discount till',
-      'remove money',
-      'remove money account',
-      'send money',
-    ],
     relatedIds: ['chargeClient', 'splitPayment'],
     en: {
       title: 'Give a discount',
@@ -67,13 +46,6 @@ export const registerArticles: Article[] = [
   {
     id: 'splitPayment',
     route: 'Register',
-    patterns: [
-      'split payment',
-      'split method',
-      'split payment method',
-      'split charge',
-      'several payment method',
-    ],
     relatedIds: ['chargeClient', 'giveDiscount'],
     en: {
       title: 'Split a payment',
@@ -95,7 +67,6 @@ export const registerArticles: Article[] = [
   {
     id: 'sendReceipt',
     route: 'Register',
-    patterns: ['receipt', 'send receipt', 'send receipt client', 'rebook send receipt'],
     relatedIds: ['voidPayment', 'setTaxDetails'],
     en: {
       title: 'Send a receipt',
@@ -115,22 +86,6 @@ export const registerArticles: Article[] = [
   {
     id: 'voidPayment',
     route: 'Register',
-    patterns: [
-      'refund',
-      'refund payment',
-      'refund client',
-      'refund report client',
-      'cancel receipt',
-      'cancel payment',
-      'cancel charge',
-      'remove receipt',
-      'remove payment',
-      'mistake charge',
-      'mistake receipt',
-      'mistake payment',
-      'refund receipt',
-      'return payment',
-    ],
     relatedIds: ['refundDeposit', 'sendReceipt'],
     en: {
       title: 'Void a payment or refund it',
@@ -152,19 +107,6 @@ export const registerArticles: Article[] = [
   {
     id: 'viewPayments',
     route: 'Register',
-    patterns: [
-      'payment history',
-      'view payment',
-      'find payment',
-      'payment today',
-      'till today',
-      'amount till',
-      'method today',
-      'amount method today',
-      'till day',
-      'view day payment',
-      'amount payment today',
-    ],
     relatedIds: ['viewReports', 'sendReceipt'],
     en: {
       title: "See the day's payments",
@@ -184,13 +126,6 @@ export const registerArticles: Article[] = [
   {
     id: 'setTaxDetails',
     route: 'PaymentSettings',
-    patterns: [
-      'tax',
-      'tax receipt',
-      'edit tax',
-      'edit receipt details',
-      'edit tax details business',
-    ],
     relatedIds: ['sendReceipt', 'setPaymentDetails'],
     en: {
       title: 'Set your tax details',

@@ -4,17 +4,6 @@ export const reportArticles: Article[] = [
   {
     id: 'viewReports',
     route: 'Reports',
-    patterns: [
-      'report',
-      'view report',
-      'report staff',
-      'amount report',
-      'amount client',
-      'view report staff',
-      'amount noShow',
-      'amount add staff',
-      'amount add client',
-    ],
     relatedIds: ['exportPayments', 'viewPayments'],
     en: {
       title: 'See revenue and reports',
@@ -36,15 +25,6 @@ export const reportArticles: Article[] = [
   {
     id: 'exportPayments',
     route: 'Reports',
-    patterns: [
-      'accountant',
-      'export payment',
-      'export report',
-      'export receipt',
-      'accountant export',
-      'send accountant receipt',
-      'accountant report',
-    ],
     relatedIds: ['viewReports', 'exportData'],
     en: {
       title: 'Export payments for your accountant',

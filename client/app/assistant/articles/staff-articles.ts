@@ -4,7 +4,6 @@ export const staffArticles: Article[] = [
   {
     id: 'addStaff',
     route: 'Staff',
-    patterns: ['add staff', 'invite staff', 'invite app'],
     relatedIds: ['editRole', 'setStaffHours'],
     en: {
       title: 'Add a staff member',
@@ -26,16 +25,6 @@ export const staffArticles: Article[] = [
   {
     id: 'editRole',
     route: 'Staff',
-    patterns: [
-      'permission',
-      'permission staff',
-      'limit staff',
-      'permission staff report',
-      'permission staff till',
-      'limit staff view report',
-      'stop staff view report',
-      'remove staff report',
-    ],
     relatedIds: ['addStaff', 'removeStaff'],
     en: {
       title: 'Change what a role can do',
@@ -57,13 +46,6 @@ export const staffArticles: Article[] = [
   {
     id: 'setStaffHours',
     route: 'Staff',
-    patterns: [
-      'staff hours',
-      'edit staff hours',
-      'staff break',
-      'edit staff day',
-      'specific staff hours',
-    ],
     relatedIds: ['setOpeningHours', 'addTimeOff'],
     en: {
       title: 'Set working hours for a staff member',
@@ -85,18 +67,6 @@ export const staffArticles: Article[] = [
   {
     id: 'setStaffServices',
     route: 'Services',
-    patterns: [
-      'staff service',
-      'staff price',
-      'edit staff service',
-      'edit staff price',
-      'specific staff price service',
-      'perform service',
-      'staff perform service',
-      'staff charge service',
-      'perform service price',
-      'staff price service',
-    ],
     relatedIds: ['addService', 'addStaff'],
     en: {
       title: 'Choose who performs a service, and at what price',
@@ -118,15 +88,6 @@ export const staffArticles: Article[] = [
   {
     id: 'removeStaff',
     route: 'Staff',
-    patterns: [
-      'remove staff',
-      'leave staff',
-      'stop staff',
-      'remove leave staff permission',
-      'leave staff permission',
-      'leave',
-      'leave client',
-    ],
     relatedIds: ['addStaff', 'moveAppointment'],
     en: {
       title: 'Remove someone who left',

@@ -1,42 +1,39 @@
+import type { Language } from '@kavua/common/language';
+
 import { articles } from '../articles';
 import type { Article } from '../articles/article';
-import { featureSynonyms } from './feature-synonyms';
-import { parseQuestion, type ParsedQuestion } from './vocabulary';
+import { getSearchIndex, type SearchIndex } from './search-index';
+import { findCorrection } from './spelling';
+import { listBaseForms, splitWords } from './words';
 
-const featureWeight = 2.5;
-/** Nearly every question mentions one of these, so they only break ties. */
-const weakConcepts = ['client', 'appointment', 'view'];
-const weakWeight = 0.6;
+const minScore = 0.14;
+/** Off-topic examples have little in common, so their class scores lower than an article's does. */
+const offTopicScoreFactor = 2;
 
-function getWeight(concept: string): number {
-  if (concept in featureSynonyms) return featureWeight;
-  return weakConcepts.includes(concept) ? weakWeight : 1;
+/** Returns the language that `question` is written in, which can differ from the app's. */
+export function detectLanguage(question: string): Language {
+  const words = splitWords(question);
+  const hebrewWordCount = words.filter((word) => /[א-ת]/.test(word)).length;
+  return hebrewWordCount >= words.length / 2 ? 'he' : 'en';
 }
 
-/** Returns 0 unless each concept of `pattern` is in a different term of the question. */
-function scorePattern(pattern: string, terms: string[][]): number {
-  const unusedTerms = [...terms];
-  let score = 0;
-  for (const concept of pattern.split(' ')) {
-    const index = unusedTerms.findIndex((concepts) => concepts.includes(concept));
-    if (index < 0) return 0;
-    unusedTerms.splice(index, 1);
-    score += getWeight(concept);
-  }
-  return score;
+function isKnownWord(word: string, index: SearchIndex): boolean {
+  return listBaseForms(word).some((form) => index.knownWords.has(form));
 }
 
-/** A question is about something else unless it has more recognized terms than unknown words. */
-function isOnTopic({ terms, unknownWordCount }: ParsedQuestion): boolean {
-  return terms.filter((concepts) => !concepts.includes('view')).length > unknownWordCount;
+function correctWord(word: string, index: SearchIndex): string {
+  return isKnownWord(word, index) ? word : (findCorrection(word, index.spellingIndex) ?? word);
 }
 
 /** Returns the article that answers `question`, in either language, or undefined if none does. */
 export function findArticle(question: string): Article | undefined {
-  const parsed = parseQuestion(question);
-  const scores = articles.map(({ patterns }) =>
-    Math.max(...patterns.map((pattern) => scorePattern(pattern, parsed.terms))),
-  );
+  const index = getSearchIndex(detectLanguage(question));
+  const words = splitWords(question).map((word) => correctWord(word, index));
+  const [offTopicScore, ...scores] = index.classifier.scoreClasses(index.extractFeatures(words));
   const bestScore = Math.max(...scores);
-  return bestScore > 0 && isOnTopic(parsed) ? articles[scores.indexOf(bestScore)] : undefined;
+  if (bestScore <= offTopicScore * offTopicScoreFactor) return undefined;
+
+  // Unknown words suggest another subject, so a question that has many needs a closer match.
+  const knownRatio = words.filter((word) => isKnownWord(word, index)).length / words.length;
+  return bestScore * knownRatio > minScore ? articles[scores.indexOf(bestScore)] : undefined;
 }

@@ -2,15 +2,24 @@ const minBaseFormLength = 3;
 const prefixPattern = /^[והבלמשכ]{1,3}(?=..)/;
 const suffixes = 's es ed ing ies ied ה ת ו ימ ות ית תי נו'.split(' ');
 const baseEndings = ['', 'e', 'y', 'ה', 'ת'];
-const regularLetters: Record<string, string> = { ך: 'כ', ם: 'מ', ן: 'נ', ף: 'פ', ץ: 'צ' };
+/** Hebrew final letters, and spellings that writers often interchange. */
+const normalSpellings: Record<string, string> = {
+  ך: 'כ',
+  ם: 'מ',
+  ן: 'נ',
+  ף: 'פ',
+  ץ: 'צ',
+  ט: 'ת',
+  יי: 'י',
+};
 
-/** Returns the lowercase words of `text`, without apostrophes, vowel points or Hebrew final letters. */
+/** Returns the words of `text` in lowercase and normal spelling, without apostrophes or vowel points. */
 export function splitWords(text: string): string[] {
   const normalizedText = text
     .toLowerCase()
     .replace('%', ' percent ')
     .replace(/['’"׳״\u05B0-\u05BC\u05C1\u05C2]/g, '')
-    .replace(/[ךםןףץ]/g, (letter) => regularLetters[letter]);
+    .replace(/[ךםןףץט]|יי/g, (spelling) => normalSpellings[spelling]);
   return normalizedText.match(/[a-z]+|[א-ת]+/g) ?? [];
 }
 
