@@ -24,12 +24,12 @@ export function CardFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, colorScheme }) => ({
   backdrop: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.border,
+    backgroundColor: colorScheme === 'dark' ? colors.surface : colors.border,
   },
   card: {
     flex: 1,

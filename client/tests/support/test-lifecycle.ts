@@ -16,7 +16,7 @@ const timers: NodeJS.Timeout[] = [];
 const startTimer = setTimeout;
 Object.assign(globalThis, {
   setTimeout: (...args: Parameters<typeof startTimer>) => {
-    const timer = startTimer(...args);
+    const timer = startTimer(...args).unref();
     timers.push(timer);
     return timer;
   },
