@@ -45,7 +45,7 @@ export const actionSynonyms = {
   },
   cancel: {
     en: 'cancel cancellation cancelled cancelling call_off cant_make cant_come not_coming backed_out wont_come isnt_coming',
-    he: 'בטל מבטל ביטול ביטל יבטל התבטל מתבטל לא_תגיע לא_יגיע בוטל בטלתי אבטל תבטל לא_יבוא לא_תבוא',
+    he: 'בטל מבטל ביטול ביטל יבטל התבטל מתבטל לא_תגיע לא_יגיע בוטל בטלתי אבטל תבטל לא_יבוא לא_תבוא בתל',
   },
   view: {
     en: 'see view show look check display read list review browse',
@@ -74,7 +74,7 @@ export const actionSynonyms = {
   },
   mark: { en: 'mark status flag tick', he: 'סמן מסמן סימון סטטוס סימנתי' },
   limit: {
-    en: 'limit restrict prevent only restriction forbid',
+    en: 'limit restrict prevent only restriction forbid shouldnt',
     he: 'הגביל מגביל הגבלה מנוע מונע רק בלבד אסור',
   },
   leave: {
@@ -82,7 +82,7 @@ export const actionSynonyms = {
     he: 'עזב עוזב התפטר פיטר פיטרתי השבית משבית פיטור עזיבה פטר מפטר לשעבר השבתה עזוב',
   },
   fail: {
-    en: 'fail failed undelivered not_delivered didnt_get didnt_receive never_got not_receiving not_getting not_sent didnt_arrive didnt_go wasnt_sent wasnt_delivered delivered delivery bounce not_arrive didnt_send never_received never_arrived not_going arent_getting isnt_getting not_sending isnt_sending arent_sent stuck',
+    en: 'fail failed undelivered not_delivered didnt_get didnt_receive never_got not_receiving not_getting not_sent didnt_arrive didnt_go wasnt_sent wasnt_delivered delivered delivery bounce not_arrive didnt_send never_received never_arrived not_going arent_getting isnt_getting not_sending isnt_sending arent_sent stuck got_no',
     he: 'נכשל לא_קיבל לא_מקבל לא_נשלח לא_נמסר לא_יצא תקוע לא_עובר כשל כישלון שגיאה לא_יוצא',
   },
   mistake: {

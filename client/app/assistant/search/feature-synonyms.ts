@@ -16,7 +16,7 @@ export const featureSynonyms = {
   },
   noShow: {
     en: 'noshow no_show didnt_show didnt_come didnt_turn never_showed never_came doesnt_show not_show didnt_arrive stood missed ghosted flake flaked bailed never_turned skipped not_showing hasnt_shown dont_show',
-    he: 'לא_הגיע לא_מגיע אי_הגעה הבריז מבריז הברזה לא_בא לא_באה לא_הופיע ברז הבריזו נו_שואו פספס לא_התייצב',
+    he: 'לא_הגיע לא_מגיע אי_הגעה הבריז מבריז הברזה לא_בא לא_באה לא_הופיע ברז הבריזו נו_שואו פספס לא_התייצב אי_הופעה',
   },
   arrival: {
     en: 'arrive arrival check_in checked_in confirm confirmation approve showed_up rsvp attendance is_here shes_here hes_here turned_up',
@@ -33,7 +33,7 @@ export const featureSynonyms = {
   break: { en: 'break lunch', he: 'הפסקה צהריים' },
   offline: {
     en: 'offline no_internet without_internet wifi connection signal internet_down wi_fi network disconnected coverage outage no_reception',
-    he: 'אופליין בלי_אינטרנט אין_אינטרנט ללא_אינטרנט קליטה חיבור רשת וויפיי ויפי ווייפיי גלישה לא_מקוון',
+    he: 'אופליין בלי_אינטרנט אין_אינטרנט ללא_אינטרנט קליטה חיבור רשת וויפיי ויפי ווייפיי גלישה לא_מקוון וויי_פיי',
   },
   note: {
     en: 'note formula comment memo jot remark preference shade',
@@ -92,7 +92,7 @@ export const featureSynonyms = {
   },
   till: { en: 'till drawer cash_register the_register', he: 'קופה' },
   discount: {
-    en: 'discount percent coupon cheaper voucher less',
+    en: 'discount percent coupon cheaper voucher less reduce',
     he: 'הנחה אחוז פחות קופון הפחית מבצע',
   },
   split: {
@@ -121,8 +121,8 @@ export const featureSynonyms = {
     he: 'מוצר שמפו קרם מרכך סרום ווקס מסכה תכשיר מלאי סחורה פריט שמן ספריי בקבוק',
   },
   report: {
-    en: 'report revenue income earn earning profit statistic stats analytics turnover made we_make chart graph performance',
-    he: 'דוח הכנסה הכנסות הכנסתי הכנסנו הרווח הרווחתי רווח מחזור סטטיסטיקה עשינו רווחים פדיון גרף מרוויח הרוויח רווחי',
+    en: 'report revenue income earn earning profit statistic stats analytics turnover made we_make chart graph performance breakdown',
+    he: 'דוח הכנסה הכנסות הכנסתי הכנסנו הרווח הרווחתי רווח מחזור סטטיסטיקה עשינו רווחים פדיון גרף מרוויח הרוויח רווחי פילוח',
   },
   accountant: {
     en: 'accountant bookkeeper bookkeeping accounting cpa tax_advisor',

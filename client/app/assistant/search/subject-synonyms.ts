@@ -9,7 +9,7 @@ export const subjectSynonyms = {
   },
   appointment: {
     en: 'appointment appt booking visit slot reservation session apt meeting',
-    he: 'תור פגישה ביקור מפגש',
+    he: 'תור פגישה ביקור מפגש טור',
   },
   client: {
     en: 'client customer guest woman lady someone people person kid child man guy somebody',
@@ -40,8 +40,8 @@ export const subjectSynonyms = {
     he: 'שעות פתיחה סגירה סוגר סגור פעילות משמרת ימי_עבודה בימי פתוח',
   },
   details: {
-    en: 'detail info information phone number name profile',
-    he: 'פרטים פרטי טלפון מספר שם נייד',
+    en: 'detail info information phone number name profile mobile surname cell',
+    he: 'פרטים פרטי טלפון מספר שם נייד שם_משפחה',
   },
   price: {
     en: 'price pricing cost pricelist expensive fee',

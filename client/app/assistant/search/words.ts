@@ -2,14 +2,13 @@ const minBaseFormLength = 3;
 const prefixPattern = /^[והבלמשכ]{1,3}(?=..)/;
 const suffixes = 's es ed ing ies ied ה ת ו ימ ות ית תי נו'.split(' ');
 const baseEndings = ['', 'e', 'y', 'ה', 'ת'];
-/** Hebrew final letters, and spellings that writers often interchange. */
+/** Hebrew final letters, and the doubled yod, which writers often omit. */
 const normalSpellings: Record<string, string> = {
   ך: 'כ',
   ם: 'מ',
   ן: 'נ',
   ף: 'פ',
   ץ: 'צ',
-  ט: 'ת',
   יי: 'י',
 };
 
@@ -19,7 +18,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace('%', ' percent ')
     .replace(/['’"׳״\u05B0-\u05BC\u05C1\u05C2]/g, '')
-    .replace(/[ךםןףץט]|יי/g, (spelling) => normalSpellings[spelling]);
+    .replace(/[ךםןףץ]|יי/g, (spelling) => normalSpellings[spelling]);
   return normalizedText.match(/[a-z]+|[א-ת]+/g) ?? [];
 }
 
