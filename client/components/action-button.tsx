@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
 import { sizes } from '@/theme';
 
 import { IconCircle } from './icon';
 import type { IconButtonProps } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsUnavailable } from './use-is-unavailable';
 
 /** A round button above its label. Several in a `Row` share its width. */
 export function ActionButton({
@@ -18,8 +18,7 @@ export function ActionButton({
   isDisabled,
   requiresConnection,
 }: IconButtonProps): ReactNode {
-  const isOffline = useIsOffline();
-  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+  const isUnavailable = useIsUnavailable({ isDisabled, requiresConnection });
 
   return (
     <Touchable

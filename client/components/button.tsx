@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
 import { createStyles, radii, sizes, spacing, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsUnavailable, type AvailabilityProps } from './use-is-unavailable';
 
 const smallHeight = 36;
 
@@ -19,16 +19,13 @@ const labelColors = {
   dangerLink: 'danger',
 } satisfies Record<string, ColorName>;
 
-export interface ButtonProps {
+export interface ButtonProps extends AvailabilityProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof labelColors;
   icon?: IconName;
   isSmall?: boolean;
   isLoading?: boolean;
-  isDisabled?: boolean;
-  /** Disables the button while offline. Set it on every button that writes. */
-  requiresConnection?: boolean;
   /** Shares the width of a `Row`. */
   isFlexible?: boolean;
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
@@ -51,8 +48,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isOffline = useIsOffline();
-  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+  const isUnavailable = useIsUnavailable({ isDisabled, requiresConnection });
   const color = labelColors[variant];
 
   return (

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
 import { sizes, type ToneName } from '@/theme';
 
 import { Icon, IconCircle, type IconName } from './icon';
 import { Touchable } from './touchable';
+import { useIsUnavailable, type AvailabilityProps } from './use-is-unavailable';
 
-export interface IconButtonProps {
+export interface IconButtonProps extends AvailabilityProps {
   icon: IconName;
   label: string;
   onPress: () => void;
   tone?: ToneName | 'primary';
-  isDisabled?: boolean;
-  /** Disables the button while offline. */
-  requiresConnection?: boolean;
 }
 
 /** A round button. `label` is its accessible name, and `isPlain` omits the circle. */
@@ -27,8 +24,7 @@ export function IconButton({
   isDisabled,
   requiresConnection,
 }: IconButtonProps & { isPlain?: boolean }): ReactNode {
-  const isOffline = useIsOffline();
-  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+  const isUnavailable = useIsUnavailable({ isDisabled, requiresConnection });
 
   return (
     <Touchable

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { ListRow, Text } from '@/components';
-import { useAppNavigation, useFormatters, useStaff } from '@/hooks';
+import { useAppNavigation, useFormatters } from '@/hooks';
 import type { Appointment } from '@/services/api/generated/api';
 
 import { AppointmentStatusBadge } from './appointment-status-badge';
+import { useStaffNames } from './use-staff-names';
 
 interface AppointmentRowProps {
   appointment: Appointment;
@@ -20,14 +22,13 @@ export function formatServiceNames({ items }: Appointment): string {
 export function AppointmentRow({ appointment, showDate }: AppointmentRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { formatDate, formatTime } = useFormatters();
-  const { staffById } = useStaff();
+  const staffNames = useStaffNames(appointment);
   const { id, clientName, date, items, status } = appointment;
-  const staffNames = new Set(items.flatMap((item) => staffById.get(item.staffId)?.name ?? []));
 
   return (
     <ListRow
       title={clientName}
-      subtitle={[formatServiceNames(appointment), ...staffNames].join(' · ')}
+      subtitle={joinDetails(formatServiceNames(appointment), ...staffNames)}
       leading={
         <View style={showDate ? styles.dateColumn : undefined}>
           {showDate && <Text preset="caption">{formatDate(date, 'monthDay')}</Text>}

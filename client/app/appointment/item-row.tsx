@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { ListRow } from '@/components';
 import { useStaff } from '@/hooks';
 
@@ -26,7 +27,7 @@ export function ItemRow({ item, details, ...rowProps }: ItemRowProps): ReactNode
       icon="scissors"
       tone={member?.color}
       title={member ? t('appointment.serviceWithStaff', { service, staff: member.name }) : service}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
     />
   );
 }

@@ -1,15 +1,17 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Card, Column, EmptyState, Icon, Screen, Text } from '@/components';
 import { useLanguage } from '@/hooks';
+import type { ScreenProps } from '@/navigation/param-lists';
 
 import { ArticleCard } from './article-card';
 import type { Article } from './articles/article';
 import { useStyles } from './assistant-screen-styles';
 import { QuestionComposer } from './question-composer';
 import { findArticle } from './search/find-article';
+import { getSearchIndex } from './search/search-index';
 import { TopicChips } from './topic-chips';
 
 const suggestedIds = [
@@ -27,12 +29,18 @@ interface Exchange {
   article: Article | undefined;
 }
 
-export function AssistantScreen(): ReactNode {
+export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
+
+  // Building the index blocks the JavaScript thread, so it runs before the user starts to type.
+  useEffect(
+    () => navigation.addListener('transitionEnd', () => getSearchIndex(language)),
+    [navigation, language],
+  );
 
   function askQuestion(question: string, isSpoken: boolean, article = findArticle(question)): void {
     setExchanges((previous) => [...previous, { question, isSpoken, article }]);

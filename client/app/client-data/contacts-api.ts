@@ -8,6 +8,9 @@ interface DeviceContacts {
   contacts: DeviceContact[];
 }
 
+// Hermes on Android builds a new collator for each `localeCompare` call.
+const nameCollator = new Intl.Collator();
+
 export const { useListDeviceContactsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     listDeviceContacts: build.query<DeviceContacts, void>({
@@ -16,7 +19,7 @@ export const { useListDeviceContactsQuery } = api.injectEndpoints({
         const hasPermission = await addressBook.requestPermission();
         const contacts = (hasPermission ? await addressBook.listContacts() : [])
           .filter(({ name, phones }) => name && phones.length > 0)
-          .sort((first, second) => first.name.localeCompare(second.name));
+          .sort((first, second) => nameCollator.compare(first.name, second.name));
         return { data: { hasPermission, contacts } };
       },
       keepUnusedDataFor: 0,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Avatar, ListCard, ListRow, Row, SectionHeader, StatCard } from '@/components';
 import { useFormatters } from '@/hooks';
 import type { ImportAnalysis, ImportedClient } from '@/services/api/generated/api';
@@ -16,9 +17,7 @@ export function ImportPreview({ analysis }: { analysis: ImportAnalysis }): React
   const invalidRows = skippedRows.filter((row) => !isExistingClient(row));
 
   function describeClient({ phone, birthday }: ImportedClient): string {
-    return [phone && formatPhone(phone), birthday && formatDate(birthday, 'monthDay')]
-      .filter(Boolean)
-      .join(' · ');
+    return joinDetails(phone && formatPhone(phone), birthday && formatDate(birthday, 'monthDay'));
   }
 
   return (

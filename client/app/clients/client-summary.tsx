@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Avatar, Badge, Column, Row, StatCard, Text, Touchable } from '@/components';
 import { useFormatters, useHasPermission, useLanguage } from '@/hooks';
 import type { Client, ClientFile, HealthAlert } from '@/services/api/generated/api';
@@ -45,7 +46,7 @@ export function ClientIdentity({
             {client.name}
           </Text>
           <Text preset="caption" selectable>
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(...details)}
           </Text>
         </Column>
         {alerts.length > 0 && (

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { countDaysBetween } from '@kavua/common/local-date';
 import { Column, EmptyState, ListCard, ListRow, QueryView, Text } from '@/components';
 import { LoadMoreButton } from '@/components/load-more-button';
-import { useAppNavigation, useFormatters, useStaff, useToday } from '@/hooks';
+import { useAppNavigation, useFormatters, useToday } from '@/hooks';
 import type { HistoryEntry, HistorySale } from '@/services/api/generated/api';
 
 import { formatServiceNames } from '../appointment/appointment-row';
 import { AppointmentStatusBadge } from '../appointment/appointment-status-badge';
+import { useStaffNames } from '@/app/appointment/use-staff-names';
 import { ActivePunchCards } from '../register/client-punch-cards';
 import { useListHistoryPagesInfiniteQuery } from './client-file-api';
 
@@ -61,7 +63,7 @@ function HistoryRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate, formatMoney, formatTime } = useFormatters();
-  const { staffById } = useStaff();
+  const staffNames = useStaffNames(appointment);
   const { id, date, items, status } = appointment;
   const needsYear = Math.abs(countDaysBetween(useToday(), date)) > maxDaysWithoutYear;
 
@@ -70,21 +72,18 @@ function HistoryRow({
       .filter((method) => method !== 'deposit_credit')
       .map((method) => t(`register.methods.${method}`));
     return [
-      ...(punchCardVisit
-        ? [t('clients.history.punchCardVisit', { visit: String(punchCardVisit) })]
-        : []),
+      ...(punchCardVisit ? [t('register.punchCardVisit', { visit: punchCardVisit })] : []),
       ...(totalAgorot > 0 || !punchCardVisit ? [formatMoney(totalAgorot), ...methodNames] : []),
     ];
   }
 
-  const staffNames = new Set(items.flatMap((item) => staffById.get(item.staffId)?.name ?? []));
   const details = sale ? describeSale(sale) : [formatTime(items[0].startMinute), ...staffNames];
   if (photoCount > 0) details.push(t('clients.history.photoCount', { count: photoCount }));
 
   return (
     <ListRow
       title={formatServiceNames(appointment)}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(...details)}
       leading={
         <Column gap={0} align="center" style={styles.date}>
           <Text preset="caption" style={styles.month}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Avatar, Card, Column, IconButton, Row, Text } from '@/components';
 import { useDisclosure, useFormatters, useHasPermission, useMembership, useStaff } from '@/hooks';
 import type { TreatmentNote } from '@/services/api/generated/api';
@@ -39,7 +40,7 @@ export function NoteCard({ clientId, note }: { clientId: string; note: Treatment
         <Avatar name={note.authorName} tone={author?.color} size={32} />
         <Column isFlexible gap={0}>
           <Text preset="label">{note.authorName}</Text>
-          <Text preset="caption">{details.join(' · ')}</Text>
+          <Text preset="caption">{joinDetails(...details)}</Text>
         </Column>
         {(isAuthor || canDeleteAny) && <IconButton {...action} isPlain requiresConnection />}
       </Row>

@@ -9,6 +9,4 @@ export const useStyles = createStyles(({ colors }) => ({
     borderBottomEndRadius: 2,
     backgroundColor: colors.primaryTint,
   },
-  en: { writingDirection: 'ltr' },
-  he: { writingDirection: 'rtl' },
 }));

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/app/register/payment-text';
+import { joinDetails } from '@kavua/common/join-details';
 import { useServices } from '@/hooks';
 import type { PunchCardPackage } from '@/services/api/generated/api';
 

@@ -70,23 +70,16 @@ export function DepositRow({ appointment }: BillingProps): ReactNode {
   );
 }
 
-/** Reports whether `ChargeButton` renders anything. */
-export function useHasChargeButton({ status, allowedStatuses }: Appointment): boolean {
-  return (
-    useHasPermission('register') &&
-    (status === 'requested' || allowedStatuses.includes('completed'))
-  );
-}
-
 /** Charges the appointment or, while it is a hold, settles its deposit. */
 export function ChargeButton({ appointment }: BillingProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const billing = useBilling(appointment);
   const sheet = useDisclosure();
-  if (!useHasChargeButton(appointment)) return null;
-
+  const canUseRegister = useHasPermission('register');
   const isHeld = appointment.status === 'requested';
+  const isChargeable = appointment.allowedStatuses.includes('completed');
+  if (!canUseRegister || !(isHeld || isChargeable)) return null;
 
   function getLabel(): string {
     if (isHeld) return t('register.deposit.review');

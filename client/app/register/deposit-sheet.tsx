@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Banner, Button, MoneyField, QueryView, Row, Sheet, Text } from '@/components';
 import { useFormatters, useGuardedClose } from '@/hooks';
 import {
@@ -11,7 +12,6 @@ import {
 
 import { depositTones, getDepositState } from './deposit-state';
 import { MethodFields, type MethodChoice } from './method-fields';
-import { joinDetails } from './payment-text';
 import { useDepositAction, type DepositCommand } from './use-deposit-action';
 
 interface DepositSheetProps {

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '@kavua/common/format-money';
+import { joinDetails } from '@kavua/common/join-details';
 import { isolateLeftToRight } from '@kavua/common/language';
 import { ListRow, type IconName } from '@/components';
 import { useStaff } from '@/hooks';
 import type { PaymentLine } from '@/services/api/generated/api';
 import type { ToneName } from '@/theme';
-
-import { joinDetails } from './payment-text';
 
 export const lineIcons: Record<PaymentLine['kind'], { icon: IconName; tone: ToneName }> = {
   service: { icon: 'scissors', tone: 'violet' },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Badge, Column, ListRow, Text } from '@/components';
 import { useFormatters } from '@/hooks';
 import type { Payment } from '@/services/api/generated/api';
 
 import { lineIcons } from './payment-line-row';
 import { methodIcons } from './payment-methods';
-import { joinDetails } from './payment-text';
 
 interface PaymentRowProps {
   payment: Payment;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Avatar, Badge, Column, ListCard, ListRow, QueryView, Screen, Text } from '@/components';
 import { useFormatters, useStaff } from '@/hooks';
 import { useAppNavigation } from '@/navigation/navigation-hooks';
@@ -10,7 +11,7 @@ import { spacing } from '@/theme';
 
 import { styles } from './payment-screen-styles';
 import { PaymentSummary } from './payment-summary';
-import { describeReceipt, joinDetails } from './payment-text';
+import { describeReceipt } from './payment-text';
 import { ReceiptActions } from './receipt-actions';
 import { VoidButton } from './void-button';
 

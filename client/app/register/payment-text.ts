@@ -1,12 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { formatMoney } from '@kavua/common/format-money';
+import { joinDetails } from '@kavua/common/join-details';
 import type { Payment, Receipt, Tender } from '@/services/api/generated/api';
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function describeReceipt(t: TFunction, { documentType, number }: Receipt): string {
   return t(`register.receipt.documents.${documentType}`, { number });

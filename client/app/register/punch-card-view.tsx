@@ -2,12 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Badge, Card, IconCircle, Row, Text } from '@/components';
 import { useFormatters } from '@/hooks';
 import type { PunchCard } from '@/services/api/generated/api';
 import { createStyles, radii, spacing } from '@/theme';
-
-import { joinDetails } from './payment-text';
 
 const circleSize = 32;
 

@@ -104,7 +104,7 @@ export const appointment = {
       action: 'Leave as is',
     },
     replacesSeries: 'These dates replace the following appointments of the current series.',
-    needsTime: 'Pick a service and time to check the dates',
+    needsTime: 'Choose a service and time to check the dates',
     checking: 'Checking the dates…',
     allFree: 'No dates are skipped',
     skips_one: "{{dates}} isn't free and will be skipped",

@@ -48,7 +48,7 @@ export const clients = {
     lastVisit: 'Last visit',
     alertCount_one: 'Health alert',
     alertCount_other: '{{count}} alerts',
-    notOwnTitle: 'A colleague’s client',
+    notOwnTitle: "A colleague's client",
     notOwnMessage: 'The file opens once they have an appointment with you.',
   },
   tabs: {
@@ -61,7 +61,6 @@ export const clients = {
   history: {
     empty: 'No appointments yet',
     bookFirst: 'Book the first one',
-    punchCardVisit: 'Punch card, visit {{visit}}',
     photoCount_one: '1 photo',
     photoCount_other: '{{count}} photos',
   },
@@ -80,7 +79,7 @@ export const clients = {
     emptyHint: 'Keep formulas and preferences here for the next visit.',
     delete: 'Delete note',
     deleteTitle: 'Delete this note?',
-    deleteMessage: 'It can’t be restored.',
+    deleteMessage: "It can't be restored.",
     deleted: 'Note deleted',
   },
   merge: {
@@ -100,7 +99,7 @@ export const clients = {
   purge: {
     action: 'Erase personal data',
     description: 'When the client asks to have their data deleted',
-    title: 'Erase {{name}}’s data?',
+    title: "Erase {{name}}'s data?",
     message:
       'Their photos, signed forms, notes, messages, phone and birthday are erased for good. Payments and receipts are kept, with their name.',
     confirm: 'Erase',

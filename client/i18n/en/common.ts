@@ -64,7 +64,6 @@ export const common = {
     required: 'Fill this in',
     invalid: "This doesn't look right",
     email: 'Enter a valid email address',
-    phone: 'Enter a valid phone number',
     tooShort: 'Use at least {{limit}} characters',
     tooLong: 'Use at most {{limit}} characters',
     tooSmall: 'This is too low',

@@ -16,7 +16,7 @@ export const forms = {
   },
   list: {
     empty: 'No signed forms yet',
-    emptyHint: 'Hand over this device, or send a link to the client’s phone.',
+    emptyHint: "Hand over this device, or send a link to the client's phone.",
     current: 'Current',
     allNo: 'Answered “No” to every question',
     renew: 'Something changed?',
@@ -61,7 +61,7 @@ export const forms = {
       he: 'Alert in Hebrew',
     },
     requiredFor: 'Required for',
-    noServices: 'No service yet. Turn it on in a service’s details.',
+    noServices: "No service yet. Turn it on in a service's details.",
     saveTitle: 'Save the new questions?',
     saveMessage: 'Every client will be asked to sign again. Signed forms keep their wording.',
   },

@@ -30,8 +30,8 @@ export const photos = {
     message: 'It is kept on this device and uploads by itself.',
     retry: 'Try again now',
     move: 'Move to another client',
-    rejected_one: 'A photo couldn’t be uploaded.',
-    rejected_other: '{{count}} photos couldn’t be uploaded.',
+    rejected_one: "A photo couldn't be uploaded.",
+    rejected_other: "{{count}} photos couldn't be uploaded.",
     review: 'Review',
   },
   compare: {
@@ -45,7 +45,7 @@ export const photos = {
     before: 'Delete the before photo',
     after: 'Delete the after photo',
     title: 'Delete this photo?',
-    message: 'It can’t be restored.',
+    message: "It can't be restored.",
     done: 'Photo deleted',
   },
 } as const;

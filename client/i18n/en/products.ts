@@ -3,7 +3,7 @@ export const products = {
   name: 'Name',
   price: 'Price',
   deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'It can no longer be sold. Past sales and clients’ cards stay as they are.',
+  deleteMessage: "It can no longer be sold. Past sales and clients' cards stay as they are.",
   deleted: 'Deleted',
   product: {
     tab: 'Products',

@@ -106,7 +106,7 @@ export const register = {
     voidAppointment: 'The appointment can be charged again.',
     voidRedemption: 'The visit goes back on the punch card.',
     voidCard: 'The punch card it sold is closed.',
-    voidFinal: 'This can’t be undone.',
+    voidFinal: "This can't be undone.",
     voidDone: 'Payment voided',
   },
   receipt: {
@@ -141,14 +141,14 @@ export const register = {
       forfeited: 'Deposit kept',
     },
     hints: {
-      none: 'It’s optional when you book for a client.',
-      requested: 'The time is released if it isn’t paid.',
+      none: "It's optional when you book for a client.",
+      requested: "The time is released if it isn't paid.",
       claim: 'Check that the money arrived.',
       lapsed: 'If the money came late, you can restore the booking.',
       lapsed_claim: 'If the money arrived, restore the booking or send it back.',
-      paid: 'It’s credited when you charge.',
+      paid: "It's credited when you charge.",
       refund_due: 'Send the money back, then mark it here.',
-      refunded: 'There’s nothing left to do.',
+      refunded: "There's nothing left to do.",
       forfeited: 'You can still choose to send it back.',
     },
     actions: {
@@ -174,7 +174,7 @@ export const register = {
           'The client gets a message and 30 minutes to pay. After that the appointment is cancelled.',
       },
       reject_claim: {
-        title: 'The money didn’t arrive?',
+        title: "The money didn't arrive?",
         message:
           'If the time is still held, the client is asked again and gets 30 more minutes to pay.',
       },
@@ -219,10 +219,10 @@ export const register = {
     vat: 'VAT rate',
     firstNumber: 'First receipt number',
     firstNumberHint:
-      'Continue from your previous receipt book. It’s fixed after the first receipt.',
+      "Continue from your previous receipt book. It's fixed after the first receipt.",
     nextNumber: 'The next receipt is number {{number}}.',
     disclaimer:
-      'Kavua isn’t registered with the Israel Tax Authority, and its PDFs have no certified signature. Ask your accountant.',
+      "Kavua isn't registered with the Israel Tax Authority, and its PDFs have no certified signature. Ask your accountant.",
     deposits: 'Where clients send deposits',
     depositsHint: 'The booking page shows whatever you fill in.',
     bitPhone: 'Bit phone',

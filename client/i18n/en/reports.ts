@@ -40,5 +40,5 @@ export const reports = {
   returningShare: 'Share of returning clients',
   emptyTitle: 'Nothing to report for this period',
   emptyMessage: 'Revenue, appointments and clients show up here as you book and charge.',
-  openCalendar: 'Open the calendar',
+  openCalendar: 'Open calendar',
 } as const;

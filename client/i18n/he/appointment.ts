@@ -20,7 +20,7 @@ export const appointment: Translation<typeof en> = {
   },
   outsideHours: {
     title: 'מחוץ לשעות העבודה',
-    message: 'התור ({{time}}) נופל על שעות סגורות, הפסקה או חופשה.',
+    message: 'התור ({{time}}) נופל על הפסקה, על חופשה או על זמן שבו העסק סגור.',
     confirm: 'לקבוע בכל זאת',
     decline: 'חזרה',
   },
@@ -50,7 +50,7 @@ export const appointment: Translation<typeof en> = {
     newTitle: 'תור חדש',
     editTitle: 'עריכת תור',
     book: 'קביעת תור',
-    chooseClient: 'בחירת לקוח/ה',
+    chooseClient: 'בחירת לקוח',
     chooseClientHint: 'חיפוש או הוספה',
     clientRequired: 'צריך לבחור למי התור',
     noPhone: 'אין טלפון, לא יישלחו תזכורות',
@@ -65,7 +65,7 @@ export const appointment: Translation<typeof en> = {
     staffMember: 'אצל',
     noStaffForService: 'אין ביומן מי שעושה {{service}}',
     outdated: 'התור הזה השתנה הרגע.',
-    outdatedHint: 'המועד ביומן: {{time}}. השינויים שלך עדיין כאן, אפשר לבדוק ולשמור שוב.',
+    outdatedHint: 'המועד ביומן: {{time}}. השינויים שלכם עדיין כאן, אפשר לבדוק ולשמור שוב.',
     notEditable: 'אי אפשר לשנות את התור הזה. הסטטוס שלו: {{status}}.',
   },
   time: {
@@ -83,7 +83,7 @@ export const appointment: Translation<typeof en> = {
     showFewer: 'פחות שעות',
     conflict: 'השעה נתפסה הרגע.',
     conflictHint: 'השעות האלה עדיין פנויות.',
-    notFree: '{{time}} לא בין השעות הפנויות לטיפול הזה.',
+    notFree: 'השעה {{time}} לא פנויה לטיפול הזה.',
   },
   recurrence: {
     title: 'תור קבוע',
@@ -95,7 +95,7 @@ export const appointment: Translation<typeof en> = {
     intervalLabel: 'שבועות בין תורים',
     ends: 'עד מתי',
     endKinds: {
-      count: 'לפי כמות',
+      count: 'מספר פעמים',
       until: 'בתאריך',
       never: 'ללא סיום',
     },
@@ -141,7 +141,7 @@ export const appointment: Translation<typeof en> = {
     visits_two: 'שני ביקורים · האחרון ב־{{date}}',
     visits_other: '{{count}} ביקורים · האחרון ב־{{date}}',
     firstVisit: 'ביקור ראשון',
-    openClientFile: 'פתיחת כרטיס הלקוח/ה',
+    openClientFile: 'פתיחת תיק הלקוח',
     call: 'חיוג',
     whatsApp: 'וואטסאפ',
     rebook: 'תור נוסף',

@@ -54,10 +54,10 @@ export const calendar: Translation<typeof en> = {
     message: 'לכל מי שמקבל תורים בצוות יופיע כאן יומן.',
   },
   move: {
-    title: 'להזיז את התור של {{client}} ל{{service}}?',
+    title: 'להזיז את התור של {{client}} ({{service}})?',
     titleForSeveral: 'להזיז את התור של {{client}}?',
     destination: '{{time}} אצל {{staff}}',
-    notice: 'נשלח ל{{client}} וואטסאפ עם המועד החדש.',
+    notice: 'הודעה עם המועד החדש תישלח אל {{client}}.',
     noPhoneNotice: 'ל{{client}} אין מספר טלפון, ולכן לא תישלח הודעה.',
     keep: 'להשאיר ב־{{time}}',
     confirm: 'להזיז',

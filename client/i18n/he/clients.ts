@@ -21,7 +21,7 @@ export const clients: Translation<typeof en> = {
   noMatchesHint: 'אפשר לחפש חלק מהשם או כמה ספרות מהטלפון.',
   noSelection: 'בחרו לקוח כדי לפתוח את התיק',
   empty: {
-    title: 'עדיין אין לקוחות, בואו נוסיף.',
+    title: 'עוד אין לקוחות, בואו נוסיף.',
     message: 'מי שקובע תור אונליין יופיע כאן אוטומטית.',
   },
   fields: {
@@ -30,7 +30,7 @@ export const clients: Translation<typeof en> = {
     phoneHint: 'לשליחת תזכורות. אפשר להשאיר ריק ללקוח מזדמן או לילד.',
     birthday: 'תאריך לידה',
     optional: 'לא חובה',
-    unknownYear: 'התאריך יובא בלי שנה. רק היום והחודש ידועים.',
+    unknownYear: 'בקובץ הייבוא לא הופיעה שנה, רק יום וחודש.',
     language: 'שפת ההודעות',
     marketing: 'יש אישור לברכות ולמבצעים',
     marketingHint: 'מפעילים רק אחרי שהתקבלה הסכמה. תזכורות נשלחות בכל מקרה.',
@@ -54,7 +54,7 @@ export const clients: Translation<typeof en> = {
     alertCount_two: '2 התראות',
     alertCount_other: '{{count}} התראות',
     notOwnTitle: 'לקוח של איש צוות אחר',
-    notOwnMessage: 'התיק ייפתח אחרי שייקבע תור אצלך.',
+    notOwnMessage: 'התיק ייפתח אחרי שייקבע תור אצלכם.',
   },
   tabs: {
     history: 'היסטוריה',
@@ -64,9 +64,8 @@ export const clients: Translation<typeof en> = {
     punchCards: 'כרטיסיות',
   },
   history: {
-    empty: 'עדיין אין תורים',
+    empty: 'עוד אין תורים',
     bookFirst: 'קביעת תור ראשון',
-    punchCardVisit: 'כרטיסייה, ניקוב {{visit}}',
     photoCount_one: 'תמונה אחת',
     photoCount_two: '2 תמונות',
     photoCount_other: '{{count}} תמונות',
@@ -82,7 +81,7 @@ export const clients: Translation<typeof en> = {
     placeholder: 'פורמולה, זמנים, מה לזכור לפעם הבאה',
     staffOnly: 'רק הצוות רואה את זה',
     copyPrevious: 'להתחיל מההערה הקודמת',
-    empty: 'עדיין אין הערות',
+    empty: 'עוד אין הערות',
     emptyHint: 'כאן שומרים פורמולות והעדפות לביקור הבא.',
     delete: 'מחיקת ההערה',
     deleteTitle: 'למחוק את ההערה?',

@@ -61,7 +61,6 @@ export const common: Translation<typeof en> = {
     required: 'שדה חובה',
     invalid: 'משהו כאן לא תקין',
     email: 'כתובת האימייל לא תקינה',
-    phone: 'מספר הטלפון לא תקין',
     tooShort: 'לפחות {{limit}} תווים',
     tooLong: 'עד {{limit}} תווים',
     tooSmall: 'הערך נמוך מדי',

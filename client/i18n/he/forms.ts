@@ -18,7 +18,7 @@ export const forms: Translation<typeof en> = {
     declaredOn: 'לפי הצהרה מ־{{date}}.',
   },
   list: {
-    empty: 'עדיין אין טפסים חתומים',
+    empty: 'עוד אין טפסים חתומים',
     emptyHint: 'אפשר לחתום במכשיר הזה או לשלוח קישור לטלפון.',
     current: 'בתוקף',
     allNo: 'התשובה לכל השאלות: ״לא״',

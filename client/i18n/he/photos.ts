@@ -17,10 +17,10 @@ export const photos: Translation<typeof en> = {
   add: 'הוספת תמונה',
   camera: 'צילום תמונה',
   gallery: 'בחירה מהגלריה',
-  empty: 'עדיין אין תמונות',
+  empty: 'עוד אין תמונות',
   emptyHint: 'צלמו לפני ואחרי כדי להשוות את התוצאה.',
   denied: {
-    title: 'אין ל־Kavua גישה למצלמה',
+    title: 'אין גישה למצלמה',
     message: 'כדי לצלם לפני ואחרי צריך לאפשר גישה למצלמה בהגדרות.',
   },
   states: {

@@ -4,13 +4,13 @@ import type { Translation } from '../translation';
 export const waitlist: Translation<typeof en> = {
   title: 'רשימת המתנה',
   empty: 'אין ממתינים כרגע',
-  emptyHint: 'כשהיום מלא, לקוחות נרשמים כאן או בדף ההזמנות. תור שמתפנה מוצע להם לפי הסדר.',
-  noSelection: 'בחירת שם מהרשימה תציג את ההצעות',
+  emptyHint: 'כשהיום מלא, לקוחות נרשמים כאן או בדף קביעת התור. תור שמתפנה מוצע להם לפי הסדר.',
+  noSelection: 'בחרו לקוח כדי לראות את ההצעות',
   add: 'הוספה לרשימת ההמתנה',
   added: 'נוסף לרשימת ההמתנה',
   howItWorks: 'כשמתפנה תור מתאים, הממתינים מקבלים הודעה לפי הסדר ויש להם שעה לתפוס אותו.',
   stillWaitingHint: 'המקום ברשימה נשמר לשעות אחרות בתאריכים האלה.',
-  anyStaff: 'כל הצוות',
+  anyStaff: 'ללא העדפה',
   minutesLeft: 'עוד {{minutes}} דק׳',
   entryStatuses: {
     waiting: 'בהמתנה',
@@ -36,7 +36,7 @@ export const waitlist: Translation<typeof en> = {
   removeOfferedHint: 'ההצעה הפתוחה תבוטל, והתור יוצע לבאים ברשימה.',
   removed: 'הוסר מרשימת ההמתנה',
   form: {
-    client: 'לקוח/ה',
+    client: 'לקוח',
     service: 'טיפול',
     staff: 'אצל',
     dateFrom: 'מתאריך',

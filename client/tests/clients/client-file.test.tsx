@@ -29,12 +29,11 @@ test("adds a note to today's appointment", async () => {
   expect(screen.getByText('Today · Haircut')).toBeOnTheScreen();
 });
 
-test('shows the latest note and the flagged answer on the appointment sheet', async () => {
-  const { owner, path, bookToday, signAllergyForm } = await createClientFixture(server);
+test('shows the latest note on the appointment sheet', async () => {
+  const { owner, path, bookToday } = await createClientFixture(server);
   const { id: appointmentId } = await bookToday();
   await owner.post(`${path}/notes`, { body: 'Earlier formula' });
   await owner.post(`${path}/notes`, { body: 'Latest formula' });
-  await signAllergyForm();
 
   await renderApp({
     server,
@@ -43,6 +42,19 @@ test('shows the latest note and the flagged answer on the appointment sheet', as
   });
 
   expect(await screen.findByText('Latest formula')).toBeOnTheScreen();
+});
+
+test('shows the flagged answer on the appointment sheet', async () => {
+  const { owner, bookToday, signAllergyForm } = await createClientFixture(server);
+  const { id: appointmentId } = await bookToday();
+  await signAllergyForm();
+
+  await renderApp({
+    server,
+    user: owner,
+    route: { name: 'AppointmentSheet', params: { appointmentId } },
+  });
+
   expect(await screen.findByText('Allergy: PPD. Declared on Jan 12.')).toBeOnTheScreen();
 });
 

@@ -81,7 +81,7 @@ test("lets a staff member find a colleague's client by a full phone, without the
   await typeText(searchLabel, '052-345-6789');
   await pressButton(/Noa Cohen/);
 
-  expect(await screen.findByText('A colleague’s client')).toBeOnTheScreen();
+  expect(await screen.findByText("A colleague's client")).toBeOnTheScreen();
 });
 
 test('opens the file beside the list on a tablet', async () => {

@@ -1,3 +1,5 @@
+import type { SkippedOccurrence } from '@/services/api/generated/api';
+
 import type { Scene } from '../screenshots/scene';
 
 const route = { name: 'Today' } as const;
@@ -11,6 +13,22 @@ export const todayScenes: Scene[] = [
       page
         .getByRole('heading', { name: t('today.due.title') })
         .evaluate((heading) => heading.scrollIntoView()),
+  },
+  {
+    name: 'skipped-occurrence',
+    login: 'staff',
+    route,
+    // Only the nightly extension creates one, and scenes cannot advance the clock that they share.
+    prepare: ({ page, language }) => {
+      const occurrence: SkippedOccurrence = {
+        id: crypto.randomUUID(),
+        clientId: crypto.randomUUID(),
+        clientName: { en: 'Shira Levi', he: 'שירה לוי' }[language],
+        date: '2027-07-13',
+        reason: 'conflict',
+      };
+      return page.route('**/skipped-occurrences', (route) => route.fulfill({ json: [occurrence] }));
+    },
   },
   { name: 'receptionist', login: 'reception', route },
   { name: 'staff-role', login: 'staff', route },

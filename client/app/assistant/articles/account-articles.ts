@@ -27,14 +27,14 @@ export const accountArticles: Article[] = [
     en: {
       title: "Change the app's language",
       steps: [
-        'Open [more.items.Settings.title], then [more.items.Account.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.Account.title].',
         'Tap [account.language] and choose. The app restarts.',
       ],
     },
     he: {
       title: 'שינוי שפת האפליקציה',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.Account.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.Account.title].',
         'לחצו על [account.language] ובחרו. האפליקציה תופעל מחדש.',
       ],
     },
@@ -105,14 +105,14 @@ export const accountArticles: Article[] = [
     en: {
       title: 'Sign out',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.Account.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.Account.title].',
         'Tap [common.signOut].',
       ],
     },
     he: {
       title: 'התנתקות',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.Account.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.Account.title].',
         'לחצו על [common.signOut].',
       ],
     },

@@ -17,7 +17,7 @@ export const appointmentArticles: Article[] = [
       title: 'קביעת תור',
       steps: [
         'ב[common.tabs.Calendar], לחצו על שעה פנויה.',
-        'בחרו לקוח ושירות.',
+        'בחרו לקוח וטיפול.',
         'בדקו את השעה ולחצו על [appointment.form.book].',
       ],
     },
@@ -39,7 +39,7 @@ export const appointmentArticles: Article[] = [
       steps: [
         'ב[common.tabs.Calendar], לחצו לחיצה ארוכה על התור וגררו אותו לשעה אחרת או לאיש צוות אחר.',
         'לחצו על [calendar.move.confirm]. הלקוח יקבל הודעה.',
-        'לשינוי התאריך, השירות או המשך, לחצו על התור ואז על [common.edit].',
+        'לשינוי התאריך, הטיפול או אורך התור, לחצו על התור ואז על [common.edit].',
       ],
     },
   },
@@ -98,10 +98,10 @@ export const appointmentArticles: Article[] = [
       ],
     },
     he: {
-      title: 'כמה שירותים בתור אחד',
+      title: 'כמה טיפולים בתור אחד',
       steps: [
-        'פתחו תור חדש ובחרו את השירות הראשון.',
-        'לחצו על [appointment.form.addService]. לכל שירות אפשר לבחור איש צוות אחר.',
+        'פתחו תור חדש ובחרו את הטיפול הראשון.',
+        'לחצו על [appointment.form.addService]. לכל טיפול אפשר לבחור איש צוות אחר.',
         'בחרו שעה ולחצו על [appointment.form.book].',
       ],
     },

@@ -14,11 +14,11 @@ export const businessArticles: Article[] = [
       ],
     },
     he: {
-      title: 'הוספת שירות',
+      title: 'הוספת טיפול',
       steps: [
         'פתחו את [common.tabs.More], אחר כך [more.items.Services.title], ולחצו על +.',
         'הזינו שם, משך ומחיר.',
-        'שמרו. השירות יופיע מיד בדף קביעת התורים.',
+        'שמרו. הטיפול יופיע מיד בדף קביעת התור.',
       ],
     },
   },
@@ -35,9 +35,9 @@ export const businessArticles: Article[] = [
       ],
     },
     he: {
-      title: 'שינוי או הסרה של שירות',
+      title: 'שינוי או הסרה של טיפול',
       steps: [
-        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
         'שנו [services.form.price] או [services.form.duration] ושמרו, או לחצו על [services.remove].',
         'תורים שכבר נקבעו לא ישתנו.',
       ],
@@ -57,7 +57,7 @@ export const businessArticles: Article[] = [
     he: {
       title: 'מרווח בין תורים',
       steps: [
-        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
         'קבעו [services.form.buffer] ושמרו.',
       ],
     },
@@ -77,7 +77,7 @@ export const businessArticles: Article[] = [
     he: {
       title: 'קבלת לקוח נוסף בזמן שהצבע נספג',
       steps: [
-        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
         'הפעילו את [services.form.processing] וקבעו מתי הוא מתחיל וכמה הוא נמשך.',
         'שמרו. מעכשיו אפשר לקבוע תור בזמן הזה.',
       ],
@@ -90,16 +90,16 @@ export const businessArticles: Article[] = [
     en: {
       title: 'Set opening hours and breaks',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.BusinessHours.title].',
-        'Tap a day to change its hours or [business.hours.addBreak].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.BusinessHours.title].',
+        'Tap a day to change its hours. For a break, tap [business.hours.addBreak] there.',
         'Save.',
       ],
     },
     he: {
-      title: 'שעות פתיחה והפסקות',
+      title: 'שעות פעילות והפסקות',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.BusinessHours.title].',
-        'לחצו על יום כדי לשנות את השעות, או על [business.hours.addBreak].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.BusinessHours.title].',
+        'לחצו על יום כדי לשנות את השעות. להפסקה, לחצו שם על [business.hours.addBreak].',
         'שמרו.',
       ],
     },
@@ -121,7 +121,7 @@ export const businessArticles: Article[] = [
       steps: [
         'פתחו את [common.tabs.More] ולחצו על העסק שלכם למעלה.',
         'לחצו על [business.link.share], או העתיקו אותו לביו באינסטגרם.',
-        'הציבו את קוד ה־QR בקבלה.',
+        'הציבו את קוד ה־QR בדלפק.',
       ],
     },
   },
@@ -153,17 +153,17 @@ export const businessArticles: Article[] = [
     en: {
       title: 'Set booking and cancellation rules',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.BookingRules.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.BookingRules.title].',
         'Set [business.rules.minLeadMinutes.title] and [business.rules.maxAdvanceDays.title].',
-        'Under [business.rules.cancelWindowHours.title], choose until when clients can change it themselves.',
+        'Under [business.rules.cancelWindowHours.title], choose until when clients can change it themselves, and save.',
       ],
     },
     he: {
       title: 'כללי קביעה וביטול',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.BookingRules.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.BookingRules.title].',
         'קבעו [business.rules.minLeadMinutes.title] ו[business.rules.maxAdvanceDays.title].',
-        'תחת [business.rules.cancelWindowHours.title], בחרו עד מתי לקוחות יכולים לשנות בעצמם.',
+        'תחת [business.rules.cancelWindowHours.title], בחרו עד מתי לקוחות יכולים לשנות בעצמם, ושמרו.',
       ],
     },
   },
@@ -174,14 +174,14 @@ export const businessArticles: Article[] = [
     en: {
       title: 'Change your business name, logo or address',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.BusinessProfile.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.BusinessProfile.title].',
         'Edit the details or the [business.logo.title], and save.',
       ],
     },
     he: {
       title: 'שם העסק, הלוגו והכתובת',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.BusinessProfile.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.BusinessProfile.title].',
         'עדכנו את הפרטים או את ה[business.logo.title] ושמרו.',
       ],
     },

@@ -72,7 +72,7 @@ export const dataArticles: Article[] = [
     en: {
       title: 'Import clients',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.ImportClients.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.ImportClients.title].',
         'Choose an Excel, CSV or vCard file, or pick from your contacts.',
         'Check the preview and import.',
       ],
@@ -80,7 +80,7 @@ export const dataArticles: Article[] = [
     he: {
       title: 'ייבוא לקוחות',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.ImportClients.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.ImportClients.title].',
         'בחרו קובץ מאקסל או ממערכת אחרת, או בחרו מאנשי הקשר.',
         'בדקו את התצוגה המקדימה וייבאו.',
       ],
@@ -93,7 +93,7 @@ export const dataArticles: Article[] = [
     en: {
       title: 'Export clients or appointments',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.ExportData.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.ExportData.title].',
         'Tap [clientData.export.exportClients] or [clientData.export.exportAppointments].',
         'Save or send the Excel file.',
       ],
@@ -101,7 +101,7 @@ export const dataArticles: Article[] = [
     he: {
       title: 'ייצוא לקוחות או תורים',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.ExportData.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.ExportData.title].',
         'לחצו על [clientData.export.exportClients] או על [clientData.export.exportAppointments].',
         'שמרו או שלחו את קובץ האקסל.',
       ],

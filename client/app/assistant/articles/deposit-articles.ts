@@ -8,14 +8,14 @@ export const depositArticles: Article[] = [
     en: {
       title: 'Tell clients where to send a deposit',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.PaymentSettings.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.PaymentSettings.title].',
         'Enter your Bit, PayBox or bank details and save.',
       ],
     },
     he: {
       title: 'לאן לקוחות מעבירים מקדמה',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.PaymentSettings.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.PaymentSettings.title].',
         'הזינו את פרטי הביט, הפייבוקס או חשבון הבנק ושמרו.',
       ],
     },
@@ -35,7 +35,7 @@ export const depositArticles: Article[] = [
     he: {
       title: 'גביית מקדמה בקביעת תור',
       steps: [
-        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
         'הזינו [services.form.deposit] ושמרו.',
         'תור שנקבע אונליין יישמר 30 דקות, עד לתשלום.',
       ],
@@ -58,7 +58,7 @@ export const depositArticles: Article[] = [
       steps: [
         'ודאו שהכסף הגיע.',
         'פתחו אותה תחת [register.history.tasks], או לחצו על המקדמה בתור.',
-        'בחרו אמצעי תשלום ולחצו על [register.deposit.actions.record]. היא תקוזז בגבייה.',
+        'בחרו אמצעי תשלום ולחצו על [register.deposit.actions.record]. היא תקוזז בחיוב.',
       ],
     },
   },

@@ -48,7 +48,7 @@ export const formArticles: Article[] = [
     en: {
       title: 'Change the health questions',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.FormQuestions.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.FormQuestions.title].',
         'Add or edit a question. Turn on [forms.editor.flagged] to be warned about that answer.',
         'Save. Clients sign the new version before their next visit.',
       ],
@@ -56,7 +56,7 @@ export const formArticles: Article[] = [
     he: {
       title: 'שינוי השאלות בהצהרת הבריאות',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.FormQuestions.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.FormQuestions.title].',
         'הוסיפו או ערכו שאלה. כדי לקבל התראה, הפעילו את [forms.editor.flagged].',
         'שמרו. הלקוחות יחתמו על הנוסח החדש לפני הביקור הבא.',
       ],
@@ -74,9 +74,9 @@ export const formArticles: Article[] = [
       ],
     },
     he: {
-      title: 'חיוב הצהרת בריאות לשירות',
+      title: 'דרישת הצהרת בריאות לטיפול',
       steps: [
-        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
         'הפעילו את [services.form.healthForm] ושמרו. הלקוחות יחתמו בזמן קביעת התור.',
       ],
     },

@@ -8,16 +8,16 @@ export const messageArticles: Article[] = [
     en: {
       title: 'Set when reminders go out',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.MessageSettings.title].',
-        'Under [messages.settings.reminder], choose how long before.',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.MessageSettings.title].',
+        'Under [messages.settings.reminder], choose how long before, and save.',
         'Reminders go out by themselves, on WhatsApp or else by SMS.',
       ],
     },
     he: {
       title: 'מתי נשלחות תזכורות',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.MessageSettings.title].',
-        'תחת [messages.settings.reminder], בחרו כמה זמן לפני התור.',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.MessageSettings.title].',
+        'תחת [messages.settings.reminder], בחרו כמה זמן לפני התור ושמרו.',
         'התזכורות נשלחות אוטומטית בוואטסאפ, ואם לא הצליח אז ב־SMS.',
       ],
     },
@@ -29,16 +29,16 @@ export const messageArticles: Article[] = [
     en: {
       title: 'Change the wording of a message',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.MessageSettings.title].',
-        'Under [messages.templates.title], tap the message.',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.MessageSettings.title].',
+        'Tap [messages.templates.title], then the message.',
         'Edit the text, check the preview and save.',
       ],
     },
     he: {
       title: 'שינוי נוסח של הודעה',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.MessageSettings.title].',
-        'תחת [messages.templates.title], לחצו על ההודעה.',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.MessageSettings.title].',
+        'לחצו על [messages.templates.title] ואז על ההודעה.',
         'ערכו את הנוסח, בדקו את התצוגה המקדימה ושמרו.',
       ],
     },
@@ -50,14 +50,14 @@ export const messageArticles: Article[] = [
     en: {
       title: 'Send birthday greetings',
       steps: [
-        'In [more.items.MessageSettings.title], turn the birthday greeting on or off.',
+        'In [more.items.MessageSettings.title], turn [messages.types.birthday] on or off and save.',
         'It goes out at 09:00 to clients who have a birthday saved and agreed to marketing.',
       ],
     },
     he: {
       title: 'ברכות ליום הולדת',
       steps: [
-        'במסך [more.items.MessageSettings.title], הפעילו או כבו את ברכת יום ההולדת.',
+        'במסך [more.items.MessageSettings.title], הפעילו או כבו את [messages.types.birthday] ושמרו.',
         'הברכה נשלחת ב־09:00 ללקוחות עם תאריך לידה שהסכימו לדיוור.',
       ],
     },
@@ -70,14 +70,14 @@ export const messageArticles: Article[] = [
       title: 'Keep messages from going out at night',
       steps: [
         'In [more.items.MessageSettings.title], turn on [messages.settings.quietHours].',
-        'Choose the hours. Reminders and waitlist offers wait until they end.',
+        'Choose the hours and save. Reminders and waitlist offers wait until they end.',
       ],
     },
     he: {
       title: 'בלי הודעות בלילה',
       steps: [
         'במסך [more.items.MessageSettings.title], הפעילו את [messages.settings.quietHours].',
-        'בחרו שעות. תזכורות והצעות לרשימת ההמתנה יחכו עד שיסתיימו.',
+        'בחרו שעות ושמרו. תזכורות והצעות מרשימת ההמתנה יחכו עד שיסתיימו.',
       ],
     },
   },
@@ -110,7 +110,7 @@ export const messageArticles: Article[] = [
       title: 'Turn marketing on or off for a client',
       steps: [
         "In the client's file, tap the three dots, then [clients.editClient].",
-        'Switch their marketing consent and save.',
+        'Turn [clients.fields.marketing] on or off and save.',
         'Clients can also opt out by the link in a message, or by replying "stop".',
       ],
     },
@@ -118,8 +118,8 @@ export const messageArticles: Article[] = [
       title: 'הסרה או צירוף של לקוח לדיוור',
       steps: [
         'בתיק הלקוח, לחצו על שלוש הנקודות ואז על [clients.editClient].',
-        'שנו את ההסכמה לדיוור ושמרו.',
-        'לקוחות יכולים להסיר את עצמם בקישור שבהודעה, או להשיב "הסר".',
+        'הפעילו או כבו את [clients.fields.marketing] ושמרו.',
+        'לקוחות יכולים להסיר את עצמם בקישור שבהודעה, או להשיב ״הסר״.',
       ],
     },
   },

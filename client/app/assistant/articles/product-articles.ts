@@ -17,7 +17,7 @@ export const productArticles: Article[] = [
       title: 'יצירת כרטיסייה למכירה',
       steps: [
         'פתחו את [more.items.Products.title], אחר כך [products.package.tab], ולחצו על +.',
-        'בחרו שירות, מספר ביקורים, מחיר ותוקף.',
+        'בחרו טיפול, מספר ביקורים, מחיר ותוקף.',
         'שמרו.',
       ],
     },
@@ -57,7 +57,7 @@ export const productArticles: Article[] = [
     he: {
       title: 'ניקוב כרטיסייה ובדיקת יתרה',
       steps: [
-        'גבו על התור כרגיל. כרטיסייה מתאימה מנוקבת אוטומטית.',
+        'חייבו את התור כרגיל. כרטיסייה מתאימה מנוקבת אוטומטית.',
         'היתרה מופיעה בתיק הלקוח, תחת [clients.tabs.punchCards].',
       ],
     },
@@ -89,15 +89,15 @@ export const productArticles: Article[] = [
       title: 'Sell a product',
       steps: [
         'Start a new sale in [common.tabs.Register], or charge an appointment.',
-        'Add a line and choose from [register.picker.kinds.product].',
+        'Tap [register.charge.addItem] and choose from [register.picker.kinds.product].',
         'Choose how they paid and record it.',
       ],
     },
     he: {
       title: 'מכירת מוצר',
       steps: [
-        'פתחו מכירה חדשה ב[common.tabs.Register], או גבו על תור.',
-        'הוסיפו שורה ובחרו מתוך [register.picker.kinds.product].',
+        'פתחו מכירה חדשה ב[common.tabs.Register], או חייבו תור.',
+        'לחצו על [register.charge.addItem] ובחרו מתוך [register.picker.kinds.product].',
         'בחרו אמצעי תשלום ורשמו.',
       ],
     },

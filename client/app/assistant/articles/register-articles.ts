@@ -37,7 +37,7 @@ export const registerArticles: Article[] = [
     he: {
       title: 'מתן הנחה',
       steps: [
-        'התחילו לגבות כרגיל.',
+        'התחילו חיוב כרגיל.',
         'תחת [register.totals.discount], בחרו אחוז, או [register.charge.otherDiscount] לכל אחוז או סכום.',
         'רשמו את התשלום.',
       ],
@@ -58,7 +58,7 @@ export const registerArticles: Article[] = [
     he: {
       title: 'פיצול תשלום',
       steps: [
-        'התחילו לגבות ולחצו על [register.charge.split].',
+        'התחילו חיוב ולחצו על [register.charge.split].',
         'הזינו אמצעי תשלום וסכום לכל חלק.',
         'רשמו את התשלום.',
       ],
@@ -100,7 +100,7 @@ export const registerArticles: Article[] = [
       steps: [
         'ב[common.tabs.Register], לחצו על התשלום.',
         'לחצו על [register.payment.void] ואשרו. נרשם החזר והתור נפתח מחדש.',
-        'החזירו את הכסף, או גבו את הסכום הנכון.',
+        'החזירו את הכסף, או חייבו שוב בסכום הנכון.',
       ],
     },
   },
@@ -130,7 +130,7 @@ export const registerArticles: Article[] = [
     en: {
       title: 'Set your tax details',
       steps: [
-        'Open [more.items.Settings.title], then [more.items.PaymentSettings.title].',
+        'In [common.tabs.More], open [more.items.Settings.title], then [more.items.PaymentSettings.title].',
         'Choose your dealer type and enter your [register.settings.taxId].',
         'Before your first receipt, you can also set the [register.settings.firstNumber].',
       ],
@@ -138,7 +138,7 @@ export const registerArticles: Article[] = [
     he: {
       title: 'פרטי העוסק והמע״מ',
       steps: [
-        'פתחו את [more.items.Settings.title] ואז [more.items.PaymentSettings.title].',
+        'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.PaymentSettings.title].',
         'בחרו סוג עוסק והזינו [register.settings.taxId].',
         'לפני הקבלה הראשונה אפשר לקבוע גם [register.settings.firstNumber].',
       ],

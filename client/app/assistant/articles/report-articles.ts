@@ -18,7 +18,7 @@ export const reportArticles: Article[] = [
       steps: [
         'פתחו את [common.tabs.More] ואז [more.items.Reports.title].',
         'בחרו שבוע, חודש, שנה או טווח תאריכים.',
-        'תחת [reports.revenueBy], עברו בין אמצעי תשלום, צוות ושירות.',
+        'תחת [reports.revenueBy], עברו בין אמצעי תשלום, צוות וטיפול.',
       ],
     },
   },

@@ -77,9 +77,9 @@ export const staffArticles: Article[] = [
       ],
     },
     he: {
-      title: 'מי מבצע שירות ובאיזה מחיר',
+      title: 'מי עושה כל טיפול ובאיזה מחיר',
       steps: [
-        'פתחו את [more.items.Services.title] ולחצו על השירות.',
+        'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
         'תחת [services.form.staff], בחרו את אנשי הצוות.',
         'לחצו על איש צוות כדי לקבוע לו מחיר או משך משלו, ושמרו.',
       ],
