@@ -1,7 +1,7 @@
 import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
 
 import { api } from '@/services/api/generated/api';
-import type { Clock } from '@/services/device/clock';
+import type { DeviceServices } from '@/services/device/device-services';
 
 import type { RootState } from './create-store';
 import { endSession, startSession } from './session-slice';
@@ -15,7 +15,7 @@ function selectBusinessId(state: RootState): string | undefined {
 }
 
 /** Clears all cached data when the user or the business changes, and records calendar fetches. */
-export function createCacheListener(clock: Clock): Middleware {
+export function createCacheListener({ clock, files }: DeviceServices): Middleware {
   const listener = createListenerMiddleware<RootState>();
 
   listener.startListening({
@@ -28,6 +28,8 @@ export function createCacheListener(clock: Clock): Middleware {
       dispatch(api.util.resetApiState());
     },
   });
+
+  listener.startListening({ actionCreator: endSession, effect: () => files.deleteDownloads() });
 
   listener.startListening({
     matcher: api.endpoints.getCalendar.matchFulfilled,

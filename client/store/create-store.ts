@@ -46,7 +46,7 @@ export interface PersistedStore {
 }
 
 export function createStore(environment: Environment): PersistedStore {
-  const { secureStorage, cacheStorage, clock } = environment.device;
+  const { secureStorage, cacheStorage } = environment.device;
   const cacheOptions = { ...persistOptions, storage: cacheStorage };
 
   const reducer = combineReducers({
@@ -78,7 +78,7 @@ export function createStore(environment: Environment): PersistedStore {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createCacheListener(clock))
+        .prepend(createCacheListener(environment.device))
         .concat(api.middleware),
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

@@ -4,7 +4,7 @@ import { createFakeDevice, type FakeDevice } from '@/tests/support/fakes/fake-de
 import { startStore } from '@/tests/support/start-store';
 
 import { getWeekSlot, persistedWeekOffsets, persistQuery } from './offline-cache';
-import { startSession } from './session-slice';
+import { endSession, startSession } from './session-slice';
 
 const staff = [{ name: 'Dana' }];
 const selectStaff = api.endpoints.listStaff.select();
@@ -61,6 +61,15 @@ test("clears both caches when the session's business changes", async () => {
 
   expect(selectStaff(store.getState()).data).toBeUndefined();
   expect(store.getState().offlineCache.staff.query).toBeNull();
+});
+
+test('deletes downloaded documents when the session ends', async () => {
+  const device = createFakeDevice();
+  const { store } = await startStore(device);
+
+  store.dispatch(endSession());
+
+  expect(device.files.deleteDownloads).toHaveBeenCalledTimes(1);
 });
 
 test('gives each persisted week a slot of its own', () => {

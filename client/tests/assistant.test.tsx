@@ -35,7 +35,6 @@ test('shows the transcript and the steps for a spoken question', async () => {
   await holdMicrophone();
   await waitFor(() => expect(speechInput.startListening).toHaveBeenCalled());
   const [, listener] = speechInput.startListening.mock.calls[0];
-  speechInput.stopListening.mockImplementation(listener.onEnd);
 
   act(() => listener.onTranscript('how do I add a staff member'));
   fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'pressOut');
@@ -85,7 +84,7 @@ test('answers while offline', async () => {
 
 test('points to keyboard dictation without an on-device recognizer', async () => {
   const { speechInput } = await openAssistant();
-  speechInput.supportsLanguage.mockResolvedValue(false);
+  speechInput.findLocale.mockResolvedValue(undefined);
 
   await holdMicrophone();
 
@@ -101,4 +100,12 @@ test('links to the system settings when the microphone is denied', async () => {
   await pressButton('Open settings');
 
   expect(system.openSettings).toHaveBeenCalled();
+});
+
+test("starts listening on a screen reader's double tap", async () => {
+  await openAssistant();
+
+  fireEvent(await screen.findByRole('button', { name: 'Hold to talk' }), 'accessibilityTap');
+
+  expect(await screen.findByPlaceholderText('Listening…')).toBeOnTheScreen();
 });

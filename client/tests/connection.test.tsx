@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 
 import {
+  createFakeDevice,
   createTestBusiness,
   pressButton,
   renderApp,
@@ -57,6 +58,20 @@ test('offers Retry after a timeout', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('No services yet, add one.')).toBeOnTheScreen();
+});
+
+test('reports a network error after 15 seconds as a timeout', async () => {
+  const owner = await createTestBusiness(server);
+  const device = createFakeDevice();
+  axios.interceptors.request.use((config) => {
+    if (config.url !== '/services') return config;
+    device.clock.getTime.mockReturnValue(device.clock.getTime() + 15_000);
+    throw new AxiosError('request failed', AxiosError.ERR_NETWORK);
+  });
+
+  await renderApp({ server, user: owner, device, route: { name: 'Services' } });
+
+  expect(await screen.findByText('This is taking too long. Try again.')).toBeOnTheScreen();
 });
 
 test('keeps typed text when a save times out', async () => {

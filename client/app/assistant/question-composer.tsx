@@ -24,6 +24,8 @@ export function QuestionComposer({
     onUnsupported: () => input.current?.focus(),
   });
   const isListening = voice.transcript !== null;
+  // A screen reader cannot hold a button, so its activation starts and stops listening.
+  const toggleListening = isListening ? voice.stopListening : voice.startListening;
   const question = text.trim();
 
   function submitQuestion(): void {
@@ -68,6 +70,9 @@ export function QuestionComposer({
         ) : (
           <Touchable
             aria-label={t('assistant.holdToTalk')}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={toggleListening}
+            onAccessibilityTap={toggleListening}
             onPressIn={voice.startListening}
             onPressOut={voice.stopListening}
           >

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useDevice, useLanguage } from '@/hooks';
 
@@ -25,21 +25,22 @@ export function useVoiceInput({ onResult, onUnsupported }: VoiceCallbacks): Voic
   const { language } = useLanguage();
   const [transcript, setTranscript] = useState<string | null>(null);
   const [notice, setNotice] = useState<VoiceNotice | null>(null);
-  const phase = useRef<'idle' | 'starting' | 'listening'>('idle');
+  const phase = useRef<'idle' | 'starting' | 'cancelled' | 'listening'>('idle');
+  const stopRecognizer = useRef<() => void>(undefined);
 
-  useEffect(
-    () => () => {
-      if (phase.current === 'listening') speechInput.stopListening();
-      phase.current = 'idle';
-    },
-    [speechInput],
-  );
+  const stopListening = useCallback(() => {
+    if (phase.current === 'listening') stopRecognizer.current?.();
+    if (phase.current === 'starting') phase.current = 'cancelled';
+  }, []);
 
-  function startRecognizer(): void {
+  useEffect(() => stopListening, [stopListening]);
+
+  function startRecognizer(locale: string): void {
     let latestTranscript = '';
     phase.current = 'listening';
+    setNotice(null);
     setTranscript('');
-    speechInput.startListening(language, {
+    stopRecognizer.current = speechInput.startListening(locale, {
       onTranscript: (text) => {
         latestTranscript = text;
         setTranscript(text);
@@ -53,26 +54,21 @@ export function useVoiceInput({ onResult, onUnsupported }: VoiceCallbacks): Voic
     });
   }
 
-  async function findBlockingNotice(): Promise<VoiceNotice | null> {
-    if (!(await speechInput.supportsLanguage(language).catch(() => false))) return 'unsupported';
-    if (!(await speechInput.requestPermission())) return 'denied';
-    // The permission prompt takes the finger off the button.
-    return phase.current === 'starting' ? null : 'noSpeech';
+  function abortStart(reason: VoiceNotice): void {
+    phase.current = 'idle';
+    setNotice(reason);
+    if (reason === 'unsupported') onUnsupported();
   }
 
   async function startListening(): Promise<void> {
     if (phase.current !== 'idle') return;
     phase.current = 'starting';
-    const blockingNotice = await findBlockingNotice();
-    setNotice(blockingNotice);
-    if (!blockingNotice) return startRecognizer();
-    phase.current = 'idle';
-    if (blockingNotice === 'unsupported') onUnsupported();
-  }
-
-  function stopListening(): void {
-    if (phase.current === 'listening') speechInput.stopListening();
-    else phase.current = 'idle';
+    const locale = await speechInput.findLocale(language).catch(() => undefined);
+    if (!locale) return abortStart('unsupported');
+    if (!(await speechInput.requestPermission())) return abortStart('denied');
+    // The button was released in the meantime, as it is under the permission prompt.
+    if (phase.current !== 'starting') return abortStart('noSpeech');
+    startRecognizer(locale);
   }
 
   return { transcript, notice, clearNotice: () => setNotice(null), startListening, stopListening };

@@ -66,6 +66,7 @@ export function CalendarScreen(props: TabScreenProps<'Calendar'>): ReactNode {
       isFullWidth
       isScrollable={false}
       hasOfflineBanner={false}
+      avoidsKeyboard={false}
       style={styles.screen}
     >
       <CalendarHeader calendarNavigation={calendarNavigation} calendarStaff={calendarStaff} />

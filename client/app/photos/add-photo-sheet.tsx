@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, PermissionDenied, SegmentedControl, Sheet } from '@/components';
+import { waitForSheetDismissal } from '@/components/sheet/sheet-window';
 import { useDevice, useMembership, useNow, useSubmit } from '@/hooks';
 import type { PhotoKind } from '@/services/api/generated/api';
 import type { ImageOrigin } from '@/services/device/image-picker';
@@ -24,7 +25,10 @@ interface AddPhotoSheetProps extends PhotoTarget {
   onClose: () => void;
 }
 
-/** Open for as long as it is mounted. It works offline, since a photo only joins the upload queue. */
+/**
+ * Works offline, since a photo only joins the upload queue. It is open while mounted, except under
+ * the picker: iOS returns a photo before the picker is gone, and cannot dismiss a modal until then.
+ */
 export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -37,6 +41,7 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
   const kind = chosenKind ?? (findOpenPair(pairs, 'after', now) ? 'after' : 'before');
 
   const { submit: addPhoto, isSubmitting } = useSubmit(async (origin: ImageOrigin) => {
+    await waitForSheetDismissal();
     const result = await imagePicker.pickImage(origin, maxPhotoDimension);
     if (result.status === 'denied') setIsCameraDenied(true);
     if (result.status !== 'picked') return;
@@ -47,7 +52,7 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
 
   return (
     <Sheet
-      isOpen
+      isOpen={!isSubmitting}
       title={t(target.kind ? `photos.photoOf.${target.kind}` : 'photos.add')}
       onClose={onClose}
     >
@@ -66,18 +71,12 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
           message={t('photos.denied.message')}
         />
       ) : (
-        <Button
-          icon="camera"
-          label={t('photos.camera')}
-          isDisabled={isSubmitting}
-          onPress={() => addPhoto('camera')}
-        />
+        <Button icon="camera" label={t('photos.camera')} onPress={() => addPhoto('camera')} />
       )}
       <Button
         variant="secondary"
         icon="image"
         label={t('photos.gallery')}
-        isDisabled={isSubmitting}
         onPress={() => addPhoto('gallery')}
       />
     </Sheet>

@@ -39,7 +39,8 @@ export function ComparisonSlider({
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={t('photos.compare.divider')}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -32,9 +32,13 @@ export function ConnectivityMonitor(): ReactNode {
   }, [dispatch, isOffline]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      dispatch(status === 'active' ? onFocus() : onFocusLost()),
-    );
+    let isInBackground = false;
+    // iOS is `inactive` under Control Center or a system prompt, and keeps its connections there.
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== (isInBackground ? 'active' : 'background')) return;
+      isInBackground = !isInBackground;
+      dispatch(isInBackground ? onFocusLost() : onFocus());
+    });
     return () => subscription.remove();
   }, [dispatch]);
 

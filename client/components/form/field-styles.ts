@@ -31,6 +31,8 @@ export const useFieldStyles = createStyles(({ colors, direction, fonts }) => ({
     textAlign: direction === 'rtl' ? 'right' : 'left',
   },
   leftToRightInput: { writingDirection: 'ltr' },
+  ltr: { writingDirection: 'ltr', textAlign: 'left' },
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
   multilineInput: { minHeight: 104, textAlignVertical: 'top' },
   pickerTarget: {
     flex: 1,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import type { Direction } from '@/services/device/locale';
 import { useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../icon';
@@ -17,6 +18,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   action?: ReactNode;
   /** For phones, emails and links, which read left-to-right in Hebrew too. */
   isLeftToRight?: boolean;
+  /** For text in a language other than that of the app. */
+  textDirection?: Direction;
 }
 
 export function TextField({
@@ -30,6 +33,7 @@ export function TextField({
   prefix,
   action,
   isLeftToRight,
+  textDirection,
   onFocus,
   onBlur,
   ...inputProps
@@ -73,6 +77,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multilineInput,
             isLeftToRight && styles.leftToRightInput,
+            textDirection && styles[textDirection],
           ]}
         />
         {action ? <View style={styles.action}>{action}</View> : null}

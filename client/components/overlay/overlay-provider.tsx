@@ -33,6 +33,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
       showError: (message) => showToast({ kind: 'error', message }),
       confirm: async (options) => {
         Keyboard.dismiss();
+        AccessibilityInfo.announceForAccessibility(options.title);
         const isConfirmed = await new Promise<boolean>((onResult) =>
           setDialog({ ...options, onResult }),
         );

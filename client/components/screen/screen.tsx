@@ -10,13 +10,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '@/theme';
 
+import { fieldClearance, InputScrollView } from '../form/input-scroll-view';
 import { OfflineBanner } from '../state/offline-banner';
 import { CardFrame } from './card-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useStyles } from './screen-styles';
-
-// Room under a focused field's caret for its border and its error.
-const fieldClearance = 48;
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'kind'> {
   /** `tab` is a large title. `back` and `close` center the title beside that button. */
@@ -32,6 +30,8 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'kind'> {
   /** On a tablet, shows the screen as a centered card. The default for a scrollable `close` screen. */
   isCard?: boolean;
   hasOfflineBanner?: boolean;
+  /** Pass false for a non-scrollable screen that has no input and is costly to resize. */
+  avoidsKeyboard?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -44,6 +44,7 @@ export function Screen({
   isFullWidth,
   isCard = header === 'close' && isScrollable && !isFullWidth,
   hasOfflineBanner = true,
+  avoidsKeyboard = true,
   style,
   children,
   ...headerProps
@@ -61,6 +62,35 @@ export function Screen({
   const keyboardOffset = tabBarHeight ?? insets.bottom;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const columnStyle = !isFullWidth && styles.column;
+  const contentStyle = [columnStyle, !footer && { marginBottom: bottomInset }];
+
+  function renderContent(): ReactNode {
+    if (!isScrollable) {
+      return (
+        <KeyboardAvoidingView
+          enabled={avoidsKeyboard && !isInCardFrame}
+          behavior="padding"
+          keyboardVerticalOffset={footerHeight}
+          style={[styles.fixedContent, contentStyle]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      );
+    }
+    const content = <View style={[styles.content, contentStyle]}>{children}</View>;
+    return isInCardFrame ? (
+      <InputScrollView contentContainerStyle={styles.scrollContent}>{content}</InputScrollView>
+    ) : (
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + fieldClearance}
+        extraKeyboardSpace={-keyboardOffset}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        {content}
+      </KeyboardAwareScrollView>
+    );
+  }
 
   const screen = (
     <View
@@ -76,28 +106,7 @@ export function Screen({
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
 
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          enabled={!isInCardFrame}
-          bottomOffset={footerHeight + fieldClearance}
-          extraKeyboardSpace={-keyboardOffset}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          <View style={[styles.content, columnStyle, !footer && { marginBottom: bottomInset }]}>
-            {children}
-          </View>
-        </KeyboardAwareScrollView>
-      ) : (
-        <KeyboardAvoidingView
-          enabled={!isInCardFrame}
-          behavior="padding"
-          keyboardVerticalOffset={footerHeight}
-          style={[styles.fixedContent, columnStyle, !footer && { marginBottom: bottomInset }]}
-        >
-          {children}
-        </KeyboardAvoidingView>
-      )}
+      {renderContent()}
 
       {footer ? (
         <KeyboardStickyView

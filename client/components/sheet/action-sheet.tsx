@@ -6,9 +6,7 @@ import { RowList } from '../card';
 import type { IconName } from '../icon';
 import { ListRow } from '../list-row';
 import { Sheet } from './sheet';
-
-// On iOS, a picker or share sheet presented before the modal is gone is dismissed along with it.
-const dismissalDelayMs = 150;
+import { waitForSheetDismissal } from './sheet-window';
 
 export interface SheetAction {
   label: string;
@@ -31,9 +29,10 @@ interface ActionSheetProps {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   const isOffline = useIsOffline();
 
-  function runAction(action: SheetAction): void {
+  async function runAction(action: SheetAction): Promise<void> {
     sheetProps.onClose();
-    setTimeout(action.onPress, dismissalDelayMs);
+    await waitForSheetDismissal();
+    action.onPress();
   }
 
   return (

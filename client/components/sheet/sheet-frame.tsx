@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useIsTablet } from '@/theme';
 
+import { InputScrollView } from '../form/input-scroll-view';
 import { Text } from '../text';
 import { useStyles } from './sheet-frame-styles';
 import { useSheetMotion } from './use-sheet-motion';
@@ -68,6 +69,8 @@ export function SheetFrame({
             role="button"
             aria-label={t('common.close')}
             onPress={() => onClose()}
+            // Without it VoiceOver taps the backdrop's center, which the panel can cover.
+            onAccessibilityTap={() => onClose()}
             style={[StyleSheet.absoluteFill, styles.closeTarget]}
           />
           <Animated.View
@@ -92,13 +95,7 @@ export function SheetFrame({
             </GestureDetector>
             {toolbar ? <View style={styles.section}>{toolbar}</View> : null}
             {isScrollable ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.section}
-              >
-                {children}
-              </ScrollView>
+              <InputScrollView contentContainerStyle={styles.section}>{children}</InputScrollView>
             ) : (
               <View style={isFullHeight ? styles.fill : styles.shrinkable}>{children}</View>
             )}

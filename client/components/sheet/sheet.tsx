@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useOverlayState } from '../overlay/overlay-context';
 import { OverlayHost } from '../overlay/overlay-host';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
+import { SheetWindow } from './sheet-window';
 
 /**
  * A bottom sheet, centered on a tablet. Its children are mounted only while it is open.
@@ -15,23 +15,16 @@ export function Sheet({ isOpen, ...frameProps }: SheetFrameProps & { isOpen: boo
   const { dialog } = useOverlayState();
   if (!isOpen) return null;
 
-  // A modal receives Android's back button instead of `BackHandler`, also for a dialog above it.
   const onBack = dialog ? () => dialog.onResult(false) : frameProps.onClose;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onBack}
-    >
+    <SheetWindow onBack={onBack}>
       <GestureHandlerRootView>
         <OverlayHost>
           <SheetFrame {...frameProps} />
         </OverlayHost>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

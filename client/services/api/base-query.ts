@@ -38,13 +38,15 @@ function createLocalError(
   return { status: 0, code, message: resources[language].translation.common.errors[code] };
 }
 
-function toApiError(error: unknown, language: Language): ApiError {
+function toApiError(error: unknown, language: Language, hasTimeoutElapsed: boolean): ApiError {
   if (isCancel(error) || !isAxiosError<ErrorBody | undefined>(error)) {
     return createLocalError('unexpected', language);
   }
   const { code, response } = error as AxiosError<ErrorBody | undefined>;
   if (response?.data?.code) return { ...response.data, status: response.status };
-  if (code === AxiosError.ETIMEDOUT) return createLocalError('timeout', language);
+  // React Native on Android reports a timeout as a network error.
+  const isTimeout = code === AxiosError.ETIMEDOUT || (!response && hasTimeoutElapsed);
+  if (isTimeout) return createLocalError('timeout', language);
   const isUnreachable = !response || gatewayErrorStatuses.includes(response.status);
   return createLocalError(isUnreachable ? 'offline' : 'unexpected', language);
 }
@@ -61,8 +63,11 @@ export const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   if (!readState().connectivity.isConnected)
     return { error: createLocalError('offline', language) };
 
+  const isUpload = hasFilePart(body);
+  const timeout = isUpload ? uploadTimeoutMs : requestTimeoutMs;
+  const deadline = device.clock.getTime() + timeout;
+
   try {
-    const isUpload = hasFilePart(body);
     const response = await axios.request({
       ...request,
       baseURL: serverUrl,
@@ -75,14 +80,14 @@ export const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
         'Accept-Language': language,
       },
       paramsSerializer: { indexes: null },
-      timeout: isUpload ? uploadTimeoutMs : requestTimeoutMs,
+      timeout,
       transitional: { clarifyTimeoutError: true },
       signal,
     });
     if (!readState().connectivity.isServerReachable) dispatch(setServerReachable(true));
     return { data: response.data };
   } catch (cause) {
-    const error = toApiError(cause, language);
+    const error = toApiError(cause, language, device.clock.getTime() >= deadline);
     if (error.code === 'offline') dispatch(setServerReachable(false));
     // A late response to an earlier session's request must not end the current session.
     if (error.status === 401 && token && token === readState().session.token)

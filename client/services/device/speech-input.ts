@@ -8,10 +8,10 @@ export interface SpeechListener {
 }
 
 export interface SpeechInput {
-  /** Reports whether `language` is known to be recognized without sending audio anywhere. */
-  supportsLanguage: (language: Language) => Promise<boolean>;
+  /** Resolves to a locale of `language` that is recognized without sending audio anywhere. */
+  findLocale: (language: Language) => Promise<string | undefined>;
   /** Prompts for the microphone if needed. Resolves to whether access is granted. */
   requestPermission: () => Promise<boolean>;
-  startListening: (language: Language, listener: SpeechListener) => void;
-  stopListening: () => void;
+  /** Takes a result of `findLocale`. Returns the function that stops listening. */
+  startListening: (locale: string, listener: SpeechListener) => () => void;
 }

@@ -25,6 +25,9 @@ export const previewFiles: Files = {
 
   downloadFile: async (source, target) => ({ ...target, uri: await fetchObjectUrl(source) }),
 
+  // A download is an object URL, which the page does not persist.
+  deleteDownloads: () => {},
+
   shareFile: async ({ uri, name }) =>
     Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
 

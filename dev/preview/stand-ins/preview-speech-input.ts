@@ -1,18 +1,18 @@
-import type { SpeechInput, SpeechListener } from '@/services/device/speech-input';
+import type { SpeechInput } from '@/services/device/speech-input';
 
-const transcripts = { en: 'How do I add a staff member?', he: 'איך מוסיפים איש צוות?' };
+const transcripts: Record<string, string> = {
+  en: 'How do I add a staff member?',
+  he: 'איך מוסיפים איש צוות?',
+};
 
 /** Returns a recognizer that always reports the same question. */
 export function createPreviewSpeechInput(hasPermission: boolean): SpeechInput {
-  let activeListener: SpeechListener | undefined;
-
   return {
-    supportsLanguage: async () => true,
+    findLocale: async (language) => language,
     requestPermission: async () => hasPermission,
-    startListening: (language, listener) => {
-      activeListener = listener;
-      listener.onTranscript(transcripts[language]);
+    startListening: (locale, listener) => {
+      listener.onTranscript(transcripts[locale]);
+      return listener.onEnd;
     },
-    stopListening: () => activeListener?.onEnd(),
   };
 }

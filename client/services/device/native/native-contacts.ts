@@ -1,9 +1,10 @@
-import { Contact, ContactField, requestPermissionsAsync } from 'expo-contacts';
+import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
 import type { Contacts } from '../contacts';
+import { ensurePermission } from './ensure-permission';
 
 export const nativeContacts: Contacts = {
-  requestPermission: async () => (await requestPermissionsAsync()).granted,
+  requestPermission: () => ensurePermission(getPermissionsAsync, requestPermissionsAsync),
 
   listContacts: async () => {
     const contacts = await Contact.getAllDetails([

@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '../files';
 
+const downloadExtensions = ['.pdf', '.xlsx'];
+
 export const nativeFiles: Files = {
   pickDocument: async (mimeTypes) => {
     const result = await getDocumentAsync({ type: mimeTypes });
@@ -18,6 +20,12 @@ export const nativeFiles: Files = {
       idempotent: true,
     });
     return { ...target, uri: file.uri };
+  },
+
+  deleteDownloads: () => {
+    for (const entry of Paths.cache.list()) {
+      if (entry instanceof File && downloadExtensions.includes(entry.extension)) entry.delete();
+    }
   },
 
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),

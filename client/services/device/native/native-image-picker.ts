@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getCameraPermissionsAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -8,6 +9,7 @@ import {
 
 import type { LocalFile } from '../files';
 import type { ImagePicker } from '../image-picker';
+import { ensurePermission } from './ensure-permission';
 
 const jpegQuality = 0.85;
 
@@ -21,13 +23,19 @@ async function resizeImage(
   }
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
+  // Both hold a native bitmap until they are garbage-collected.
+  context.release();
+  image.release();
   return { uri: result.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 
 export const nativeImagePicker: ImagePicker = {
   // The system's gallery picker needs no permission.
   pickImage: async (origin, maxDimension) => {
-    if (origin === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    if (
+      origin === 'camera' &&
+      !(await ensurePermission(getCameraPermissionsAsync, requestCameraPermissionsAsync))
+    ) {
       return { status: 'denied' };
     }
     const result = await (origin === 'camera' ? launchCameraAsync() : launchImageLibraryAsync());

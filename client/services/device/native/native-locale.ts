@@ -2,13 +2,14 @@ import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
 
-import type { Locale } from '../locale';
+import { parseLanguage, type Locale } from '../locale';
 
-// Android before 15 reports Hebrew by its legacy code.
-const hebrewCodes = ['he', 'iw'];
+const preferredLanguages = getLocales().flatMap(
+  ({ languageTag }) => parseLanguage(languageTag) ?? [],
+);
 
 export const nativeLocale: Locale = {
-  language: hebrewCodes.includes(getLocales()[0].languageCode ?? '') ? 'he' : 'en',
+  language: preferredLanguages[0] ?? 'en',
 
   // The expo-localization plugin's `supportsRTL` option must stay unset: with it, every start
   // overwrites these two flags from the device's language.

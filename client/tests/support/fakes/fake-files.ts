@@ -22,6 +22,7 @@ export function createFakeFiles(): jest.Mocked<Files> {
   return {
     pickDocument: jest.fn().mockResolvedValue(null),
     shareFile: jest.fn().mockResolvedValue(undefined),
+    deleteDownloads: jest.fn(),
     downloadFile: jest.fn(async ({ uri, headers }, target) => {
       const response = await axios.get<Buffer>(uri, { headers, responseType: 'arraybuffer' });
       return createFakeFile(response.data, target);

@@ -2,9 +2,8 @@ import type { SpeechInput } from '@/services/device/speech-input';
 
 export function createFakeSpeechInput(): jest.Mocked<SpeechInput> {
   return {
-    supportsLanguage: jest.fn().mockResolvedValue(true),
+    findLocale: jest.fn().mockResolvedValue('en-US'),
     requestPermission: jest.fn().mockResolvedValue(true),
-    startListening: jest.fn(),
-    stopListening: jest.fn(),
+    startListening: jest.fn((_locale, listener) => listener.onEnd),
   };
 }
