@@ -7,6 +7,8 @@ info:
     Every operation declares `x-access-level`: `public`, `verified_phone` (a booking page token),
     `user` (any session), `member` (a session in a business) or a `Permission`.
     Money is integer agorot. Dates and minutes of the day are in the business's time zone.
+    A request's dates and instants are in the years 1900 to 2199, and its `non-blank` strings have
+    a visible character.
     `Accept-Language` selects the language of error messages.
 security:
   - bearerToken: []
@@ -3384,7 +3386,7 @@ components:
       type: string
       minLength: 1
       maxLength: 100
-      pattern: '\S'
+      format: non-blank
     Phone:
       type: string
       maxLength: 40
@@ -4431,7 +4433,7 @@ components:
       type: string
       minLength: 1
       maxLength: 4000
-      pattern: '\S'
+      format: non-blank
     TreatmentNoteInput:
       type: object
       required:
@@ -5054,7 +5056,7 @@ components:
           type: string
           minLength: 1
           maxLength: 600
-          pattern: '\S'
+          format: non-blank
     MessageTemplate:
       type: object
       required:

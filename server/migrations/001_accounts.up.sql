@@ -7,7 +7,8 @@ CREATE TABLE businesses (
     name text NOT NULL,
     slug text NOT NULL UNIQUE,
     kind text NOT NULL,
-    time_zone text NOT NULL,
+    -- Raises an error for a name that PostgreSQL lacks, which would fail each scan over all businesses.
+    time_zone text NOT NULL CHECK ('epoch'::timestamptz AT TIME ZONE time_zone IS NOT NULL),
     currency text NOT NULL DEFAULT 'ILS' CHECK (currency = 'ILS'),
     language text NOT NULL CHECK (language IN ('en', 'he')),
     phone text NOT NULL,

@@ -6,7 +6,7 @@ CREATE TABLE messages (
     -- NULL for a one-time code and a staff invitation.
     client_id uuid,
     type text NOT NULL,
-    -- By type: the appointment, waitlist offer, payment, client, inviting business or one-time code.
+    -- By type: the appointment, waitlist offer, payment, client, invited staff member or one-time code.
     object_id uuid NOT NULL,
     is_for_series boolean NOT NULL DEFAULT false,
     -- Set on what a scan queues, which must be sent once.

@@ -6,6 +6,8 @@ info:
     Every operation declares `x-access-level`: `public`, `verified_phone` (a booking page token),
     `user` (any session), `member` (a session in a business) or a `Permission`.
     Money is integer agorot. Dates and minutes of the day are in the business's time zone.
+    A request's dates and instants are in the years 1900 to 2199, and its `non-blank` strings have
+    a visible character.
     `Accept-Language` selects the language of error messages.
 security:
   - bearerToken: []
@@ -90,7 +92,7 @@ components:
         startMinute: { $ref: '#/components/schemas/MinuteOfDay' }
         endMinute: { $ref: '#/components/schemas/MinuteOfDay' }
     Agorot: { type: integer, minimum: 0, maximum: 100000000 }
-    Name: { type: string, minLength: 1, maxLength: 100, pattern: '\S' }
+    Name: { type: string, minLength: 1, maxLength: 100, format: non-blank }
     Phone:
       { type: string, maxLength: 40, description: Any spelling in a request; E.164 in a response. }
     OneTimeCode: { type: string, pattern: '^[0-9]{6}$' }

@@ -54,7 +54,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
-    TreatmentNoteBody: { type: string, minLength: 1, maxLength: 4000, pattern: '\S' }
+    TreatmentNoteBody: { type: string, minLength: 1, maxLength: 4000, format: non-blank }
     TreatmentNoteInput:
       type: object
       required: [body]

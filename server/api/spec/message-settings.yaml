@@ -76,7 +76,7 @@ components:
       properties:
         type: { $ref: '#/components/schemas/MessageType' }
         language: { $ref: '#/components/schemas/Language' }
-        body: { type: string, minLength: 1, maxLength: 600, pattern: '\S' }
+        body: { type: string, minLength: 1, maxLength: 600, format: non-blank }
     MessageTemplate:
       type: object
       required: [type, language, body, defaultBody, placeholders]

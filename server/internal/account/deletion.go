@@ -62,6 +62,10 @@ func deleteUser(ctx context.Context, tx *database.Tx, actor auth.Actor, confirme
 		if !slices.Contains(confirmedBusinessIDs, business.ID) {
 			return ErrClosureNotConfirmed.WithData(apperror.Data{"Business": business.Name})
 		}
+		// A running import commits first, so that its clients are deleted too.
+		if err := tx.LockBusiness(ctx, business.ID); err != nil {
+			return fmt.Errorf("lock business %s: %w", business.ID, err)
+		}
 		if err := tx.CloseBusiness(ctx, store.CloseBusinessParams{BusinessID: business.ID, Now: tx.Now}); err != nil {
 			return fmt.Errorf("close business %s: %w", business.ID, err)
 		}

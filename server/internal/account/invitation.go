@@ -35,7 +35,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, actor auth.Actor, input 
 		if len(joinedBusinessIDs) == 0 {
 			return ErrNoInvitation
 		}
-		return moveSession(ctx, tx, actor, joinedBusinessIDs[0])
+		return MoveSession(ctx, tx, actor, joinedBusinessIDs[0])
 	})
 }
 

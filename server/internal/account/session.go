@@ -37,7 +37,7 @@ func (s *Service) SignOut(ctx context.Context, actor auth.Actor) error {
 
 // SwitchBusiness moves the actor's session, and none of the user's others, to one of their businesses.
 func (s *Service) SwitchBusiness(ctx context.Context, actor auth.Actor, businessID uuid.UUID) error {
-	return s.db.RunInTx(ctx, func(tx *database.Tx) error { return moveSession(ctx, tx, actor, businessID) })
+	return s.db.RunInTx(ctx, func(tx *database.Tx) error { return MoveSession(ctx, tx, actor, businessID) })
 }
 
 func (s *Service) getUser(ctx context.Context, actor auth.Actor) (store.User, error) {
@@ -64,9 +64,9 @@ func grantSession(ctx context.Context, tx *database.Tx, user store.User) (api.Se
 	return api.SessionGrant{Token: token, Session: toAPISession(user, memberships, lo.FromPtr(staffID))}, err
 }
 
-// moveSession returns apperror.ErrNotFound unless the user is an active member of the business. It
+// MoveSession returns apperror.ErrNotFound unless the user is an active member of the business. It
 // closes the session's sockets in the business that it leaves.
-func moveSession(ctx context.Context, tx *database.Tx, actor auth.Actor, businessID uuid.UUID) error {
+func MoveSession(ctx context.Context, tx *database.Tx, actor auth.Actor, businessID uuid.UUID) error {
 	memberships, err := listMemberships(ctx, tx, actor.UserID)
 	if err != nil {
 		return err

@@ -3,6 +3,7 @@ package appointment
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"kavua/server/api"
 	"kavua/server/internal/database"
@@ -19,4 +20,10 @@ func SetDeposit(ctx context.Context, tx *database.Tx, business store.Business, c
 		return Appointment{}, fmt.Errorf("set deposit of appointment %s to %s: %w", current.ID, status, err)
 	}
 	return publishChange(ctx, tx, business, current.ID, nil)
+}
+
+// CanSendDepositRequest reports whether the client would get the message that asks for the deposit.
+// Without that message, a hold could only expire and cancel the appointment.
+func (a Appointment) CanSendDepositRequest(now time.Time) bool {
+	return a.ClientPhone != nil && a.Status != arrived && now.Before(a.StartsAt)
 }

@@ -111,7 +111,7 @@ func Update(ctx context.Context, tx *database.Tx, business store.Business, curre
 		return Appointment{}, err
 	}
 	err = tx.UpdateLinkExpiry(ctx, store.UpdateLinkExpiryParams{
-		BusinessID: business.ID, ClientID: current.ClientID, ObjectID: current.ID, ExpiresAt: link.GetAppointmentExpiry(span.End),
+		BusinessID: business.ID, ClientID: current.ClientID, ObjectID: current.ID, ExpiresAt: link.GetAppointmentExpiry(span.End), Now: tx.Now,
 	})
 	if err != nil {
 		return Appointment{}, fmt.Errorf("update links of appointment %s: %w", current.ID, err)

@@ -2,7 +2,9 @@ package auth
 
 import (
 	"context"
+	"encoding/hex"
 	"fmt"
+	"net/netip"
 	"time"
 
 	"kavua/server/internal/apperror"
@@ -45,6 +47,11 @@ func (l RateLimit) Release(ctx context.Context, db *database.DB, subject string)
 	return db.DecrementRateLimitCounter(ctx, l.getKey(subject))
 }
 
+// getKey hashes subject, so that the counters hold no phone number or email address. An IPv6 address
+// counts as its /64 network, all of which one subscriber can use.
 func (l RateLimit) getKey(subject string) string {
-	return l.Name + ":" + subject
+	if address, err := netip.ParseAddr(subject); err == nil && address.Unmap().Is6() {
+		subject = netip.PrefixFrom(address, 64).Masked().String()
+	}
+	return l.Name + ":" + hex.EncodeToString(HashToken(subject))
 }

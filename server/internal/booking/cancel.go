@@ -37,9 +37,9 @@ func (s *Service) CancelAppointment(ctx context.Context, actor auth.Actor, appoi
 	})
 }
 
-// CancelClientAppointments ends a client's series and cancels their future appointments on the
+// cancelClientAppointments ends a client's series and cancels their future appointments on the
 // business's behalf, without messages. It is a step of deleting the client.
-func CancelClientAppointments(ctx context.Context, tx *database.Tx, business store.Business, clientID uuid.UUID) error {
+func cancelClientAppointments(ctx context.Context, tx *database.Tx, business store.Business, clientID uuid.UUID) error {
 	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
 		return err
 	}

@@ -5,9 +5,7 @@ import (
 	"errors"
 	"fmt"
 
-	"kavua/server/internal/client"
 	"kavua/server/internal/database"
-	"kavua/server/internal/messaging"
 )
 
 // purgeClosedBusinesses erases one batch of the client files of closed businesses, where nobody is left
@@ -19,10 +17,7 @@ func (s *Service) purgeClosedBusinesses(ctx context.Context) error {
 	}
 	for _, row := range rows {
 		err = errors.Join(err, s.db.RunInTx(ctx, func(tx *database.Tx) error {
-			if err := messaging.PurgeClientMessages(ctx, tx, row.BusinessID, row.ID); err != nil {
-				return err
-			}
-			return client.PurgeFile(ctx, tx, s.mediaStore, row.BusinessID, row.ID)
+			return s.purgeClientData(ctx, tx, row.BusinessID, row.ID)
 		}))
 	}
 	return err

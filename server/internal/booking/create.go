@@ -2,7 +2,6 @@ package booking
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -11,6 +10,7 @@ import (
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
+	"kavua/server/internal/client"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/idempotency"
@@ -18,7 +18,10 @@ import (
 	"kavua/server/internal/servicecatalog"
 )
 
-var ErrOutsideWorkingHours = apperror.New(apperror.KindConflict, "outside_working_hours")
+var (
+	ErrOutsideWorkingHours   = apperror.New(apperror.KindConflict, "outside_working_hours")
+	ErrDepositNotRequestable = apperror.New(apperror.KindInvalid, "deposit_not_requestable")
+)
 
 // storedBooking is the result kept with an idempotency key.
 type storedBooking struct {
@@ -47,8 +50,8 @@ func createStaffBooking(ctx context.Context, tx *database.Tx, business store.Bus
 	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
 		return storedBooking{}, err
 	}
-	if _, err := tx.GetClient(ctx, store.GetClientParams{BusinessID: business.ID, ID: input.ClientID}); err != nil {
-		return storedBooking{}, fmt.Errorf("get client %s: %w", input.ClientID, err)
+	if _, err := client.Get(ctx, tx.Queries, business.ID, input.ClientID); err != nil {
+		return storedBooking{}, err
 	}
 	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
 	if err != nil {
@@ -64,6 +67,9 @@ func createStaffBooking(ctx context.Context, tx *database.Tx, business store.Bus
 	})
 	if err != nil {
 		return storedBooking{}, err
+	}
+	if created.Status == api.AppointmentStatusRequested && !created.CanSendDepositRequest(tx.Now) {
+		return storedBooking{}, ErrDepositNotRequestable
 	}
 	if !lo.FromPtr(input.AllowOutsideHours) {
 		if err := validateWorkingHours(ctx, tx, business, catalog, created); err != nil {

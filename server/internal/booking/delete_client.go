@@ -5,12 +5,15 @@ import (
 
 	"github.com/google/uuid"
 
+	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/client"
 	"kavua/server/internal/database"
 	"kavua/server/internal/messaging"
 )
+
+var ErrClientDeleted = apperror.New(apperror.KindConflict, "client_deleted")
 
 // DeleteClient soft-deletes a client and cancels their future appointments.
 func (s *Service) DeleteClient(ctx context.Context, actor auth.Actor, clientID uuid.UUID) error {
@@ -23,10 +26,7 @@ func (s *Service) PurgeClient(ctx context.Context, actor auth.Actor, clientID uu
 		if err := deleteClient(ctx, tx, actor, clientID); err != nil {
 			return err
 		}
-		if err := messaging.PurgeClientMessages(ctx, tx, actor.Business.ID, clientID); err != nil {
-			return err
-		}
-		return client.PurgeFile(ctx, tx, s.mediaStore, actor.Business.ID, clientID)
+		return s.purgeClientData(ctx, tx, actor.Business.ID, clientID)
 	})
 }
 
@@ -38,5 +38,21 @@ func deleteClient(ctx context.Context, tx *database.Tx, actor auth.Actor, client
 	if err := client.MarkDeleted(ctx, tx, actor, clientID); err != nil {
 		return err
 	}
-	return CancelClientAppointments(ctx, tx, actor.Business, clientID)
+	return cancelClientAppointments(ctx, tx, actor.Business, clientID)
+}
+
+func (s *Service) purgeClientData(ctx context.Context, tx *database.Tx, businessID, clientID uuid.UUID) error {
+	if err := messaging.PurgeClientMessages(ctx, tx, businessID, clientID); err != nil {
+		return err
+	}
+	return client.PurgeFile(ctx, tx, s.mediaStore, businessID, clientID)
+}
+
+// validateClientNotDeleted keeps a deleted client's remaining appointments from getting a new time or note.
+func validateClientNotDeleted(ctx context.Context, tx *database.Tx, businessID, clientID uuid.UUID) error {
+	_, err := client.Get(ctx, tx.Queries, businessID, clientID)
+	if database.IsNotFound(err) {
+		return ErrClientDeleted
+	}
+	return err
 }

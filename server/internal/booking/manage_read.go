@@ -16,6 +16,7 @@ import (
 	"kavua/server/internal/business"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/link"
+	"kavua/server/internal/register"
 	"kavua/server/internal/schedule"
 )
 
@@ -97,6 +98,10 @@ func describeForClient(ctx context.Context, queries *store.Queries, linkedBusine
 	if err != nil {
 		return api.ManagedAppointment{}, fmt.Errorf("list staff: %w", err)
 	}
+	isClaimed, err := register.HasClaim(ctx, queries, linkedBusiness.ID, current.ID)
+	if err != nil {
+		return api.ManagedAppointment{}, err
+	}
 	staffByID := lo.KeyBy(staff, func(member store.StaffMember) uuid.UUID { return member.ID })
 	items := lo.Map(current.Items, func(item api.AppointmentItem, _ int) api.ManagedItem {
 		return api.ManagedItem{
@@ -110,7 +115,7 @@ func describeForClient(ctx context.Context, queries *store.Queries, linkedBusine
 		DepositStatus: current.DepositStatus, DepositAgorot: current.DepositAgorot, HoldExpiresAt: current.HoldExpiresAt,
 		CanConfirm:     canClientConfirm(current, now),
 		CanReschedule:  validateClientReschedule(linkedBusiness, current, now) == nil,
-		CanCancel:      validateClientCancellation(linkedBusiness, current, now) == nil,
+		CanCancel:      validateClientCancellation(linkedBusiness, current, isClaimed, now) == nil,
 		ChangeDeadline: schedule.GetChangeDeadline(linkedBusiness, current.StartsAt),
 		ServerTime:     now,
 	}, nil

@@ -10,6 +10,7 @@ import (
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/link"
+	"kavua/server/internal/register"
 	"kavua/server/internal/schedule"
 )
 
@@ -33,7 +34,11 @@ func (s *Service) CancelManagedAppointment(ctx context.Context, token string) (a
 		if current.Status == api.AppointmentStatusCancelled {
 			return current, nil
 		}
-		if err := validateClientCancellation(business, current, tx.Now); err != nil {
+		isClaimed, err := register.HasClaim(ctx, tx.Queries, business.ID, current.ID)
+		if err != nil {
+			return current, err
+		}
+		if err := validateClientCancellation(business, current, isClaimed, tx.Now); err != nil {
 			return current, err
 		}
 		return cancelAndNotify(ctx, tx, business, current, api.CancellationReasonClient, seriesResult{})
@@ -100,9 +105,10 @@ func validateClientReschedule(business store.Business, current appointment.Appoi
 	return nil
 }
 
-// validateClientCancellation lets a client give up an unpaid hold even inside the cancellation window.
-func validateClientCancellation(business store.Business, current appointment.Appointment, now time.Time) error {
-	if current.Status == api.AppointmentStatusRequested {
+// validateClientCancellation accepts an unpaid hold even inside the cancellation window. A hold that the
+// client claims to have paid follows the rule for a paid deposit.
+func validateClientCancellation(business store.Business, current appointment.Appointment, isClaimed bool, now time.Time) error {
+	if current.Status == api.AppointmentStatusRequested && !isClaimed {
 		return nil
 	}
 	return validateClientReschedule(business, current, now)

@@ -4,6 +4,8 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
+
 	"kavua/server/api"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
@@ -17,24 +19,23 @@ import (
 // CreateOnlineBooking books a listed slot for the visitor and returns a new manage link.
 func (s *Service) CreateOnlineBooking(ctx context.Context, visitor auth.VerifiedPhone, language api.Language, idempotencyKey string, input api.PublicBookingInput) (api.PublicBookingResult, error) {
 	request := idempotency.Request{Caller: visitor.GetCallerID(), Key: idempotencyKey, Payload: input}
-	target, err := idempotency.RunOnce(ctx, s.db, request, func(tx *database.Tx) (link.Target, error) {
+	appointmentID, err := idempotency.RunOnce(ctx, s.db, request, func(tx *database.Tx) (uuid.UUID, error) {
 		if err := appointment.LockCalendar(ctx, tx, visitor.Business.ID); err != nil {
-			return link.Target{}, err
+			return uuid.Nil, err
 		}
 		client, err := resolveOnlineClient(ctx, tx, visitor, input.Client, language)
 		if err != nil {
-			return link.Target{}, err
+			return uuid.Nil, err
 		}
 		created, err := s.bookOnline(ctx, tx, visitor.Business, onlineBooking{
 			client: client, choices: input.Items, start: input.StartsAt, form: input.Form, language: language,
 		})
-		return getManageLinkTarget(visitor.Business, created), err
+		return created.ID, err
 	})
 	if err != nil {
 		return api.PublicBookingResult{}, err
 	}
-	token, err := link.Issue(ctx, s.db.Queries, target)
-	return api.PublicBookingResult{LinkToken: token}, err
+	return s.issueManageLink(ctx, visitor.Business, appointmentID)
 }
 
 type onlineBooking struct {
@@ -56,10 +57,10 @@ func (s *Service) bookOnline(ctx context.Context, tx *database.Tx, business stor
 	if err != nil {
 		return appointment.Appointment{}, err
 	}
-	if finder.catalog.RequiresHealthForm(items) && request.client.SignedFormVersion != business.FormVersion {
-		if request.form == nil {
-			return appointment.Appointment{}, form.ErrFormRequired
-		}
+	if request.form == nil && finder.catalog.RequiresHealthForm(items) && !request.client.HasCurrentForm(business) {
+		return appointment.Appointment{}, form.ErrFormRequired
+	}
+	if request.form != nil {
 		signing := form.Signing{Business: business, Client: request.client, Submission: *request.form, Language: request.language}
 		if err := form.StoreSignedForm(ctx, tx, s.mediaStore, signing); err != nil {
 			return appointment.Appointment{}, err
@@ -75,9 +76,15 @@ func (s *Service) bookOnline(ctx context.Context, tx *database.Tx, business stor
 	return created, finishChange(ctx, tx, business, calendarChange{appointment: created, messageType: getBookingMessageType(created)})
 }
 
-func getManageLinkTarget(business store.Business, managed appointment.Appointment) link.Target {
-	return link.Target{
-		BusinessID: business.ID, ClientID: managed.ClientID, Kind: api.LinkKindAppointment,
-		ObjectID: managed.ID, ExpiresAt: link.GetAppointmentExpiry(managed.EndsAt),
+// issueManageLink reads the appointment anew, because a retried booking can have moved or been merged.
+func (s *Service) issueManageLink(ctx context.Context, business store.Business, appointmentID uuid.UUID) (api.PublicBookingResult, error) {
+	booked, err := appointment.Get(ctx, s.db.Queries, business, appointmentID)
+	if err != nil {
+		return api.PublicBookingResult{}, err
 	}
+	token, err := link.Issue(ctx, s.db.Queries, link.Target{
+		BusinessID: business.ID, ClientID: booked.ClientID, Kind: api.LinkKindAppointment,
+		ObjectID: booked.ID, ExpiresAt: link.GetAppointmentExpiry(booked.EndsAt),
+	})
+	return api.PublicBookingResult{LinkToken: token}, err
 }

@@ -34,7 +34,7 @@ func (s *Service) ListVerifiedClients(ctx context.Context, visitor auth.Verified
 		usualItems, err := s.listUsualChoices(ctx, catalog, store.ListUsualItemsParams{BusinessID: client.BusinessID, ClientID: client.ID})
 		return api.VerifiedClient{
 			ID: client.ID, Name: client.Name, MarketingOptIn: client.MarketingOptIn, UsualItems: usualItems,
-			HasCurrentForm: client.SignedFormVersion == visitor.Business.FormVersion,
+			HasCurrentForm: client.HasCurrentForm(visitor.Business),
 		}, err
 	})
 }

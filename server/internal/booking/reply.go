@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/samber/lo"
+
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
@@ -27,7 +29,7 @@ func (s *Service) ApplyReply(ctx context.Context, reply messaging.Reply) error {
 		case !isFound:
 			return false, err
 		case reply.Intent == messaging.IntentOptOut:
-			return true, messaging.OptPhoneOut(ctx, tx, *message.BusinessID, *message.ClientID)
+			return true, messaging.OptPhoneOut(ctx, tx, *message.BusinessID, reply.Phone)
 		default:
 			return true, confirmByReply(ctx, tx, message)
 		}
@@ -44,7 +46,7 @@ func confirmByReply(ctx context.Context, tx *database.Tx, message store.Message)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return nil // The quoted message is not about an appointment.
 	}
-	if err != nil || !canClientConfirm(current, tx.Now) {
+	if err != nil || !canClientConfirm(current, tx.Now) || lo.FromPtr(current.ClientPhone) != message.Phone {
 		return err
 	}
 	_, err = appointment.SetStatus(ctx, tx, business, current, appointment.StatusChange{Status: api.AppointmentStatusConfirmed})

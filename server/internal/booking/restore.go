@@ -2,7 +2,6 @@ package booking
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -10,7 +9,6 @@ import (
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
-	"kavua/server/internal/database/store"
 	"kavua/server/internal/register"
 )
 
@@ -19,8 +17,8 @@ import (
 func (s *Service) RestoreBooking(ctx context.Context, actor auth.Actor, appointmentID uuid.UUID, idempotencyKey string, tender api.Tender) (api.Payment, error) {
 	request := register.DepositWrite{Action: api.DepositActionRestore, AppointmentID: appointmentID, Tender: tender}
 	return request.RunOnce(ctx, s.db, actor, idempotencyKey, func(tx *database.Tx, current appointment.Appointment) (uuid.UUID, error) {
-		if _, err := tx.GetClient(ctx, store.GetClientParams{BusinessID: actor.Business.ID, ID: current.ClientID}); err != nil {
-			return uuid.Nil, fmt.Errorf("get client %s: %w", current.ClientID, err)
+		if err := validateClientNotDeleted(ctx, tx, actor.Business.ID, current.ClientID); err != nil {
+			return uuid.Nil, err
 		}
 		paymentID, err := register.AcceptDeposit(ctx, tx, actor, current, tender)
 		if err != nil {

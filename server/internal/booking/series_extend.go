@@ -26,7 +26,7 @@ type seriesResult struct {
 
 // startSeries makes first the first occurrence of a new series, and books the others up to the horizon.
 func startSeries(ctx context.Context, tx *database.Tx, business store.Business, first appointment.Appointment, recurrence api.Recurrence) (seriesResult, error) {
-	series, err := defineSeries(business, first.StartsAt, toItemInputs(first.ScheduledItems), recurrence)
+	series, err := defineSeries(business, tx.Now, first.StartsAt, toItemInputs(first.ScheduledItems), recurrence)
 	if err != nil {
 		return seriesResult{}, err
 	}

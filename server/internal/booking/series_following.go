@@ -71,7 +71,7 @@ func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.A
 	newDate := business.GetDate(edit.Items[0].Start)
 	seriesSchedule, err := schedule.Load(ctx, tx.Queries, schedule.Query{
 		Business: business, Staff: catalog.Staff, ExcludedAppointmentIDs: listIDs(following),
-		From: newDate, To: getOccurrenceDate(series, *following[len(following)-1].SeriesIndex),
+		From: newDate, To: getOccurrenceDate(series, *following[len(following)-1].SeriesIndex).AddDays(1),
 	})
 	if err != nil {
 		return seriesResult{}, err
@@ -83,8 +83,7 @@ func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.A
 
 	var result seriesResult
 	for _, current := range following {
-		day := seriesSchedule.GetDay(getOccurrenceDate(series, *current.SeriesIndex))
-		planned := planOccurrence(catalog, day, series, *current.SeriesIndex, current)
+		planned := planOccurrence(catalog, seriesSchedule, series, *current.SeriesIndex, current)
 		if edit.Note != edited.Note {
 			current.Note = edit.Note
 		}
@@ -124,6 +123,9 @@ func updateSeriesTemplate(ctx context.Context, tx *database.Tx, business store.B
 		return series, fmt.Errorf("get series %s: %w", edited.SeriesID, err)
 	}
 	newStart := edit.Items[0].Start
+	if err := validateSeriesStart(tx.Now, newStart); err != nil {
+		return series, err
+	}
 	series.AnchorDate = business.GetDate(newStart).AddDays(-*edited.SeriesIndex * series.IntervalWeeks * 7)
 	series.StartMinute, series.Items = localtime.GetMinute(newStart, business.Location()), toItemInputs(edit.Items)
 	if edit.Note != edited.Note {

@@ -36,7 +36,7 @@ func (s *Service) PreviewSeries(ctx context.Context, actor auth.Actor, input api
 	if err := authorizeItems(actor, input.Items); err != nil {
 		return api.SeriesPreview{}, err
 	}
-	series, err := defineSeries(actor.Business, input.StartsAt, input.Items, input.Recurrence)
+	series, err := defineSeries(actor.Business, s.db.Now(), input.StartsAt, input.Items, input.Recurrence)
 	if err != nil {
 		return api.SeriesPreview{}, err
 	}
@@ -62,7 +62,10 @@ func (s *Service) PreviewSeries(ctx context.Context, actor auth.Actor, input api
 }
 
 // defineSeries returns an unsaved series whose first occurrence is at start. An end date becomes a count.
-func defineSeries(business store.Business, start time.Time, items []api.AppointmentItemInput, recurrence api.Recurrence) (store.RecurrenceSeries, error) {
+func defineSeries(business store.Business, now, start time.Time, items []api.AppointmentItemInput, recurrence api.Recurrence) (store.RecurrenceSeries, error) {
+	if err := validateSeriesStart(now, start); err != nil {
+		return store.RecurrenceSeries{}, err
+	}
 	series := store.RecurrenceSeries{
 		AnchorDate: business.GetDate(start), StartMinute: localtime.GetMinute(start, business.Location()),
 		IntervalWeeks: recurrence.IntervalWeeks, OccurrenceCount: recurrence.Count, NextIndex: 1, Items: items,
@@ -79,6 +82,14 @@ func defineSeries(business store.Business, start time.Time, items []api.Appointm
 	return series, nil
 }
 
+// validateSeriesStart bounds the number of past occurrences that an extension has to book.
+func validateSeriesStart(now, start time.Time) error {
+	if now.Sub(start) > seriesHorizonDays*24*time.Hour {
+		return apperror.NewFieldError("startsAt", "series_in_past", nil)
+	}
+	return nil
+}
+
 func getOccurrenceDate(series store.RecurrenceSeries, index int) civil.Date {
 	return series.AnchorDate.AddDays(index * series.IntervalWeeks * 7)
 }
@@ -92,11 +103,8 @@ func planOccurrences(ctx context.Context, queries *store.Queries, business store
 	}
 	horizon := business.GetDate(now).AddDays(seriesHorizonDays)
 	firstDate := getOccurrenceDate(series, series.NextIndex)
-	if horizon.DaysSince(firstDate) > 2*seriesHorizonDays {
-		return nil, apperror.NewFieldError("startsAt", "series_in_past", nil)
-	}
 	seriesSchedule, err := schedule.Load(ctx, queries, schedule.Query{
-		Business: business, Staff: catalog.Staff, From: firstDate, To: horizon, ExcludedAppointmentIDs: listIDs(ignored),
+		Business: business, Staff: catalog.Staff, From: firstDate, To: horizon.AddDays(1), ExcludedAppointmentIDs: listIDs(ignored),
 	})
 	if err != nil {
 		return nil, err
@@ -108,13 +116,16 @@ func planOccurrences(ctx context.Context, queries *store.Queries, business store
 		if date.After(horizon) {
 			break
 		}
-		occurrences = append(occurrences, planOccurrence(catalog, seriesSchedule.GetDay(date), series, index, appointment.Appointment{}))
+		occurrences = append(occurrences, planOccurrence(catalog, seriesSchedule, series, index, appointment.Appointment{}))
 	}
 	return occurrences, nil
 }
 
-// planOccurrence keeps the series' local time on day. current is zero unless the occurrence is being moved.
-func planOccurrence(catalog servicecatalog.Catalog, day availability.Day, series store.RecurrenceSeries, index int, current appointment.Appointment) occurrence {
+// planOccurrence keeps the series' local time. current is zero unless the occurrence is being moved.
+// seriesSchedule includes the next date, because an occurrence can run past midnight.
+func planOccurrence(catalog servicecatalog.Catalog, seriesSchedule schedule.Schedule, series store.RecurrenceSeries, index int, current appointment.Appointment) occurrence {
+	date := getOccurrenceDate(series, index)
+	day, nextDay := seriesSchedule.GetDay(date), seriesSchedule.GetDay(date.AddDays(1))
 	items, err := scheduleItems(catalog, current, localtime.ToInstant(day.Date, series.StartMinute, day.Location), series.Items)
 	planned := occurrence{index: index, date: day.Date, items: items, depositAgorot: catalog.GetDepositAgorot(items)}
 	switch {
@@ -122,7 +133,7 @@ func planOccurrence(catalog servicecatalog.Catalog, day availability.Day, series
 		planned.skipReason = api.SkipReasonUnavailable
 	case slices.ContainsFunc(items, day.HasTimeOff):
 		planned.skipReason = api.SkipReasonTimeOff
-	case slices.ContainsFunc(items, day.HasConflict):
+	case slices.ContainsFunc(items, day.HasConflict) || slices.ContainsFunc(items, nextDay.HasConflict):
 		planned.skipReason = api.SkipReasonConflict
 	}
 	return planned

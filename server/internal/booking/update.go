@@ -27,6 +27,9 @@ func (s *Service) UpdateAppointment(ctx context.Context, actor auth.Actor, appoi
 		if err := validateUpdate(actor, current, input); err != nil {
 			return api.BookingResult{}, err
 		}
+		if err := validateClientNotDeleted(ctx, tx, business.ID, current.ClientID); err != nil {
+			return api.BookingResult{}, err
+		}
 		updated, series, err := applyUpdate(ctx, tx, actor, current, input)
 		if err != nil {
 			return api.BookingResult{}, err

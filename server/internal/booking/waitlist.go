@@ -2,13 +2,12 @@ package booking
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
 	"kavua/server/api"
-	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
+	"kavua/server/internal/client"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/link"
@@ -38,12 +37,12 @@ func (s *Service) AcceptOffer(ctx context.Context, token string, language api.La
 		if err != nil || api.OfferStatus(offer.Status) != api.OfferStatusPending {
 			return offer.AppointmentID, err // Commits, to store an end that the reconciliation has just found.
 		}
-		client, err := tx.GetClient(ctx, store.GetClientParams{BusinessID: offer.BusinessID, ID: offer.ClientID})
+		recipient, err := client.Get(ctx, tx.Queries, offer.BusinessID, offer.ClientID)
 		if err != nil {
-			return nil, fmt.Errorf("get client %s: %w", offer.ClientID, err)
+			return nil, err
 		}
 		created, err := s.bookOnline(ctx, tx, resolved.Business, onlineBooking{
-			client: client, choices: []api.ServiceChoice{{ServiceID: offer.Service.ID, StaffID: &offer.StaffID}},
+			client: recipient, choices: []api.ServiceChoice{{ServiceID: offer.Service.ID, StaffID: &offer.StaffID}},
 			start: offer.StartsAt, form: input.Form, language: language,
 		})
 		return &created.ID, err
@@ -54,10 +53,5 @@ func (s *Service) AcceptOffer(ctx context.Context, token string, language api.La
 	if appointmentID == nil {
 		return api.PublicBookingResult{}, waitlist.ErrOfferEnded
 	}
-	booked, err := appointment.Get(ctx, s.db.Queries, resolved.Business, *appointmentID)
-	if err != nil {
-		return api.PublicBookingResult{}, err
-	}
-	manageToken, err := link.Issue(ctx, s.db.Queries, getManageLinkTarget(resolved.Business, booked))
-	return api.PublicBookingResult{LinkToken: manageToken}, err
+	return s.issueManageLink(ctx, resolved.Business, *appointmentID)
 }

@@ -2,10 +2,10 @@ package business
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"kavua/server/api"
+	"kavua/server/internal/account"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
@@ -26,17 +26,16 @@ func (s *Service) CreateBusiness(ctx context.Context, actor auth.Actor, input ap
 			Language: profile.Language, Phone: profile.Phone, Address: profile.Address, CreatedAt: tx.Now,
 		})
 		if err != nil {
-			return api.Business{}, mapSlugError(fieldPrefix, err)
+			return api.Business{}, mapProfileError(fieldPrefix, err)
 		}
 		if err := schedule.ReplaceWeeklyHours(ctx, tx, row.ID, nil, getDefaultHours()); err != nil {
 			return api.Business{}, err
 		}
-		owner, err := staff.CreateOwner(ctx, tx, row, actor.UserID, input.OwnerName)
-		if err != nil {
+		if _, err := staff.CreateOwner(ctx, tx, row, actor.UserID, input.OwnerName); err != nil {
 			return api.Business{}, err
 		}
-		if err := tx.UpdateSessionBusiness(ctx, store.UpdateSessionBusinessParams{TokenHash: actor.TokenHash, StaffID: owner.ID, BusinessID: row.ID}); err != nil {
-			return api.Business{}, fmt.Errorf("move session to business %s: %w", row.ID, err)
+		if err := account.MoveSession(ctx, tx, actor, row.ID); err != nil {
+			return api.Business{}, err
 		}
 		return s.describeBusiness(ctx, tx.Queries, row)
 	})

@@ -24,7 +24,7 @@ func (s *Service) UpdateProfile(ctx context.Context, actor auth.Actor, input api
 			ID: actor.Business.ID, Name: profile.Name, Slug: profile.Slug, TimeZone: profile.TimeZone,
 			Language: profile.Language, Phone: profile.Phone, Address: profile.Address,
 		})
-		return row, mapSlugError("", err)
+		return row, mapProfileError("", err)
 	})
 }
 
@@ -69,4 +69,15 @@ func normalizeProfile(fieldPrefix string, profile api.BusinessProfile) (api.Busi
 	phone, err := contact.ParsePhone(fieldPrefix+"phone", profile.Phone)
 	profile.Phone, profile.Name, profile.Address = phone, contact.CleanText(profile.Name), contact.CleanText(profile.Address)
 	return profile, err
+}
+
+func mapProfileError(fieldPrefix string, err error) error {
+	switch {
+	case database.IsUniqueViolation(err):
+		return apperror.NewFieldError(fieldPrefix+"slug", "slug_taken", nil)
+	case database.IsInvalidParameter(err):
+		return apperror.NewFieldError(fieldPrefix+"timeZone", "invalid_time_zone", nil)
+	default:
+		return err
+	}
 }

@@ -8,9 +8,6 @@ import (
 
 	"github.com/gosimple/slug"
 	"github.com/samber/lo"
-
-	"kavua/server/internal/apperror"
-	"kavua/server/internal/database"
 )
 
 const (
@@ -42,11 +39,4 @@ func buildSlug(name string) string {
 		return slug.Make("salon " + result)
 	}
 	return result
-}
-
-func mapSlugError(fieldPrefix string, err error) error {
-	if database.IsUniqueViolation(err) {
-		return apperror.NewFieldError(fieldPrefix+"slug", "slug_taken", nil)
-	}
-	return err
 }

@@ -11,11 +11,20 @@ import (
 	"kavua/server/internal/database/store"
 )
 
-// GetAccessible returns a client who is not deleted, or apperror.ErrForbidden if actor cannot access them.
-func GetAccessible(ctx context.Context, queries *store.Queries, actor auth.Actor, clientID uuid.UUID) (store.Client, error) {
-	row, err := queries.GetClient(ctx, store.GetClientParams{BusinessID: actor.Business.ID, ID: clientID})
+// Get returns a client who is not deleted.
+func Get(ctx context.Context, queries *store.Queries, businessID, clientID uuid.UUID) (store.Client, error) {
+	row, err := queries.GetClient(ctx, store.GetClientParams{BusinessID: businessID, ID: clientID})
 	if err != nil {
-		return row, fmt.Errorf("get client %s: %w", clientID, err)
+		return store.Client{}, fmt.Errorf("get client %s: %w", clientID, err)
+	}
+	return row, nil
+}
+
+// GetAccessible is Get, except that it returns apperror.ErrForbidden if actor cannot access the client.
+func GetAccessible(ctx context.Context, queries *store.Queries, actor auth.Actor, clientID uuid.UUID) (store.Client, error) {
+	row, err := Get(ctx, queries, actor.Business.ID, clientID)
+	if err != nil {
+		return store.Client{}, err
 	}
 	return row, actor.CheckClientAccess(ctx, queries, clientID)
 }

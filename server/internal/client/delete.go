@@ -32,7 +32,8 @@ func MarkDeleted(ctx context.Context, tx *database.Tx, actor auth.Actor, clientI
 	return PublishChange(ctx, tx, actor.Business.ID)
 }
 
-// PurgeFile erases a deleted client's photos, forms and notes, files included, and their phone and birthday.
+// PurgeFile erases a deleted client's photos, forms and notes, files included, and their birthday
+// and phone, the latter also from the booking page's codes and verifications.
 func PurgeFile(ctx context.Context, tx *database.Tx, mediaStore *media.Store, businessID, clientID uuid.UUID) error {
 	if err := tx.PurgeClientRows(ctx, store.PurgeClientRowsParams{BusinessID: businessID, ID: clientID, Now: tx.Now}); err != nil {
 		return fmt.Errorf("purge rows of client %s: %w", clientID, err)

@@ -26,7 +26,7 @@ func (s *Service) GetClientFile(ctx context.Context, actor auth.Actor, clientID 
 		return api.ClientFile{}, fmt.Errorf("get totals of client %s: %w", clientID, err)
 	}
 	file := api.ClientFile{
-		Client: ToAPIClient(row), VisitCount: totals.VisitCount, NoShowCount: totals.NoShowCount, UpcomingCount: totals.UpcomingCount,
+		Client: toAPIClient(row), VisitCount: totals.VisitCount, NoShowCount: totals.NoShowCount, UpcomingCount: totals.UpcomingCount,
 		FormStatus: api.FormStatusMissing, HealthAlerts: []api.HealthAlert{},
 	}
 	if totals.LastVisitAt != nil {

@@ -95,12 +95,15 @@ func (s *Service) ListPhotos(ctx context.Context, actor auth.Actor, clientID uui
 
 func (s *Service) DeletePhoto(ctx context.Context, actor auth.Actor, photoID uuid.UUID) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
-		row, err := tx.DeletePhoto(ctx, store.DeletePhotoParams{BusinessID: actor.Business.ID, ID: photoID})
+		row, err := tx.GetPhoto(ctx, store.GetPhotoParams{BusinessID: actor.Business.ID, ID: photoID})
 		if err != nil {
-			return fmt.Errorf("delete photo %s: %w", photoID, err)
+			return fmt.Errorf("get photo %s: %w", photoID, err)
 		}
-		if err := actor.CheckClientAccess(ctx, tx.Queries, row.ClientID); err != nil {
+		if _, err := LockAccessible(ctx, tx, actor, row.ClientID); err != nil {
 			return err
+		}
+		if err := tx.DeletePhoto(ctx, store.DeletePhotoParams{BusinessID: actor.Business.ID, ID: photoID}); err != nil {
+			return fmt.Errorf("delete photo %s: %w", photoID, err)
 		}
 		if err := s.mediaStore.DeleteFiles(ctx, tx, actor.Business.ID, row.FileKey, row.ThumbnailKey); err != nil {
 			return err

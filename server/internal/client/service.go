@@ -16,11 +16,10 @@ import (
 	"kavua/server/internal/contact"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
+	"kavua/server/internal/localtime"
 	"kavua/server/internal/media"
 	"kavua/server/internal/realtime"
 )
-
-const minBirthYear = 1900
 
 var wildcardEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
@@ -53,7 +52,7 @@ func (s *Service) listByPhone(ctx context.Context, actor auth.Actor, phone strin
 		if !actor.HasPermission(api.PermissionCalendarAll) {
 			row.Birthday = nil
 		}
-		return ToAPIClient(row)
+		return toAPIClient(row)
 	})}, err
 }
 
@@ -70,18 +69,25 @@ func (s *Service) CreateClient(ctx context.Context, actor auth.Actor, input api.
 		if err != nil {
 			return api.Client{}, fmt.Errorf("create client: %w", err)
 		}
-		return ToAPIClient(row), publishFileChange(ctx, tx, row.BusinessID)
+		return toAPIClient(row), publishFileChange(ctx, tx, row.BusinessID)
 	})
 }
 
+// UpdateClient expires the client's links if their phone changes: the previous one may be someone else's.
 func (s *Service) UpdateClient(ctx context.Context, actor auth.Actor, clientID uuid.UUID, input api.ClientInput) (api.Client, error) {
 	input, err := normalizeInput(input, actor.Business.GetDate(s.db.Now()))
 	if err != nil {
 		return api.Client{}, err
 	}
 	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.Client, error) {
-		if _, err := LockAccessible(ctx, tx, actor, clientID); err != nil {
+		previous, err := LockAccessible(ctx, tx, actor, clientID)
+		if err != nil {
 			return api.Client{}, err
+		}
+		if lo.FromPtr(previous.Phone) != lo.FromPtr(input.Phone) {
+			if err := tx.ExpireClientLinks(ctx, store.ExpireClientLinksParams{BusinessID: actor.Business.ID, ClientID: clientID, Now: tx.Now}); err != nil {
+				return api.Client{}, fmt.Errorf("expire links of client %s: %w", clientID, err)
+			}
 		}
 		row, err := tx.UpdateClient(ctx, store.UpdateClientParams{
 			BusinessID: actor.Business.ID, ID: clientID, Name: input.Name, Phone: input.Phone, Birthday: input.Birthday,
@@ -90,7 +96,7 @@ func (s *Service) UpdateClient(ctx context.Context, actor auth.Actor, clientID u
 		if err != nil {
 			return api.Client{}, fmt.Errorf("update client %s: %w", clientID, err)
 		}
-		return ToAPIClient(row), PublishChange(ctx, tx, row.BusinessID)
+		return toAPIClient(row), PublishChange(ctx, tx, row.BusinessID)
 	})
 }
 
@@ -108,11 +114,9 @@ func publishFileChange(ctx context.Context, tx *database.Tx, businessID uuid.UUI
 
 // normalizeInput returns input with a clean name and an E.164 phone. An empty phone means none.
 func normalizeInput(input api.ClientInput, today civil.Date) (api.ClientInput, error) {
-	if input.Name = contact.CleanText(input.Name); input.Name == "" {
-		return input, apperror.NewFieldError("name", "required", nil)
-	}
-	if input.Birthday != nil && (input.Birthday.After(today) || input.Birthday.Year < minBirthYear) {
-		return input, apperror.NewFieldError("birthday", "birthday_out_of_range", apperror.Data{"Limit": minBirthYear})
+	input.Name = contact.CleanText(input.Name)
+	if input.Birthday != nil && input.Birthday.After(today) {
+		return input, apperror.NewFieldError("birthday", "birthday_out_of_range", apperror.Data{"Limit": localtime.MinYear})
 	}
 	if contact.CleanText(lo.FromPtr(input.Phone)) == "" {
 		input.Phone = nil
@@ -125,10 +129,10 @@ func normalizeInput(input api.ClientInput, today civil.Date) (api.ClientInput, e
 
 func toClientPage(rows []store.Client, pageSize *int) api.ClientPage {
 	rows, nextCursor := database.SplitPage(rows, pageSize, func(row store.Client) uuid.UUID { return row.ID })
-	return api.ClientPage{Clients: database.MapRows(rows, ToAPIClient), NextCursor: nextCursor}
+	return api.ClientPage{Clients: database.MapRows(rows, toAPIClient), NextCursor: nextCursor}
 }
 
-func ToAPIClient(row store.Client) api.Client {
+func toAPIClient(row store.Client) api.Client {
 	return api.Client{
 		ID: row.ID, Name: row.Name, Phone: row.Phone, Birthday: row.Birthday,
 		Language: row.Language, MarketingOptIn: row.MarketingOptIn, IsBlocked: row.IsBlocked,

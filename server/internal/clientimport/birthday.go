@@ -11,6 +11,7 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/contact"
+	"kavua/server/internal/localtime"
 )
 
 const (
@@ -75,7 +76,7 @@ func (r dateReader) parseBirthday(text string) *civil.Date {
 	case date.Year == 0 || date.Year == appleUnknownYear:
 		date.Year = unknownYear
 	}
-	if !date.IsValid() || date.Year < 1900 || date.After(r.today) {
+	if !date.IsValid() || date.Year < localtime.MinYear || date.After(r.today) {
 		return nil
 	}
 	return &date

@@ -7,7 +7,6 @@ import (
 	"unicode/utf8"
 
 	"github.com/samber/lo"
-	"golang.org/x/text/unicode/norm"
 
 	"kavua/server/api"
 	"kavua/server/internal/contact"
@@ -43,7 +42,7 @@ type Row struct {
 }
 
 func parseRecord(source record, dates dateReader) Row {
-	name := norm.NFC.String(contact.CleanText(source.name))
+	name := contact.CleanText(source.name)
 	row := Row{Number: source.rowNumber, Client: api.ImportedClient{
 		Name:     lo.Substring(name, 0, maxNameLength),
 		Phone:    selectPhone(source.phones),

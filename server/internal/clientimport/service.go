@@ -4,6 +4,7 @@ package clientimport
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -16,7 +17,11 @@ import (
 	"kavua/server/internal/realtime"
 )
 
-const sampleSize = 5
+const (
+	sampleSize = 5
+	// maxNoteLength matches the API's TreatmentNoteBody schema.
+	maxNoteLength = 4000
+)
 
 var ErrAmbiguousDates = apperror.New(apperror.KindInvalid, "ambiguous_dates")
 
@@ -84,9 +89,10 @@ func insertClients(ctx context.Context, tx *database.Tx, actor auth.Actor, clien
 			ID: clientID, BusinessID: actor.Business.ID, Name: client.Name, Phone: client.Phone, Birthday: client.Birthday,
 			Language: actor.Business.Language, CreatedByStaffID: &actor.StaffID, CreatedAt: tx.Now,
 		})
-		if client.Note != nil {
+		// Notes are listed from the latest, so the parts of a long one are stored from the last.
+		for _, body := range slices.Backward(lo.Compact(lo.ChunkString(lo.FromPtr(client.Note), maxNoteLength))) {
 			noteRows = append(noteRows, store.CopyTreatmentNotesParams{
-				BusinessID: actor.Business.ID, ClientID: clientID, AuthorStaffID: actor.StaffID, Body: *client.Note, CreatedAt: tx.Now,
+				BusinessID: actor.Business.ID, ClientID: clientID, AuthorStaffID: actor.StaffID, Body: body, CreatedAt: tx.Now,
 			})
 		}
 	}

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"kavua/server/api"
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
@@ -17,7 +16,6 @@ import (
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/i18n"
-	"kavua/server/internal/realtime"
 )
 
 // MergeClients moves every record of duplicateID to targetID and deletes the duplicate.
@@ -34,19 +32,16 @@ func (s *Service) MergeClients(ctx context.Context, actor auth.Actor, targetID, 
 		if err := tx.MoveClientRecords(ctx, store.MoveClientRecordsParams{BusinessID: businessID, SourceID: duplicateID, TargetID: targetID}); err != nil {
 			return fmt.Errorf("move records of client %s: %w", duplicateID, err)
 		}
-		if err := mergeDetails(ctx, tx, actor, clients[0], clients[1]); err != nil {
-			return err
-		}
 		if err := tx.RefreshClientFormStatus(ctx, store.RefreshClientFormStatusParams{BusinessID: businessID, ID: targetID}); err != nil {
 			return fmt.Errorf("refresh form status of client %s: %w", targetID, err)
+		}
+		if err := mergeDetails(ctx, tx, actor, clients[0], clients[1]); err != nil {
+			return err
 		}
 		if err := tx.DeleteMergedClient(ctx, store.DeleteMergedClientParams{BusinessID: businessID, ID: duplicateID}); err != nil {
 			return fmt.Errorf("delete client %s: %w", duplicateID, err)
 		}
-		if err := realtime.Broadcast(ctx, tx, businessID, api.RealtimeEventTypeAppointmentChanged); err != nil {
-			return err
-		}
-		return realtime.Broadcast(ctx, tx, businessID, api.RealtimeEventTypeClientChanged)
+		return client.PublishChange(ctx, tx, businessID)
 	})
 }
 
@@ -73,6 +68,7 @@ func mergeDetails(ctx context.Context, tx *database.Tx, actor auth.Actor, target
 	err := tx.UpdateMergedClient(ctx, store.UpdateMergedClientParams{
 		BusinessID: target.BusinessID, ID: target.ID, Phone: target.Phone, Birthday: target.Birthday, MarketingOptIn: target.MarketingOptIn,
 		IsBlocked: target.IsBlocked || duplicate.IsBlocked, CreatedAt: lo.Earliest(target.CreatedAt, duplicate.CreatedAt),
+		IsFormRequested: target.IsFormRequested || duplicate.IsFormRequested,
 	})
 	if err != nil {
 		return fmt.Errorf("update client %s: %w", target.ID, err)

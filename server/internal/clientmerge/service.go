@@ -25,7 +25,7 @@ func NewService(db *database.DB) *Service {
 
 func (s *Service) UpdateBlock(ctx context.Context, actor auth.Actor, clientID uuid.UUID, isBlocked bool) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
-		if _, err := client.GetAccessible(ctx, tx.Queries, actor, clientID); err != nil {
+		if _, err := client.LockAccessible(ctx, tx, actor, clientID); err != nil {
 			return err
 		}
 		if err := tx.UpdateClientBlock(ctx, store.UpdateClientBlockParams{BusinessID: actor.Business.ID, ID: clientID, IsBlocked: isBlocked}); err != nil {

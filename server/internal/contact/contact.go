@@ -7,11 +7,15 @@ import (
 	"unicode"
 
 	"github.com/nyaruka/phonenumbers"
+	"golang.org/x/text/unicode/norm"
 
 	"kavua/server/internal/apperror"
 )
 
-const defaultRegion = "IL"
+const (
+	defaultRegion   = "IL"
+	zeroWidthSpaces = "\u200b\u2060\ufeff"
+)
 
 // ParsePhone returns the E.164 form of text, or an error at fieldPath.
 func ParsePhone(fieldPath, text string) (string, error) {
@@ -49,13 +53,14 @@ func IsEmail(address string) bool {
 	return strings.Contains(address, "@")
 }
 
-// CleanText removes the invisible direction marks that pasted text carries, and collapses whitespace.
+// CleanText gives text that looks the same one spelling: it removes the direction marks and zero-width
+// spaces that pasted text carries, collapses whitespace and composes accents.
 func CleanText(text string) string {
 	visibleText := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Bidi_Control, character) {
+		if unicode.Is(unicode.Bidi_Control, character) || strings.ContainsRune(zeroWidthSpaces, character) {
 			return -1
 		}
 		return character
 	}, text)
-	return strings.Join(strings.Fields(visibleText), " ")
+	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
 }

@@ -8,8 +8,8 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-// IsNotFound reports whether a query that expects one row found none. The API answers such an error
-// with 404, which also covers a row of another business because every query filters on business_id.
+// IsNotFound reports whether a query that expects one row found none. The API maps such an error
+// to 404, which also covers a row of another business because every query filters on business_id.
 func IsNotFound(err error) bool {
 	return errors.Is(err, pgx.ErrNoRows)
 }
@@ -24,6 +24,11 @@ func IsForeignKeyViolation(err error) bool {
 
 func IsExclusionViolation(err error) bool {
 	return hasErrorCode(err, pgerrcode.ExclusionViolation)
+}
+
+// IsInvalidParameter reports whether a SQL function rejected an argument, such as a time zone name.
+func IsInvalidParameter(err error) bool {
+	return hasErrorCode(err, pgerrcode.InvalidParameterValue)
 }
 
 // IsInvalidText reports whether a text or JSON parameter held U+0000 or invalid UTF-8.

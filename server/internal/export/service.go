@@ -18,8 +18,6 @@ import (
 	"kavua/server/internal/spreadsheet"
 )
 
-const maxRangeDays = 1827
-
 type Service struct {
 	db *database.DB
 }
@@ -47,7 +45,7 @@ func (s *Service) ExportClients(ctx context.Context, actor auth.Actor, language 
 }
 
 func (s *Service) ExportAppointments(ctx context.Context, actor auth.Actor, language api.Language, from, to civil.Date) (io.Reader, error) {
-	if err := localtime.ValidateRange(from, to, maxRangeDays); err != nil {
+	if err := localtime.ValidateRange(from, to, localtime.MaxReportDays); err != nil {
 		return nil, err
 	}
 	location := actor.Business.Location()

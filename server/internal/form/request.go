@@ -44,9 +44,9 @@ func (s *Service) GetLinkForm(ctx context.Context, token string, language api.La
 	if err != nil {
 		return api.LinkForm{}, err
 	}
-	signer, err := s.db.GetClient(ctx, store.GetClientParams{BusinessID: formLink.Business.ID, ID: formLink.ClientID})
+	signer, err := client.Get(ctx, s.db.Queries, formLink.Business.ID, formLink.ClientID)
 	if err != nil {
-		return api.LinkForm{}, fmt.Errorf("get client %s: %w", formLink.ClientID, err)
+		return api.LinkForm{}, err
 	}
 	blankForm, err := s.GetBlankForm(ctx, formLink.Business, language)
 	return api.LinkForm{ClientName: signer.Name, IsSigned: isSigned(formLink.Business, signer), Form: blankForm}, err
@@ -70,5 +70,5 @@ func (s *Service) SignLinkForm(ctx context.Context, token string, language api.L
 }
 
 func isSigned(business store.Business, signer store.Client) bool {
-	return signer.SignedFormVersion == business.FormVersion && !signer.IsFormRequested
+	return signer.HasCurrentForm(business) && !signer.IsFormRequested
 }

@@ -88,7 +88,7 @@ func TestEveryListOfNewBusinessIsEmptyArray(t *testing.T) {
 
 	for _, operation := range listSpecOperations() {
 		if operation.method == http.MethodGet && operation.accessLevel != "verified_phone" && !pathParameterPattern.MatchString(operation.path) {
-			response := business.get(t, operation.path+"?from=2027-01-10&to=2027-01-16&name=Dana")
+			response := business.get(t, operation.path+"?from=2027-01-10&to=2027-01-16&name=Dana&language=en")
 
 			requireSuccess(t, response)
 			assert.NotRegexp(t, `(^|":)null\b`, string(response.body), operation.id)

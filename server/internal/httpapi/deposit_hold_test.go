@@ -210,3 +210,22 @@ func TestLinkedDepositShowsPaymentDetails(t *testing.T) {
 	assert.Equal(t, 50_00, deposit.AmountAgorot)
 	assert.True(t, deposit.IsClaimed)
 }
+
+func TestStaffBookingCannotRequestDepositWithoutPhone(t *testing.T) {
+	t.Parallel()
+	business := createTestBusiness(t).withService(t, func(service *api.ServiceInput) { service.DepositAgorot = 50_00 })
+	input := business.withClient(business.createClient(t, "Shira", "")).newAppointmentInput(t, getTuesdayTime("10:00"))
+	input.RequestDeposit = new(true)
+
+	assertErrorCode(t, business.post(t, "/appointments", input), http.StatusUnprocessableEntity, "deposit_not_requestable")
+}
+
+func TestStaffBookingCannotRequestDepositAfterStart(t *testing.T) {
+	t.Parallel()
+	business := createTestBusiness(t).withService(t, func(service *api.ServiceInput) { service.DepositAgorot = 50_00 })
+	business.server.setClock(t, getTuesdayTime("10:05"))
+	input := business.newAppointmentInput(t, getTuesdayTime("10:00"))
+	input.RequestDeposit = new(true)
+
+	assertErrorCode(t, business.post(t, "/appointments", input), http.StatusUnprocessableEntity, "deposit_not_requestable")
+}

@@ -158,3 +158,13 @@ func TestLaterFormReplacesAlert(t *testing.T) {
 	assert.False(t, business.getAppointment(t, booked.ID).HasHealthAlert)
 	assert.Empty(t, business.getClientFile(t).HealthAlerts)
 }
+
+func TestOnlineBookingStoresFormSignedOverCurrentOne(t *testing.T) {
+	t.Parallel()
+	business := createTestBusiness(t).withFormService(t)
+	business.signForm(t, business.newFormSubmission(t))
+
+	requireSuccess(t, business.postBookingWithForm(t, business.client.Name, testClientPhone, getTuesdayTime("10:00"), business.newAllergySubmission(t)))
+
+	assert.Len(t, business.getClientFile(t).HealthAlerts, 1)
+}

@@ -143,6 +143,14 @@ func (s *testServer) countRows(t *testing.T, fromClause string, args ...any) int
 	return rowCount
 }
 
+// countMatchingTables returns how many tables have a value that matches a regular expression.
+func (s *testServer) countMatchingTables(t *testing.T, pattern string) int {
+	t.Helper()
+	const matchingTables = `pg_tables WHERE CASE WHEN schemaname = 'public'
+		THEN query_to_xml(format('TABLE %I', tablename), false, false, '')::text ~ $1 END`
+	return s.countRows(t, matchingTables, pattern)
+}
+
 type logBuffer struct {
 	mutex  sync.Mutex
 	buffer bytes.Buffer

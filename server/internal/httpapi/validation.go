@@ -26,8 +26,9 @@ func validateRequest(r *http.Request, route *routers.Route) error {
 		PathParams: pathParams,
 		Route:      route,
 		Options: &openapi3filter.Options{
-			MultiError:          true,
-			SkipSettingDefaults: true,
+			MultiError:              true,
+			SkipSettingDefaults:     true,
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{requestFormats},
 			// The validator would hold several copies of an upload in memory.
 			ExcludeRequestBody: isUpload,
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
@@ -68,8 +69,10 @@ func collectFieldErrors(err error, path []string) []apperror.FieldError {
 
 func describeSchemaError(err *openapi3.SchemaError) (code string, limit any) {
 	switch schema := err.Schema; {
-	case err.SchemaField == "required" || err.SchemaField == "minItems" || err.Value == "":
+	case err.SchemaField == "required" || err.SchemaField == "minItems" || err.Value == "" || errors.Is(err.Origin, errBlankText):
 		return "required", nil
+	case errors.Is(err.Origin, errUnsupportedYear):
+		return "unsupported_year", nil
 	case err.SchemaField == "minLength":
 		return "too_short", schema.MinLength
 	case err.SchemaField == "maxLength":

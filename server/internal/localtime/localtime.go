@@ -12,7 +12,13 @@ import (
 	"kavua/server/internal/apperror"
 )
 
-const MinutesPerDay = 24 * 60
+const (
+	MinutesPerDay = 24 * 60
+	// MinYear is the earliest year of a date in a request or an import.
+	MinYear = 1900
+	// MaxReportDays, five years with two leap days, limits reports, exports and the payment history.
+	MaxReportDays = 5*365 + 2
+)
 
 var locationsByName sync.Map
 

@@ -47,13 +47,6 @@ func newCodeContent(address string, language api.Language) content {
 	}
 }
 
-func newInvitationContent(address string, business store.Business) content {
-	return content{
-		messageType: api.MessageTypeInvitation, address: address, language: business.Language,
-		template: getDefaultTemplate(api.MessageTypeInvitation, business.Language), parameters: map[string]string{parameterBusiness: business.Name},
-	}
-}
-
 // render returns the text and its parameters. The note, and the label and opt-out link of a marketing
 // message, are added outside the template, so that no edit removes them.
 func (c content) render(secret string) (body string, parameters map[string]string) {

@@ -11,6 +11,7 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
+	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/i18n"
@@ -33,12 +34,12 @@ func (s *Service) loadContent(ctx context.Context, queries *store.Queries, messa
 	if messageType == api.MessageTypeOtp {
 		return newCodeContent(message.Phone, message.Language), nil
 	}
+	if messageType == api.MessageTypeInvitation {
+		return loadInvitationContent(ctx, queries, invitation{BusinessID: *message.BusinessID, StaffID: message.ObjectID, AddressHash: auth.HashToken(message.Phone)})
+	}
 	business, err := queries.GetBusiness(ctx, *message.BusinessID)
 	if err != nil {
 		return content{}, fmt.Errorf("get business of message %s: %w", message.ID, err)
-	}
-	if messageType == api.MessageTypeInvitation {
-		return newInvitationContent(message.Phone, business), nil
 	}
 	client, err := getRecipient(ctx, queries, message)
 	if err != nil {
@@ -66,6 +67,8 @@ func getRecipient(ctx context.Context, queries *store.Queries, message store.Mes
 	case err != nil:
 		return client, fmt.Errorf("get client of message %s: %w", message.ID, err)
 	case client.Phone == nil || (isMarketing(api.MessageType(message.Type)) && !client.MarketingOptIn):
+		return client, ErrOutdated
+	case api.MessageType(message.Type) == api.MessageTypeFormRequest && !client.IsFormRequested:
 		return client, ErrOutdated
 	default:
 		return client, nil
@@ -178,14 +181,20 @@ func (l *contentLoader) matchesAppointment(appointment store.AppointmentDetail) 
 	}
 }
 
-// validateNotSuperseded returns ErrOutdated for a reminder or "moved" message that a later move replaces.
-func validateNotSuperseded(ctx context.Context, queries *store.Queries, message store.Message) error {
-	if messageType := api.MessageType(message.Type); messageType != api.MessageTypeReminder && messageType != api.MessageTypeMoved {
-		return nil
+// validateNotSuperseded returns ErrOutdated for a reminder of a previous start time, and for a "moved"
+// message that a later one replaces.
+func validateNotSuperseded(ctx context.Context, queries *store.Queries, message store.Message) (err error) {
+	var isSuperseded bool
+	switch api.MessageType(message.Type) {
+	case api.MessageTypeReminder:
+		isSuperseded, err = queries.IsMovedSinceReminder(ctx, store.IsMovedSinceReminderParams{
+			BusinessID: *message.BusinessID, ID: message.ObjectID, RemindedAt: message.CreatedAt,
+		})
+	case api.MessageTypeMoved:
+		isSuperseded, err = queries.HasLaterMovedMessage(ctx, store.HasLaterMovedMessageParams{
+			ClientID: message.ClientID, ObjectID: message.ObjectID, SortIndex: message.SortIndex, IsForSeries: message.IsForSeries,
+		})
 	}
-	isSuperseded, err := queries.HasLaterMovedMessage(ctx, store.HasLaterMovedMessageParams{
-		ClientID: message.ClientID, ObjectID: message.ObjectID, SortIndex: message.SortIndex, IsForSeries: message.IsForSeries,
-	})
 	if err != nil {
 		return fmt.Errorf("find move after message %s: %w", message.ID, err)
 	}

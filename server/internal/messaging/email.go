@@ -20,13 +20,6 @@ type codeEmailArgs struct {
 
 func (codeEmailArgs) Kind() string { return "send_code_email" }
 
-type invitationEmailArgs struct {
-	BusinessID uuid.UUID `json:"businessId"`
-	Address    string    `json:"address"`
-}
-
-func (invitationEmailArgs) Kind() string { return "send_invitation_email" }
-
 func (s *Service) sendCodeEmail(ctx context.Context, job *river.Job[codeEmailArgs]) error {
 	code, address, err := auth.IssueCode(ctx, s.db, job.Args.CodeID)
 	if database.IsNotFound(err) {
@@ -36,14 +29,6 @@ func (s *Service) sendCodeEmail(ctx context.Context, job *river.Job[codeEmailArg
 		return fmt.Errorf("issue code %s: %w", job.Args.CodeID, err)
 	}
 	return s.sendEmail(ctx, newCodeContent(address, job.Args.Language), code)
-}
-
-func (s *Service) sendInvitationEmail(ctx context.Context, job *river.Job[invitationEmailArgs]) error {
-	business, err := s.db.GetBusiness(ctx, job.Args.BusinessID)
-	if err != nil {
-		return fmt.Errorf("get business %s: %w", job.Args.BusinessID, err)
-	}
-	return s.sendEmail(ctx, newInvitationContent(job.Args.Address, business), "")
 }
 
 func (s *Service) sendEmail(ctx context.Context, content content, secret string) error {

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"kavua/server/api"
 	"kavua/server/internal/database"
@@ -18,7 +19,7 @@ func (s *Service) GetMarketingConsent(ctx context.Context, token string) (api.Ma
 	if err != nil {
 		return api.MarketingConsent{}, err
 	}
-	isOptedIn, err := s.db.IsPhoneOptedIn(ctx, store.IsPhoneOptedInParams{BusinessID: resolved.Business.ID, ClientID: resolved.ClientID})
+	isOptedIn, err := s.db.IsPhoneOptedIn(ctx, store.IsPhoneOptedInParams{BusinessID: resolved.Business.ID, Phone: lo.FromPtr(resolved.ClientPhone)})
 	return api.MarketingConsent{MarketingOptIn: isOptedIn}, err
 }
 
@@ -27,14 +28,20 @@ func (s *Service) OptOutByLink(ctx context.Context, token string) (api.Marketing
 	if err != nil {
 		return api.MarketingConsent{}, err
 	}
-	err = s.db.RunInTx(ctx, func(tx *database.Tx) error { return OptPhoneOut(ctx, tx, resolved.Business.ID, resolved.ClientID) })
+	err = s.db.RunInTx(ctx, func(tx *database.Tx) error {
+		return OptPhoneOut(ctx, tx, resolved.Business.ID, lo.FromPtr(resolved.ClientPhone))
+	})
 	return api.MarketingConsent{MarketingOptIn: false}, err
 }
 
-// OptPhoneOut clears the marketing opt-in of a client and of the business's clients who share their phone.
-func OptPhoneOut(ctx context.Context, tx *database.Tx, businessID, clientID uuid.UUID) error {
-	if err := tx.OptPhoneOutOfMarketing(ctx, store.OptPhoneOutOfMarketingParams{BusinessID: businessID, ClientID: clientID}); err != nil {
-		return fmt.Errorf("opt client %s out of marketing: %w", clientID, err)
+// OptPhoneOut clears the marketing opt-in of each of the business's clients who has phone.
+func OptPhoneOut(ctx context.Context, tx *database.Tx, businessID uuid.UUID, phone string) error {
+	// A merge also locks several clients of one phone, in no fixed order.
+	if err := tx.LockCalendar(ctx, businessID); err != nil {
+		return fmt.Errorf("lock calendar of business %s: %w", businessID, err)
+	}
+	if err := tx.OptPhoneOutOfMarketing(ctx, store.OptPhoneOutOfMarketingParams{BusinessID: businessID, Phone: phone}); err != nil {
+		return fmt.Errorf("opt phone out of marketing of business %s: %w", businessID, err)
 	}
 	return realtime.Broadcast(ctx, tx, businessID, api.RealtimeEventTypeClientChanged)
 }

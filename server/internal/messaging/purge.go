@@ -10,7 +10,8 @@ import (
 	"kavua/server/internal/database/store"
 )
 
-// PurgeClientMessages erases the text and phone of a client's messages, and stops the queued ones.
+// PurgeClientMessages erases the text and phone of a client's messages, and stops the queued ones. It also
+// erases their provider IDs, which can encode the phone.
 func PurgeClientMessages(ctx context.Context, tx *database.Tx, businessID, clientID uuid.UUID) error {
 	if err := tx.PurgeClientMessages(ctx, store.PurgeClientMessagesParams{BusinessID: businessID, ClientID: clientID}); err != nil {
 		return fmt.Errorf("purge messages of client %s: %w", clientID, err)

@@ -48,17 +48,6 @@ func QueueClientMessage(ctx context.Context, tx *database.Tx, business store.Bus
 	return enqueueSendJob(ctx, tx, row)
 }
 
-// QueueInvitation tells an email address or phone that business has invited it.
-func QueueInvitation(ctx context.Context, tx *database.Tx, business store.Business, address string) error {
-	if contact.IsEmail(address) {
-		return tx.EnqueueJob(ctx, invitationEmailArgs{BusinessID: business.ID, Address: address}, &river.InsertOpts{MaxAttempts: 10})
-	}
-	return queuePhoneMessage(ctx, tx, store.CreatePhoneMessageParams{
-		BusinessID: &business.ID, Phone: address, Language: business.Language,
-		Type: string(api.MessageTypeInvitation), ObjectID: business.ID, CreatedAt: tx.Now,
-	})
-}
-
 // CodeMessage carries a one-time code to an email address or phone.
 type CodeMessage struct {
 	CodeID   uuid.UUID

@@ -56,6 +56,10 @@ func (s *Service) DismissMessage(ctx context.Context, actor auth.Actor, messageI
 // resolveMessage runs action on a locked failed message that has not been retried, and stores resolution.
 func (s *Service) resolveMessage(ctx context.Context, actor auth.Actor, messageID uuid.UUID, resolution api.MessageResolution, action func(tx *database.Tx, message store.Message) error) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
+		// A merge locks the client before their messages, and action needs them in the opposite order.
+		if err := tx.LockCalendar(ctx, actor.Business.ID); err != nil {
+			return fmt.Errorf("lock calendar of business %s: %w", actor.Business.ID, err)
+		}
 		message, err := tx.LockClientMessage(ctx, store.LockClientMessageParams{BusinessID: actor.Business.ID, ID: messageID})
 		if err != nil {
 			return fmt.Errorf("lock message %s: %w", messageID, err)

@@ -31,7 +31,7 @@ func (s *Service) GetAppointmentBilling(ctx context.Context, actor auth.Actor, a
 		DepositStatus: current.DepositStatus, DepositAgorot: current.DepositAgorot, DepositActions: []api.DepositAction{},
 		IsLateToCancel: s.db.Now().After(schedule.GetChangeDeadline(actor.Business, current.StartsAt)),
 	}
-	billing.IsClaimed, err = hasClaim(ctx, s.db.Queries, actor.Business.ID, current.ID)
+	billing.IsClaimed, err = HasClaim(ctx, s.db.Queries, actor.Business.ID, current.ID)
 	if err == nil && hasRegister {
 		err = s.addRegisterDetails(ctx, actor, current, &billing)
 	}
@@ -70,7 +70,6 @@ func NewAppointmentDraft(booked api.Appointment) api.SaleDraft {
 func listDepositActions(current appointment.Appointment, isClaimed bool, now time.Time) []api.DepositAction {
 	isHeld := current.Status == api.AppointmentStatusRequested
 	isWithoutDeposit := current.IsEditable && current.DepositStatus == api.DepositStatusNone
-	isUpcoming := current.Status != api.AppointmentStatusArrived && now.Before(current.StartsAt)
 	isRefundable := current.DepositStatus == api.DepositStatusRefundDue || current.DepositStatus == api.DepositStatusForfeited
 	isExpiredHold := lo.FromPtr(current.CancellationReason) == api.CancellationReasonHoldExpired && current.DepositStatus == api.DepositStatusRequested
 
@@ -83,7 +82,7 @@ func listDepositActions(current appointment.Appointment, isClaimed bool, now tim
 	addAction(api.DepositActionRecord, isHeld || isWithoutDeposit)
 	addAction(api.DepositActionRestore, isExpiredHold)
 	addAction(api.DepositActionRefund, isRefundable || (isClaimed && !isHeld))
-	addAction(api.DepositActionRequest, isWithoutDeposit && isUpcoming && current.ClientPhone != nil)
+	addAction(api.DepositActionRequest, isWithoutDeposit && current.CanSendDepositRequest(now))
 	addAction(api.DepositActionRejectClaim, isClaimed)
 	addAction(api.DepositActionWaive, isHeld)
 	return actions

@@ -70,7 +70,7 @@ func (s *Service) describeLinkedDeposit(ctx context.Context, business store.Busi
 	if err != nil {
 		return api.LinkedDeposit{}, err
 	}
-	isClaimed, err := hasClaim(ctx, s.db.Queries, business.ID, appointmentID)
+	isClaimed, err := HasClaim(ctx, s.db.Queries, business.ID, appointmentID)
 	return api.LinkedDeposit{
 		Status: current.DepositStatus, AmountAgorot: current.DepositAgorot, HoldExpiresAt: current.HoldExpiresAt,
 		IsClaimed: isClaimed, PaymentDetails: settings.PaymentDetails,
@@ -83,7 +83,7 @@ func createClaim(ctx context.Context, tx *database.Tx, business store.Business, 
 	if err != nil {
 		return err
 	}
-	if isClaimed, err := hasClaim(ctx, tx.Queries, business.ID, appointmentID); err != nil || isClaimed {
+	if isClaimed, err := HasClaim(ctx, tx.Queries, business.ID, appointmentID); err != nil || isClaimed {
 		return err
 	}
 	if err := validateClaim(ctx, tx, business.ID, current); err != nil {
@@ -118,7 +118,8 @@ func validateClaim(ctx context.Context, tx *database.Tx, businessID uuid.UUID, c
 	return nil
 }
 
-func hasClaim(ctx context.Context, queries *store.Queries, businessID, appointmentID uuid.UUID) (bool, error) {
+// HasClaim reports whether the appointment has an "I've paid" that staff have not reviewed.
+func HasClaim(ctx context.Context, queries *store.Queries, businessID, appointmentID uuid.UUID) (bool, error) {
 	isClaimed, err := queries.HasDepositClaim(ctx, store.HasDepositClaimParams{BusinessID: businessID, AppointmentID: appointmentID})
 	if err != nil {
 		return false, fmt.Errorf("find deposit claim of appointment %s: %w", appointmentID, err)

@@ -64,7 +64,7 @@ func startDepositAction(ctx context.Context, tx *database.Tx, business store.Bus
 	if err != nil {
 		return current, err
 	}
-	isClaimed, err := hasClaim(ctx, tx.Queries, business.ID, appointmentID)
+	isClaimed, err := HasClaim(ctx, tx.Queries, business.ID, appointmentID)
 	if err != nil {
 		return current, err
 	}

@@ -17,11 +17,9 @@ import (
 	"kavua/server/internal/localtime"
 )
 
-const maxHistoryDays = 5*365 + 2
-
 // ListPayments returns a page of a date range's payments, and the totals of the whole range.
 func (s *Service) ListPayments(ctx context.Context, actor auth.Actor, params api.ListPaymentsParams) (api.PaymentPage, error) {
-	if err := localtime.ValidateRange(params.From, params.To, maxHistoryDays); err != nil {
+	if err := localtime.ValidateRange(params.From, params.To, localtime.MaxReportDays); err != nil {
 		return api.PaymentPage{}, err
 	}
 	paymentIDs, err := s.findPaymentIDs(ctx, actor.Business.ID, params)

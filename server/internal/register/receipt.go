@@ -8,6 +8,7 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
@@ -31,6 +32,10 @@ var refundDocumentTypes = map[api.DocumentType]api.DocumentType{
 // SendReceipt queues a message with a link to the payment's receipt.
 func (s *Service) SendReceipt(ctx context.Context, actor auth.Actor, paymentID uuid.UUID) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
+		// The lock excludes a merge, which would delete the recipient.
+		if err := appointment.LockCalendar(ctx, tx, actor.Business.ID); err != nil {
+			return err
+		}
 		isQueued, err := queueReceipt(ctx, tx, actor.Business, paymentID)
 		if err == nil && !isQueued {
 			return ErrReceiptNotSendable

@@ -13,6 +13,7 @@ import (
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
+	"kavua/server/internal/client"
 	"kavua/server/internal/database/store"
 )
 
@@ -65,8 +66,8 @@ func (s *pricedSale) loadBuyer(ctx context.Context, queries *store.Queries, busi
 		}
 		s.appointment, s.AppointmentID, s.ClientID = &current, &current.ID, &current.ClientID
 	case draft.ClientID != nil:
-		if _, err := queries.GetClient(ctx, store.GetClientParams{BusinessID: business.ID, ID: *draft.ClientID}); err != nil {
-			return fmt.Errorf("get client %s: %w", draft.ClientID, err)
+		if _, err := client.Get(ctx, queries, business.ID, *draft.ClientID); err != nil {
+			return err
 		}
 		s.ClientID = draft.ClientID
 	}

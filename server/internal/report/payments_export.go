@@ -31,7 +31,7 @@ var (
 // ExportPayments returns a workbook with one row per document, in number order. Refunds are negative, so
 // the total column sums to the period's revenue.
 func (s *Service) ExportPayments(ctx context.Context, actor auth.Actor, language api.Language, period Period) (*bytes.Buffer, error) {
-	if err := period.validate(); err != nil {
+	if err := period.validateRange(); err != nil {
 		return nil, err
 	}
 	rows, err := s.db.ListPaymentsForExport(ctx, store.ListPaymentsForExportParams{BusinessID: actor.Business.ID, FirstDate: period.From, LastDate: period.To})

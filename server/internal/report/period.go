@@ -6,17 +6,14 @@ import (
 	"kavua/server/internal/localtime"
 )
 
-// maxPeriodDays is five years with two leap days.
-const maxPeriodDays = 5*365 + 2
-
 // Period is an inclusive range of a business's local dates.
 type Period struct {
 	From civil.Date
 	To   civil.Date
 }
 
-func (p Period) validate() error {
-	return localtime.ValidateRange(p.From, p.To, maxPeriodDays)
+func (p Period) validateRange() error {
+	return localtime.ValidateRange(p.From, p.To, localtime.MaxReportDays)
 }
 
 func (p Period) countDays() int {

@@ -24,7 +24,7 @@ func NewService(db *database.DB) *Service {
 
 // GetReport runs four queries concurrently, whatever the length of the period.
 func (s *Service) GetReport(ctx context.Context, actor auth.Actor, language api.Language, period Period) (api.Report, error) {
-	if err := period.validate(); err != nil {
+	if err := period.validateRange(); err != nil {
 		return api.Report{}, err
 	}
 	business := actor.Business

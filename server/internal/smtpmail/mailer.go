@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/tls"
 	"crypto/x509"
+	"errors"
 	"fmt"
 	"net"
 
@@ -48,8 +49,8 @@ func (m *Mailer) SendEmail(ctx context.Context, email messaging.Email) error {
 	if err := message.From(m.config.From); err != nil {
 		return fmt.Errorf("set sender: %w", err)
 	}
-	if err := message.To(email.To); err != nil {
-		return fmt.Errorf("set recipient: %w", err)
+	if message.To(email.To) != nil {
+		return errors.New("recipient is not a valid email address")
 	}
 	message.Subject(email.Subject)
 	message.SetBodyString(mail.TypeTextPlain, email.Body)
@@ -61,9 +62,17 @@ func (m *Mailer) SendEmail(ctx context.Context, email messaging.Email) error {
 		return err
 	}
 	if err := client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send email: %w", err)
+		return fmt.Errorf("send email: %w", redactSendError(err))
 	}
 	return nil
+}
+
+// redactSendError drops the text of a server's rejection, which holds the recipient's address.
+func redactSendError(err error) error {
+	if sendError, ok := errors.AsType[*mail.SendError](err); ok && sendError.ErrorCode() != 0 {
+		return fmt.Errorf("%s: status %d %s", sendError.Reason, sendError.ErrorCode(), sendError.EnhancedStatusCode())
+	}
+	return err
 }
 
 // newClient returns a client whose connection closes when ctx ends. By itself, go-mail applies a context

@@ -23,7 +23,7 @@ import (
 
 var testEmail = messaging.Email{To: "dana@example.com", Subject: "קוד האימות שלך", Body: "הקוד: 123456\r\n"}
 
-// recordingSession accepts the user "kavua" with the password "secret".
+// recordingSession accepts the user "kavua" with the password "secret", and the recipient of testEmail.
 type recordingSession struct {
 	emails    chan<- messaging.Email
 	recipient string
@@ -44,6 +44,9 @@ func (*recordingSession) Auth(string) (sasl.Server, error) {
 }
 
 func (s *recordingSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient != testEmail.To {
+		return &smtp.SMTPError{Code: 550, Message: "no mailbox " + recipient}
+	}
 	s.recipient = recipient
 	return nil
 }
@@ -160,4 +163,15 @@ func TestNewMailerNamesInvalidSender(t *testing.T) {
 	_, err := NewMailer(Config{Host: "127.0.0.1", Port: 587, From: "not an address"})
 
 	assert.ErrorContains(t, err, "SMTP_FROM")
+}
+
+func TestSendEmailOmitsRejectedRecipientFromError(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	server.startServing(server.listener, server.tlsConfig)
+
+	err := server.mailer.SendEmail(t.Context(), messaging.Email{To: "noa@example.com"})
+
+	require.ErrorContains(t, err, "550")
+	assert.NotContains(t, err.Error(), "noa@example.com")
 }

@@ -38,7 +38,7 @@ func (s *Service) InviteStaffMember(ctx context.Context, actor auth.Actor, reque
 			return ErrNotInvitable
 		}
 		member.InvitedAddress = &address
-		return queueInvitation(ctx, tx, actor.Business, address)
+		return queueInvitation(ctx, tx, actor.Business, staffID, address)
 	})
 }
 
@@ -65,7 +65,7 @@ func (s *Service) reserveInvitation(ctx context.Context, actor auth.Actor, reque
 	return address, invitationsPerAddress.Consume(ctx, s.db, address)
 }
 
-func queueInvitation(ctx context.Context, tx *database.Tx, business store.Business, address string) error {
+func queueInvitation(ctx context.Context, tx *database.Tx, business store.Business, staffID uuid.UUID, address string) error {
 	isMember, err := tx.HasMemberWithAddress(ctx, store.HasMemberWithAddressParams{BusinessID: business.ID, Address: address})
 	if err != nil {
 		return fmt.Errorf("find member by address: %w", err)
@@ -73,7 +73,7 @@ func queueInvitation(ctx context.Context, tx *database.Tx, business store.Busine
 	if isMember {
 		return apperror.NewFieldError(addressFieldPath, "already_member", nil)
 	}
-	return messaging.QueueInvitation(ctx, tx, business, address)
+	return messaging.QueueInvitation(ctx, tx, business, staffID, address)
 }
 
 func mapDuplicateInvitationError(err error) error {

@@ -42,7 +42,7 @@ func (s *Service) CreateStaffMember(ctx context.Context, actor auth.Actor, reque
 			return api.StaffMember{}, mapDuplicateInvitationError(fmt.Errorf("create staff member: %w", err))
 		}
 		if row.InvitedAddress != nil {
-			err = queueInvitation(ctx, tx, actor.Business, *row.InvitedAddress)
+			err = queueInvitation(ctx, tx, actor.Business, row.ID, *row.InvitedAddress)
 		}
 		return toAPIStaffMember(actor, row), err
 	})
@@ -82,6 +82,10 @@ func (s *Service) UpdateStatus(ctx context.Context, actor auth.Actor, staffID uu
 // permission that actor lacks, and ErrLastOwner if no active owner with a login would remain.
 func (s *Service) editMember(ctx context.Context, actor auth.Actor, staffID uuid.UUID, edit func(tx *database.Tx, member *store.StaffMember) error) (api.StaffMember, error) {
 	return changeAccess(ctx, s.db, actor, func(tx *database.Tx) (api.StaffMember, error) {
+		// Accepting an invitation changes the row without the business's lock.
+		if err := tx.LockStaffMember(ctx, store.LockStaffMemberParams{BusinessID: actor.Business.ID, ID: staffID}); err != nil {
+			return api.StaffMember{}, fmt.Errorf("lock staff member %s: %w", staffID, err)
+		}
 		row, err := getMember(ctx, tx.Queries, actor, staffID)
 		if err != nil {
 			return api.StaffMember{}, err

@@ -12,6 +12,7 @@ import (
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/auth"
+	"kavua/server/internal/client"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/localtime"
@@ -39,16 +40,16 @@ type activeEntry = store.ListActiveWaitlistEntriesRow
 // CreateEntry adds a client on the staff's behalf.
 func (s *Service) CreateEntry(ctx context.Context, actor auth.Actor, input api.WaitlistEntryInput) error {
 	return s.changeWaitlist(ctx, actor.Business, func(tx *database.Tx) error {
-		client, err := tx.GetClient(ctx, store.GetClientParams{BusinessID: actor.Business.ID, ID: input.ClientID})
+		waitingClient, err := client.Get(ctx, tx.Queries, actor.Business.ID, input.ClientID)
 		switch {
 		case err != nil:
-			return fmt.Errorf("get client %s: %w", input.ClientID, err)
-		case client.Phone == nil:
+			return err
+		case waitingClient.Phone == nil:
 			return apperror.NewFieldError("clientId", "waitlist_needs_phone", nil)
-		case client.IsBlocked:
+		case waitingClient.IsBlocked:
 			return apperror.NewFieldError("clientId", "waitlist_client_blocked", nil)
 		}
-		return AddEntry(ctx, tx, actor.Business, client, input.Request)
+		return AddEntry(ctx, tx, actor.Business, waitingClient, input.Request)
 	})
 }
 
@@ -64,7 +65,7 @@ func (s *Service) RemoveEntry(ctx context.Context, actor auth.Actor, entryID uui
 
 // AddEntry appends a client who has a phone to the waitlist, unless the same entry is active. The caller
 // holds the calendar lock.
-func AddEntry(ctx context.Context, tx *database.Tx, business store.Business, client store.Client, request api.WaitlistRequest) error {
+func AddEntry(ctx context.Context, tx *database.Tx, business store.Business, waitingClient store.Client, request api.WaitlistRequest) error {
 	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
 	if err != nil {
 		return err
@@ -76,20 +77,20 @@ func AddEntry(ctx context.Context, tx *database.Tx, business store.Business, cli
 	switch {
 	case err != nil:
 		return err
-	case slices.ContainsFunc(entries, func(entry activeEntry) bool { return entry.ClientID == client.ID && hasRequest(entry, request) }):
+	case slices.ContainsFunc(entries, func(entry activeEntry) bool { return entry.ClientID == waitingClient.ID && hasRequest(entry, request) }):
 		return nil
-	case lo.CountBy(entries, func(entry activeEntry) bool { return lo.FromPtr(entry.ClientPhone) == *client.Phone }) >= maxEntriesPerPhone:
+	case lo.CountBy(entries, func(entry activeEntry) bool { return lo.FromPtr(entry.ClientPhone) == *waitingClient.Phone }) >= maxEntriesPerPhone:
 		return ErrPhoneLimit.WithData(apperror.Data{"Limit": maxEntriesPerPhone})
 	case len(entries) >= maxEntriesPerBusiness:
 		return ErrFull.WithData(apperror.Data{"Limit": maxEntriesPerBusiness})
 	}
 	startsAt, expiresAt := localtime.GetBounds(request.DateFrom, request.DateTo, business.Location())
 	err = tx.CreateWaitlistEntry(ctx, store.CreateWaitlistEntryParams{
-		BusinessID: business.ID, ClientID: client.ID, ServiceID: request.ServiceID, StaffID: request.StaffID,
+		BusinessID: business.ID, ClientID: waitingClient.ID, ServiceID: request.ServiceID, StaffID: request.StaffID,
 		DateFrom: request.DateFrom, DateTo: request.DateTo, StartsAt: startsAt, ExpiresAt: expiresAt, CreatedAt: tx.Now,
 	})
 	if err != nil {
-		return fmt.Errorf("create waitlist entry of client %s: %w", client.ID, err)
+		return fmt.Errorf("create waitlist entry of client %s: %w", waitingClient.ID, err)
 	}
 	return publishEntryChange(ctx, tx, business.ID)
 }

@@ -7,6 +7,7 @@ import (
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
+	"kavua/server/internal/client"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/link"
@@ -27,22 +28,22 @@ func (s *Service) GetPublicOffer(ctx context.Context, token string) (api.PublicO
 	if err != nil {
 		return api.PublicOffer{}, err
 	}
-	client, err := s.db.GetClient(ctx, store.GetClientParams{BusinessID: offer.BusinessID, ID: offer.ClientID})
+	recipient, err := client.Get(ctx, s.db.Queries, offer.BusinessID, offer.ClientID)
 	if err != nil {
-		return api.PublicOffer{}, fmt.Errorf("get client of offer %s: %w", offer.ID, err)
+		return api.PublicOffer{}, err
 	}
 	now, status := s.db.Now(), api.OfferStatus(offer.Status)
 	if status == api.OfferStatusPending && !now.Before(offer.ExpiresAt) {
 		status = api.OfferStatusExpired
 	}
 	return api.PublicOffer{
-		Status: status, ClientName: client.Name, StartsAt: offer.StartsAt.UTC(),
+		Status: status, ClientName: recipient.Name, StartsAt: offer.StartsAt.UTC(),
 		Item: api.ManagedItem{
 			ServiceID: offer.Service.ID, ServiceName: offer.Service.Name, StaffName: offer.StaffName,
 			DurationMinutes: offer.DurationMinutes, PriceAgorot: offer.PriceAgorot,
 		},
 		DepositAgorot:  min(offer.Service.DepositAgorot, offer.PriceAgorot),
-		IsFormRequired: offer.Service.RequiresHealthForm && client.SignedFormVersion != resolved.Business.FormVersion,
+		IsFormRequired: offer.Service.RequiresHealthForm && !recipient.HasCurrentForm(resolved.Business),
 		CreatedAt:      offer.CreatedAt.UTC(), ExpiresAt: offer.ExpiresAt.UTC(), ServerTime: now,
 	}, nil
 }

@@ -65,7 +65,8 @@ UPDATE links SET client_id = @target_id,
 WHERE links.business_id = @business_id AND links.client_id = @source_id;
 
 -- name: UpdateMergedClient :exec
-UPDATE clients SET phone = $3, birthday = $4, marketing_opt_in = $5, is_blocked = $6, created_at = $7
+UPDATE clients SET phone = $3, birthday = $4, marketing_opt_in = $5, is_blocked = $6, created_at = $7,
+    is_form_requested = $8
 WHERE business_id = $1 AND id = $2;
 
 -- name: DeleteMergedClient :exec

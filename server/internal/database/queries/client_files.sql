@@ -93,5 +93,8 @@ WHERE photos.business_id = @business_id AND photos.client_id = @client_id
 ORDER BY photos.sort_index DESC
 LIMIT @row_limit::int;
 
--- name: DeletePhoto :one
-DELETE FROM photos WHERE business_id = $1 AND id = $2 RETURNING client_id, file_key, thumbnail_key;
+-- name: GetPhoto :one
+SELECT * FROM photos WHERE business_id = $1 AND id = $2;
+
+-- name: DeletePhoto :exec
+DELETE FROM photos WHERE business_id = $1 AND id = $2;

@@ -63,6 +63,12 @@ SELECT EXISTS (
     SELECT FROM messages
     WHERE client_id = $1 AND object_id = $2 AND sort_index > $3 AND is_for_series >= $4 AND type = 'moved');
 
+-- name: IsMovedSinceReminder :one
+SELECT EXISTS (
+    SELECT FROM appointments
+    WHERE business_id = $1 AND id = $2
+        AND (scheduled_at >= @reminded_at OR reminded_scheduled_at IS DISTINCT FROM scheduled_at));
+
 -- name: GetQuotedMessage :one
 SELECT * FROM messages WHERE phone = $1 AND provider_id = $2 AND client_id IS NOT NULL ORDER BY sort_index DESC LIMIT 1;
 
@@ -73,7 +79,7 @@ ORDER BY sort_index DESC
 LIMIT 1;
 
 -- name: PurgeClientMessages :exec
-UPDATE messages SET body = '', phone = '', retry_at = NULL,
+UPDATE messages SET body = '', phone = '', provider_id = NULL, retry_at = NULL,
     status = CASE WHEN status = 'queued' THEN 'skipped' ELSE status END
 WHERE business_id = @business_id::uuid AND client_id = @client_id::uuid;
 
@@ -81,13 +87,7 @@ WHERE business_id = @business_id::uuid AND client_id = @client_id::uuid;
 DELETE FROM messages WHERE client_id IS NULL AND created_at < @created_before AND status <> 'queued';
 
 -- name: IsPhoneOptedIn :one
-SELECT EXISTS (
-    SELECT FROM clients AS recipient
-    JOIN clients ON clients.business_id = recipient.business_id AND (clients.phone = recipient.phone OR clients.id = recipient.id)
-    WHERE recipient.business_id = $1 AND recipient.id = @client_id AND clients.marketing_opt_in);
+SELECT EXISTS (SELECT FROM clients WHERE business_id = $1 AND phone = @phone::text AND marketing_opt_in);
 
 -- name: OptPhoneOutOfMarketing :exec
-UPDATE clients SET marketing_opt_in = false
-FROM clients AS recipient
-WHERE recipient.business_id = $1 AND recipient.id = @client_id
-    AND clients.business_id = recipient.business_id AND (clients.phone = recipient.phone OR clients.id = recipient.id);
+UPDATE clients SET marketing_opt_in = false WHERE business_id = $1 AND phone = @phone::text;

@@ -81,3 +81,11 @@ WITH narrowed_services AS (
 DELETE FROM service_staff
 WHERE service_staff.business_id = @business_id AND service_staff.staff_id = @staff_id
     AND service_staff.service_id = ANY(@service_ids::uuid[]);
+
+-- name: GetPendingInvitation :one
+SELECT staff_members.invited_address::text AS address, businesses.name AS business_name, businesses.language
+FROM staff_members JOIN businesses ON businesses.id = staff_members.business_id
+WHERE staff_members.business_id = $1 AND staff_members.id = $2 AND invited_address IS NOT NULL;
+
+-- name: LockStaffMember :exec
+SELECT FROM staff_members WHERE business_id = $1 AND id = $2 FOR NO KEY UPDATE;

@@ -1,0 +1,40 @@
+package httpapi_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+)
+
+// sendOverlapping suspends the first request where it reaches tableName, starts the second, and resumes
+// the first once the second has finished or waits for a lock.
+func (s *testServer) sendOverlapping(t *testing.T, tableName string, sendFirst, sendSecond func() apiResponse) (first, second apiResponse) {
+	t.Helper()
+	const blockedQueries = `pg_stat_activity
+		WHERE datname = current_database() AND wait_event IN ('relation', 'advisory', 'transactionid', 'tuple')`
+	tx, err := s.DB.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = tx.Rollback(t.Context()) }()
+	_, err = tx.Exec(t.Context(), "LOCK TABLE "+tableName)
+	require.NoError(t, err)
+
+	firstResult := lo.Async(sendFirst)
+	require.Eventually(t, func() bool { return s.countRows(t, blockedQueries) == 1 }, waitTimeout, 10*time.Millisecond)
+	secondResult := lo.Async(sendSecond)
+	require.Eventually(t, func() bool { return len(secondResult) == 1 || s.countRows(t, blockedQueries) == 2 }, waitTimeout, 10*time.Millisecond)
+	require.NoError(t, tx.Commit(t.Context()))
+	return <-firstResult, <-secondResult
+}
+
+// sendDuringMerge sends a request while b.client is being merged into a new client with the same phone.
+func (b testBusiness) sendDuringMerge(t *testing.T, send func() apiResponse) apiResponse {
+	t.Helper()
+	target := b.createClient(t, "Noa Levi", testClientPhone)
+	b.server.waitForJobs(t)
+	sendMerge := func() apiResponse { return b.postMerge(t, target.ID, b.client.ID) }
+	mergeResponse, response := b.server.sendOverlapping(t, "punch_cards", sendMerge, send)
+	requireSuccess(t, mergeResponse)
+	return response
+}
