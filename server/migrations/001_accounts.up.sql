@@ -112,3 +112,4 @@ CREATE TABLE idempotency_keys (
     expires_at timestamptz NOT NULL,
     PRIMARY KEY (caller, key)
 );
+CREATE INDEX ON idempotency_keys (expires_at);

@@ -38,7 +38,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/ID' }]
     post:
       operationId: issueReceiptFile
-      description: Issues the original if it was neither sent nor issued before, and a copy otherwise.
+      description: Issues the original if it was neither sent nor issued before, and a copy otherwise. A retry within 10 minutes gets the same original.
       tags: [Payments]
       x-access-level: register
       responses:

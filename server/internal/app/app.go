@@ -94,12 +94,13 @@ func (a *App) Close() {
 
 // RunScans runs every periodic scan once, without waiting for its interval.
 func (a *App) RunScans(ctx context.Context) error {
+	var scanErrors []error
 	for _, scan := range a.scans {
 		if err := scan.Run(ctx); err != nil {
-			return fmt.Errorf("scan %s: %w", scan.Name, err)
+			scanErrors = append(scanErrors, fmt.Errorf("scan %s: %w", scan.Name, err))
 		}
 	}
-	return nil
+	return errors.Join(scanErrors...)
 }
 
 func listScans(db *database.DB, services httpapi.Services) []jobs.Scan {

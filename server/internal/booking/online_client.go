@@ -41,7 +41,7 @@ func (s *Service) ListVerifiedClients(ctx context.Context, visitor auth.Verified
 
 // resolveOnlineClient returns the phone's client with the given name, or creates one. It changes nothing
 // about an existing client except to record a new marketing opt-in. A block covers the whole phone,
-// because another name would otherwise get around it. The caller holds the calendar lock.
+// because another name would otherwise bypass it. The caller holds the calendar lock.
 func resolveOnlineClient(ctx context.Context, tx *database.Tx, visitor auth.VerifiedPhone, input api.PublicClientInput, language api.Language) (store.Client, error) {
 	clients, err := listPhoneClients(ctx, tx.Queries, visitor)
 	if err != nil {

@@ -24,31 +24,33 @@ func (s *Service) ListDateHours(ctx context.Context, actor auth.Actor) ([]api.Da
 	}), err
 }
 
-func (s *Service) SetDateHours(ctx context.Context, actor auth.Actor, input api.DateHoursInput) (api.DateHours, error) {
+func (s *Service) SetDateHours(ctx context.Context, actor auth.Actor, input api.DateHoursInput) (result api.DateHours, err error) {
 	if input.EndMinute <= input.StartMinute {
-		return api.DateHours{}, apperror.NewFieldError("endMinute", "end_before_start", nil)
+		return result, apperror.NewFieldError("endMinute", "end_before_start", nil)
 	}
-	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.DateHours, error) {
-		if input.Date.After(actor.Business.GetDate(getPlanningHorizon(tx.Now))) {
-			return api.DateHours{}, apperror.NewFieldError("date", "too_far_ahead", nil)
-		}
+	if input.Date.After(actor.Business.GetDate(getPlanningHorizon(s.db.Now()))) {
+		return result, apperror.NewFieldError("date", "too_far_ahead", nil)
+	}
+	err = s.changeHours(ctx, actor.Business, func(tx *database.Tx) (*uuid.UUID, error) {
 		row, err := tx.UpsertDateHours(ctx, store.UpsertDateHoursParams{
 			BusinessID: actor.Business.ID, StaffID: input.StaffID, Date: input.Date, StartMinute: input.StartMinute, EndMinute: input.EndMinute,
 		})
 		if err != nil {
-			return api.DateHours{}, mapUnknownStaffError(fmt.Errorf("set hours of %s: %w", input.Date, err))
+			return nil, mapUnknownStaffError(fmt.Errorf("set hours of %s: %w", input.Date, err))
 		}
-		return toAPIDateHours(row), finishHoursChange(ctx, tx, actor.Business, row.StaffID)
+		result = toAPIDateHours(row)
+		return row.StaffID, nil
 	})
+	return result, err
 }
 
 func (s *Service) DeleteDateHours(ctx context.Context, actor auth.Actor, dateHoursID uuid.UUID) error {
-	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
+	return s.changeHours(ctx, actor.Business, func(tx *database.Tx) (*uuid.UUID, error) {
 		row, err := tx.DeleteDateHours(ctx, store.DeleteDateHoursParams{BusinessID: actor.Business.ID, ID: dateHoursID})
 		if err != nil {
-			return fmt.Errorf("delete date hours %s: %w", dateHoursID, err)
+			return nil, fmt.Errorf("delete date hours %s: %w", dateHoursID, err)
 		}
-		return finishHoursChange(ctx, tx, actor.Business, row.StaffID)
+		return row.StaffID, nil
 	})
 }
 

@@ -28,19 +28,26 @@ func isVisibleTo(actor auth.Actor, staffID *uuid.UUID) bool {
 	return staffID == nil || actor.CanAccessCalendar(*staffID)
 }
 
-// finishHoursChange withdraws the waitlist offers that are no longer bookable, and tells open apps.
-func finishHoursChange(ctx context.Context, tx *database.Tx, business store.Business, staffID *uuid.UUID) error {
-	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
-		return err
-	}
-	if err := waitlist.ReconcileOffers(ctx, tx, business, nil); err != nil {
-		return err
-	}
-	notification := realtime.Notification{BusinessID: business.ID, Event: api.RealtimeEvent{Type: api.RealtimeEventTypeAppointmentChanged}}
-	if staffID != nil {
-		notification.Permission, notification.StaffIDs = api.PermissionCalendarAll, []uuid.UUID{*staffID}
-	}
-	return realtime.Publish(ctx, tx, notification)
+// changeHours runs change with the calendar locked, withdraws the waitlist offers that are no longer
+// bookable, and tells the open apps that see the calendar of staffID.
+func (s *Service) changeHours(ctx context.Context, business store.Business, change func(tx *database.Tx) (staffID *uuid.UUID, err error)) error {
+	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
+		if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
+			return err
+		}
+		staffID, err := change(tx)
+		if err != nil {
+			return err
+		}
+		if err := waitlist.ReconcileOffers(ctx, tx, business, nil); err != nil {
+			return err
+		}
+		notification := realtime.Notification{BusinessID: business.ID, Event: api.RealtimeEvent{Type: api.RealtimeEventTypeAppointmentChanged}}
+		if staffID != nil {
+			notification.Permission, notification.StaffIDs = api.PermissionCalendarAll, []uuid.UUID{*staffID}
+		}
+		return realtime.Publish(ctx, tx, notification)
+	})
 }
 
 func mapUnknownStaffError(err error) error {

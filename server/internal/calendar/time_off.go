@@ -3,6 +3,7 @@ package calendar
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -25,47 +26,41 @@ func (s *Service) ListTimeOff(ctx context.Context, actor auth.Actor) ([]api.Time
 	}), err
 }
 
-// CreateTimeOff blocks the time and returns the appointments in it. It cancels none of them.
-func (s *Service) CreateTimeOff(ctx context.Context, actor auth.Actor, input api.TimeOffInput) (api.TimeOffResult, error) {
-	if !actor.CanAccessCalendar(lo.FromPtr(input.StaffID)) {
-		return api.TimeOffResult{}, apperror.ErrForbidden
+// CreateTimeOff blocks whole minutes and returns the appointments in them. It cancels none of them.
+func (s *Service) CreateTimeOff(ctx context.Context, actor auth.Actor, input api.TimeOffInput) (result api.TimeOffResult, err error) {
+	startsAt, endsAt := input.StartsAt.Truncate(time.Minute), input.EndsAt.Truncate(time.Minute)
+	switch {
+	case !actor.CanAccessCalendar(lo.FromPtr(input.StaffID)):
+		return result, apperror.ErrForbidden
+	case !endsAt.After(startsAt):
+		return result, apperror.NewFieldError("endsAt", "end_before_start", nil)
+	case endsAt.After(getPlanningHorizon(s.db.Now())):
+		return result, apperror.NewFieldError("endsAt", "too_far_ahead", nil)
 	}
-	if !input.EndsAt.After(input.StartsAt) {
-		return api.TimeOffResult{}, apperror.NewFieldError("endsAt", "end_before_start", nil)
-	}
-	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.TimeOffResult, error) {
-		if input.EndsAt.After(getPlanningHorizon(tx.Now)) {
-			return api.TimeOffResult{}, apperror.NewFieldError("endsAt", "too_far_ahead", nil)
-		}
-		// The lock makes the list of overlapping appointments complete.
-		if err := appointment.LockCalendar(ctx, tx, actor.Business.ID); err != nil {
-			return api.TimeOffResult{}, err
-		}
+	err = s.changeHours(ctx, actor.Business, func(tx *database.Tx) (*uuid.UUID, error) {
 		row, err := tx.CreateTimeOff(ctx, store.CreateTimeOffParams{
-			BusinessID: actor.Business.ID, StaffID: input.StaffID, StartsAt: input.StartsAt, EndsAt: input.EndsAt, Reason: input.Reason,
+			BusinessID: actor.Business.ID, StaffID: input.StaffID, StartsAt: startsAt, EndsAt: endsAt, Reason: input.Reason,
 		})
 		if err != nil {
-			return api.TimeOffResult{}, mapUnknownStaffError(fmt.Errorf("create time off: %w", err))
+			return nil, mapUnknownStaffError(fmt.Errorf("create time off: %w", err))
 		}
-		overlapping, err := listOverlappingAppointments(ctx, tx, actor, row)
-		if err != nil {
-			return api.TimeOffResult{}, err
-		}
-		result := api.TimeOffResult{TimeOff: toAPITimeOff(row), OverlappingAppointments: overlapping}
-		return result, finishHoursChange(ctx, tx, actor.Business, row.StaffID)
+		result.TimeOff = toAPITimeOff(row)
+		result.OverlappingAppointments, err = listOverlappingAppointments(ctx, tx, actor, row)
+		return row.StaffID, err
 	})
+	return result, err
 }
 
 func (s *Service) DeleteTimeOff(ctx context.Context, actor auth.Actor, timeOffID uuid.UUID) error {
-	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
+	return s.changeHours(ctx, actor.Business, func(tx *database.Tx) (*uuid.UUID, error) {
 		row, err := tx.DeleteTimeOff(ctx, store.DeleteTimeOffParams{BusinessID: actor.Business.ID, ID: timeOffID})
 		if err != nil {
-			return fmt.Errorf("delete time off %s: %w", timeOffID, err)
+			return nil, fmt.Errorf("delete time off %s: %w", timeOffID, err)
 		}
 		if !actor.CanAccessCalendar(lo.FromPtr(row.StaffID)) {
-			return apperror.ErrForbidden
+			return nil, apperror.ErrForbidden
 		}
-		return finishHoursChange(ctx, tx, actor.Business, row.StaffID)
+		return row.StaffID, nil
 	})
 }
 

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"regexp"
 	"testing"
 	"time"
 
@@ -144,4 +145,15 @@ func TestClosedBusinessHasOnlyItsOwnClientsErased(t *testing.T) {
 	const erasedClients = "clients WHERE business_id = $1 AND purged_at IS NOT NULL AND phone IS NULL"
 	assert.Equal(t, 1, business.server.countRows(t, erasedClients, business.id))
 	assert.Zero(t, business.server.countRows(t, erasedClients, other.id))
+}
+
+func TestDeleteAccountLeavesPhoneInNoTable(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	user := server.newClient().withToken(server.signInWithCode(t, testInvitedPhone).Token)
+	code := server.requestCode(t, testInvitedPhone, api.CodePurposeAccountDeletion)
+
+	requireSuccess(t, user.post(t, "/account/deletion", api.AccountDeletionInput{Code: &code, ClosingBusinessIDs: []uuid.UUID{}}))
+
+	assert.Zero(t, server.countMatchingTables(t, regexp.QuoteMeta(testInvitedPhone)))
 }

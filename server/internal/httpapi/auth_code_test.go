@@ -86,7 +86,7 @@ func TestBookingCodeOpensNoStaffSession(t *testing.T) {
 	assertFieldError(t, response, "code")
 }
 
-func TestRequestCodeAnswersAlikeForKnownAndUnknownAddress(t *testing.T) {
+func TestRequestCodeRespondsIdenticallyForKnownAndUnknownAddress(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
 

@@ -39,7 +39,7 @@ func TestSignInOpensSessionInUsersBusiness(t *testing.T) {
 	assert.Equal(t, business.id, grant.Session.Membership.BusinessID)
 }
 
-func TestSignInAnswersAlikeForUnknownEmailAndWrongPassword(t *testing.T) {
+func TestSignInRespondsIdenticallyForUnknownEmailAndWrongPassword(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
 

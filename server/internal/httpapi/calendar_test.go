@@ -129,3 +129,11 @@ func TestDateHoursOpenClosedDay(t *testing.T) {
 
 	assert.Equal(t, []string{"09:00", "09:15"}, listSlotTimes(business.listPublicSlots(t, "2027-01-16")))
 }
+
+func TestTimeOffShorterThanOneMinuteIsRejected(t *testing.T) {
+	t.Parallel()
+
+	response := createTestBusiness(t).postTimeOff(t, nil, getTuesdayTime("10:00"), "2027-01-12T10:00:00.0000001+02:00")
+
+	assertFieldError(t, response, "endsAt")
+}

@@ -28,7 +28,7 @@ func TestOnlineBookingStoresSignedForm(t *testing.T) {
 	}
 }
 
-func TestOnlineBookingWithoutRequiredFormIsRefused(t *testing.T) {
+func TestOnlineBookingWithoutRequiredFormIsRejected(t *testing.T) {
 	t.Parallel()
 	business := createTestBusiness(t).withFormService(t)
 

@@ -88,7 +88,7 @@ func (g operationGuard) authorizeRequest(ctx context.Context, accessLevel, token
 	return withValue(ctx, actor), nil
 }
 
-// limitBody rejects a body whose declared length is over the limit, and cuts off an undeclared one.
+// limitBody rejects a body whose declared length is over the limit, and limits the reading of an undeclared one.
 func limitBody(w http.ResponseWriter, r *http.Request, operation *openapi3.Operation) error {
 	maxBytes := int64(defaultMaxBodyMegabytes * bytesPerMegabyte)
 	if megabytes, ok := getUploadLimit(operation); ok {

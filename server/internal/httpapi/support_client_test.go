@@ -52,11 +52,6 @@ func (c apiClient) withToken(token string) apiClient {
 	return c.withHeader("Authorization", "Bearer "+token)
 }
 
-func (c apiClient) withServer(server *testServer) apiClient {
-	c.server = server
-	return c
-}
-
 func (c apiClient) get(t *testing.T, path string) apiResponse {
 	t.Helper()
 	return c.sendRequest(t, http.MethodGet, path, nil)

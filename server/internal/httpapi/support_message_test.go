@@ -43,7 +43,7 @@ func (s *testServer) getOnlySentMessage(t *testing.T, messageType api.MessageTyp
 	return messages[0]
 }
 
-// setPhoneMode sets how WhatsApp and SMS answer, once the jobs that are due have run.
+// setPhoneMode sets how WhatsApp and SMS respond, once the jobs that are due have run.
 func (s *testServer) setPhoneMode(t *testing.T, mode fake.DeliveryMode) {
 	t.Helper()
 	s.waitForJobs(t)
@@ -94,7 +94,7 @@ func (b testBusiness) createFailedMessage(t *testing.T) api.Message {
 	return b.exhaustRetries(t)
 }
 
-// exhaustRetries lets the queued messages fail for good, restores delivery and returns the latest one.
+// exhaustRetries lets the queued messages fail permanently, restores delivery and returns the latest one.
 func (b testBusiness) exhaustRetries(t *testing.T) api.Message {
 	t.Helper()
 	b.server.waitForJobs(t)

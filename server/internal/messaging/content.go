@@ -47,9 +47,9 @@ func newCodeContent(address string, language api.Language) content {
 	}
 }
 
-// render returns the text and its parameters. The note, and the label and opt-out link of a marketing
+// renderBody returns the text and its parameters. The note, and the label and opt-out link of a marketing
 // message, are added outside the template, so that no edit removes them.
-func (c content) render(secret string) (body string, parameters map[string]string) {
+func (c content) renderBody(secret string) (body string, parameters map[string]string) {
 	parameters = maps.Clone(c.parameters)
 	if secret != "" {
 		parameters[c.getSecretParameter()] = secret

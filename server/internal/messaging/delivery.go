@@ -43,7 +43,7 @@ func (d delivery) isQueuedOn(channel api.MessageChannel) bool {
 	return d.status == api.MessageStatusQueued && d.channel == channel
 }
 
-// applyStatus applies the provider's word on one channel. A delivery on either channel is final.
+// applyStatus applies the provider's status for one channel. A delivery on either channel is final.
 func (d delivery) applyStatus(channel api.MessageChannel, status api.MessageStatus) delivery {
 	isInFlight := d.isQueuedOn(channel) || (d.status == api.MessageStatusSent && d.channel == channel)
 	isFirstDelivery := status == api.MessageStatusDelivered && d.status != api.MessageStatusDelivered
@@ -91,7 +91,7 @@ func (d delivery) applySkip() delivery {
 	return d
 }
 
-// updateDelivery stores a transition, and queues the SMS job in the transaction that gives up on WhatsApp.
+// updateDelivery stores a transition, and queues the SMS job in the transaction that stores a WhatsApp failure.
 func (s *Service) updateDelivery(ctx context.Context, messageID uuid.UUID, transition func(current delivery) delivery) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
 		message, err := tx.LockMessage(ctx, messageID)

@@ -35,6 +35,6 @@ func (s *Service) sendEmail(ctx context.Context, content content, secret string)
 	ctx, cancel := context.WithTimeout(ctx, s.config.SendTimeout)
 	defer cancel()
 	subject := i18n.Translate(content.language, "message.subject."+string(content.messageType), i18n.Data{"Business": content.parameters[parameterBusiness]})
-	body, _ := content.render(secret)
+	body, _ := content.renderBody(secret)
 	return s.config.Mailer.SendEmail(ctx, Email{To: content.address, Subject: subject, Body: body})
 }

@@ -25,7 +25,7 @@ const (
 	IntentOptOut
 )
 
-// Reply is a client's verified answer to a message.
+// Reply is a client's verified response to a message.
 type Reply struct {
 	ProviderID       string
 	QuotedProviderID string

@@ -43,7 +43,7 @@ func (s *Service) CreateDraft(ctx context.Context, actor auth.Actor, messageID u
 		}
 		token, err := link.Issue(ctx, tx.Queries, content.link)
 		draft.Phone = content.address
-		draft.Text, _ = content.render(s.getLinkURL(token))
+		draft.Text, _ = content.renderBody(s.getLinkURL(token))
 		return err
 	})
 	return draft, err

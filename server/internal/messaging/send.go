@@ -66,7 +66,7 @@ func (s *Service) prepareNotification(ctx context.Context, message store.Message
 	if err != nil {
 		return Notification{}, err
 	}
-	maskedBody, _ := content.render(maskedSecret)
+	maskedBody, _ := content.renderBody(maskedSecret)
 	rowCount, err := s.db.UpdateMessageContent(ctx, store.UpdateMessageContentParams{ID: message.ID, Phone: content.address, Language: content.language, Body: maskedBody})
 	if err != nil {
 		return Notification{}, fmt.Errorf("update content of message %s: %w", message.ID, err)
@@ -74,7 +74,7 @@ func (s *Service) prepareNotification(ctx context.Context, message store.Message
 	if rowCount == 0 {
 		return Notification{}, ErrOutdated
 	}
-	body, parameters := content.render(secret)
+	body, parameters := content.renderBody(secret)
 	return Notification{
 		MessageID: message.ID, Channel: api.MessageChannel(message.Channel), To: content.address,
 		Type: content.messageType, Language: content.language, Body: body, Parameters: parameters,

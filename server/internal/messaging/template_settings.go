@@ -71,6 +71,6 @@ func (s *Service) PreviewTemplate(actor auth.Actor, input api.MessageTemplateInp
 		parameterService: getSample(parameterService), parameterStaff: getSample(parameterStaff),
 		parameterAmount: money.Format(50_00), parameterDeadline: "14:00",
 	})
-	text, _ := sample.render(s.getLinkURL(sampleToken))
+	text, _ := sample.renderBody(s.getLinkURL(sampleToken))
 	return api.MessagePreview{Text: text, SmsSegmentCount: countSMSSegments(text)}, nil
 }

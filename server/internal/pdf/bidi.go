@@ -48,7 +48,7 @@ func toVisualOrder(line string, direction bidi.Direction) string {
 // splitRuns returns the runs in logical order, with the text of each already in visual order.
 func splitRuns(line string, direction bidi.Direction) []directionalRun {
 	if direction == bidi.LeftToRight {
-		// The library merges a number that follows Hebrew with the Latin text after it. The mark parts them.
+		// The library merges a number that follows Hebrew with the Latin text after it. The mark separates them.
 		line = embeddedNumberPattern.ReplaceAllString(line, "${0}"+rightToLeftMark)
 	}
 	characters := []rune(line)

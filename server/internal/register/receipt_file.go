@@ -3,6 +3,7 @@ package register
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -15,8 +16,12 @@ import (
 	"kavua/server/internal/media"
 )
 
-// IssueReceiptFile stores the original and returns its path if it is still unissued, and otherwise
-// returns the path of a copy.
+// originalRetryWindow is how long a stored original is returned again. The server cannot tell whether
+// its download or the phone's share sheet failed.
+const originalRetryWindow = 10 * time.Minute
+
+// IssueReceiptFile stores the original and returns its path if it is still unissued, and after
+// originalRetryWindow returns the path of a copy.
 func (s *Service) IssueReceiptFile(ctx context.Context, actor auth.Actor, paymentID uuid.UUID) (api.ReceiptFile, error) {
 	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.ReceiptFile, error) {
 		document, err := loadDocument(ctx, tx.Queries, actor.Business.ID, paymentID)
@@ -24,10 +29,18 @@ func (s *Service) IssueReceiptFile(ctx context.Context, actor auth.Actor, paymen
 			return api.ReceiptFile{}, err
 		}
 		isOriginal, err := issueOriginal(ctx, tx, actor.Business.ID, paymentID, issuedAsFile)
-		if err != nil || !isOriginal {
-			return api.ReceiptFile{Path: fmt.Sprintf("/payments/%s/receipt.pdf", paymentID)}, err
+		if err == nil && isOriginal {
+			err = s.storeOriginal(ctx, tx, document)
 		}
-		key, err := s.storeOriginal(ctx, tx, document)
+		if err != nil {
+			return api.ReceiptFile{}, err
+		}
+		key, err := tx.GetRecentReceiptFileKey(ctx, store.GetRecentReceiptFileKeyParams{
+			BusinessID: actor.Business.ID, PaymentID: paymentID, CreatedAfter: tx.Now.Add(-originalRetryWindow),
+		})
+		if database.IsNotFound(err) {
+			return api.ReceiptFile{Path: fmt.Sprintf("/payments/%s/receipt.pdf", paymentID)}, nil
+		}
 		return api.ReceiptFile{Path: "/media/" + key, IsOriginal: true}, err
 	})
 }
@@ -63,15 +76,16 @@ func (s *Service) RenderLinkedReceipt(ctx context.Context, token string) ([]byte
 	return document.renderPDF(lo.FromPtr(document.OriginalIssuedAs) == issuedAsLink)
 }
 
-func (s *Service) storeOriginal(ctx context.Context, tx *database.Tx, document receiptDocument) (key string, err error) {
+func (s *Service) storeOriginal(ctx context.Context, tx *database.Tx, document receiptDocument) error {
 	content, err := document.renderPDF(true)
 	if err != nil {
-		return "", err
+		return err
 	}
-	if key, err = s.mediaStore.SaveFile(ctx, tx, media.NewFile{BusinessID: document.BusinessID, Kind: media.KindReceipt, Content: content}); err != nil {
-		return "", err
+	key, err := s.mediaStore.SaveFile(ctx, tx, media.NewFile{BusinessID: document.BusinessID, Kind: media.KindReceipt, Content: content})
+	if err != nil {
+		return err
 	}
-	return key, tx.SetReceiptFile(ctx, store.SetReceiptFileParams{BusinessID: document.BusinessID, PaymentID: document.PaymentID, PdfKey: key})
+	return tx.SetReceiptFile(ctx, store.SetReceiptFileParams{BusinessID: document.BusinessID, PaymentID: document.PaymentID, PdfKey: key})
 }
 
 func (s *Service) loadLinkedDocument(ctx context.Context, token string) (receiptDocument, error) {

@@ -17,7 +17,7 @@ import (
 	"kavua/server/internal/servicecatalog"
 )
 
-// minOfferDuration is the least time that a client gets to answer.
+// minOfferDuration is the least time that a client gets to respond.
 const minOfferDuration = 10 * time.Minute
 
 // matcher decides, without queries, which slots suit an entry.

@@ -62,7 +62,7 @@ func reconcileEntries(ctx context.Context, tx *database.Tx, business store.Busin
 		return err
 	}
 	r := reconciler{matcher: matcher, tx: tx}
-	entries, err = lo.FilterErr(entries, func(entry activeEntry, _ int) (bool, error) { return r.settleEntry(ctx, entry) })
+	entries, err = lo.FilterErr(entries, func(entry activeEntry, _ int) (bool, error) { return r.reconcileEntry(ctx, entry) })
 	if err != nil {
 		return err
 	}
@@ -74,8 +74,8 @@ func reconcileEntries(ctx context.Context, tx *database.Tx, business store.Busin
 	return nil
 }
 
-// settleEntry ends the entry or its pending offer if either is over.
-func (r reconciler) settleEntry(ctx context.Context, entry activeEntry) (isActive bool, err error) {
+// reconcileEntry ends the entry or its pending offer if either is no longer valid.
+func (r reconciler) reconcileEntry(ctx context.Context, entry activeEntry) (isActive bool, err error) {
 	offer, hasOffer := r.pendingOffers[entry.ID]
 	next := outcome{entryStatus: api.WaitlistEntryStatusWaiting, offerStatus: api.OfferStatusWithdrawn}
 	if hasOffer && !r.now.Before(offer.ExpiresAt) {

@@ -32,3 +32,7 @@ WHERE business_id = $1 AND payment_id = $2 AND original_issued_as IS NULL;
 
 -- name: SetReceiptFile :exec
 UPDATE receipts SET pdf_key = @pdf_key::text WHERE business_id = $1 AND payment_id = $2;
+
+-- name: GetRecentReceiptFileKey :one
+SELECT media_files.key FROM receipts JOIN media_files ON media_files.key = receipts.pdf_key
+WHERE receipts.business_id = $1 AND payment_id = $2 AND media_files.created_at > @created_after;

@@ -47,7 +47,8 @@ SELECT EXISTS (SELECT FROM sessions WHERE token_hash = $1);
 DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2;
 
 -- name: DeleteUser :exec
-DELETE FROM users WHERE id = $1;
+WITH deleted_user AS (DELETE FROM users WHERE users.id = $1 RETURNING address)
+DELETE FROM messages USING deleted_user WHERE messages.phone = deleted_user.address AND messages.client_id IS NULL;
 
 -- name: ListSolelyOwnedBusinesses :many
 SELECT businesses.id, businesses.name, (

@@ -62,7 +62,7 @@ UPDATE waitlist_offers SET status = $3, appointment_id = $4, ended_at = @now::ti
 WHERE business_id = $1 AND entry_id = $2 AND status = 'pending';
 
 -- name: ListOfferExclusions :many
--- The times that a client is not offered: an offer that they let pass, and their own appointments.
+-- The times that a client is not offered: their declined and expired offers, and their own appointments.
 SELECT entries.client_id, offers.staff_id, false AS is_for_all_staff, offers.starts_at, offers.ends_at
 FROM waitlist_offers AS offers JOIN waitlist_entries AS entries ON entries.id = offers.entry_id
 WHERE offers.business_id = @business_id AND offers.starts_at >= @range_start
