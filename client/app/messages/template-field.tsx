@@ -13,7 +13,7 @@ interface TemplateFieldProps {
 
 /** A template's text, and chips that insert a placeholder at the cursor. */
 export function TemplateField({ template, value, onChange, error }: TemplateFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const selection = useRef({ start: Infinity, end: Infinity });
 
   function insertPlaceholder(placeholder: string): void {
@@ -29,7 +29,7 @@ export function TemplateField({ template, value, onChange, error }: TemplateFiel
         multiline
         numberOfLines={6}
         label={t('messages.templates.text')}
-        isLeftToRight={template.language === 'en'}
+        textDirection={i18n.dir(template.language)}
         value={value}
         error={error}
         onChangeText={onChange}

@@ -95,7 +95,7 @@ export const appointment: Translation<typeof en> = {
     intervalLabel: 'שבועות בין תורים',
     ends: 'עד מתי',
     endKinds: {
-      count: 'מספר פעמים',
+      count: 'לפי מספר',
       until: 'בתאריך',
       never: 'ללא סיום',
     },

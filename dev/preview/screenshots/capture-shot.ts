@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { join } from 'node:path';
 
 import { createI18n } from '@/i18n/create-i18n';
@@ -12,28 +12,37 @@ import { createSceneActions } from './scene-actions';
 
 const actionTimeoutMs = 15_000;
 const navigationTimeoutMs = 60_000;
+const observedEvents = ['pageerror', 'console', 'request', 'response', 'requestfailed'];
 
 export interface CaptureSession {
-  browser: Browser;
   server: DevServer;
   previewUrl: string;
   outputDirectory: string;
   now: string;
 }
 
+/** Stops the app and undoes what a scene can change, so that the next shot can reuse `page`. */
+async function resetPage(page: Page, previewUrl: string): Promise<void> {
+  for (const event of observedEvents) page.removeAllListeners(event);
+  // A document of the same origin keeps the renderer process, which has compiled the bundle.
+  const blankUrl = new URL('blank.html', previewUrl).href;
+  await page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html' }));
+  await page.goto(blankUrl, { timeout: navigationTimeoutMs });
+  await page.evaluate(() => localStorage.clear());
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
+  await page.mouse.up();
+}
+
 /** Writes the shot's PNG, also if a step fails. Returns the errors of the steps and the page. */
 export async function captureShot(
-  { browser, server, previewUrl, outputDirectory, now }: CaptureSession,
+  page: Page,
+  { server, previewUrl, outputDirectory, now }: CaptureSession,
   { name, scene, device, language, colorScheme }: Shot,
 ): Promise<string[]> {
   const { viewport, insets } = devices[device];
-  const page = await browser.newPage({
-    viewport,
-    colorScheme,
-    deviceScaleFactor: 2,
-    reducedMotion: 'reduce',
-    permissions: ['clipboard-write'],
-  });
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
   page.setDefaultTimeout(actionTimeoutMs);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -82,6 +91,7 @@ export async function captureShot(
   await page
     .screenshot({ path: join(outputDirectory, `${name}.png`) })
     .catch((error) => errors.push(String(error)));
-  await page.close();
+  await resetPage(page, previewUrl);
+  await devTools.detach();
   return errors;
 }

@@ -1,4 +1,4 @@
-import { chromium } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import { join, resolve } from 'node:path';
 
 import { findChromium } from '../../chromium';
@@ -13,9 +13,14 @@ const workerCount = 3;
 const repositoryDirectory = resolve(__dirname, '../../..');
 const outputDirectory = join(repositoryDirectory, 'screenshots');
 
-async function drainQueue(session: CaptureSession, queue: Shot[]): Promise<void> {
+async function drainQueue(browser: Browser, session: CaptureSession, queue: Shot[]): Promise<void> {
+  const page = await browser.newPage({
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-write'],
+  });
   for (let shot = queue.shift(); shot; shot = queue.shift()) {
-    const errors = await captureShot(session, shot);
+    const errors = await captureShot(page, session, shot);
     console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} screenshots/${shot.name}.png`);
     for (const error of new Set(errors)) console.error(`     ${error.slice(0, 600)}`);
     if (errors.length > 0) process.exitCode = 1;
@@ -38,8 +43,10 @@ async function main(): Promise<void> {
   const server = await startDevServer({ binaryPath, now, seed: true });
 
   try {
-    const session = { browser, server, previewUrl, outputDirectory, now };
-    await Promise.all(Array.from({ length: workerCount }, () => drainQueue(session, queue)));
+    const session = { server, previewUrl, outputDirectory, now };
+    await Promise.all(
+      Array.from({ length: workerCount }, () => drainQueue(browser, session, queue)),
+    );
   } finally {
     await Promise.all([browser.close(), server.stop()]);
   }

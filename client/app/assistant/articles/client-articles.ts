@@ -48,16 +48,14 @@ export const clientArticles: Article[] = [
     en: {
       title: "Edit a client's details",
       steps: [
-        "Open the client's file and tap the three dots.",
-        'Tap [clients.editClient].',
+        "Open the client's file and tap the pencil at the top.",
         'Change the name, phone, birthday or language, and save.',
       ],
     },
     he: {
       title: 'עריכת פרטי לקוח',
       steps: [
-        'פתחו את תיק הלקוח ולחצו על שלוש הנקודות.',
-        'לחצו על [clients.editClient].',
+        'פתחו את תיק הלקוח ולחצו על העיפרון שלמעלה.',
         'עדכנו שם, טלפון, תאריך לידה או שפה ושמרו.',
       ],
     },

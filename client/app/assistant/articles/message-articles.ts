@@ -109,7 +109,7 @@ export const messageArticles: Article[] = [
     en: {
       title: 'Turn marketing on or off for a client',
       steps: [
-        "In the client's file, tap the three dots, then [clients.editClient].",
+        "In the client's file, tap the pencil at the top.",
         'Turn [clients.fields.marketing] on or off and save.',
         'Clients can also opt out by the link in a message, or by replying "stop".',
       ],
@@ -117,7 +117,7 @@ export const messageArticles: Article[] = [
     he: {
       title: 'הסרה או צירוף של לקוח לדיוור',
       steps: [
-        'בתיק הלקוח, לחצו על שלוש הנקודות ואז על [clients.editClient].',
+        'בתיק הלקוח, לחצו על העיפרון שלמעלה.',
         'הפעילו או כבו את [clients.fields.marketing] ושמרו.',
         'לקוחות יכולים להסיר את עצמם בקישור שבהודעה, או להשיב ״הסר״.',
       ],

@@ -8,7 +8,7 @@ export const productArticles: Article[] = [
     en: {
       title: 'Create a punch card to sell',
       steps: [
-        'Open [more.items.Products.title], then [products.package.tab], and tap +.',
+        'Open [more.items.Products.title], then [products.package.tab], and tap [products.package.add].',
         "Choose the service, the visits, the price and how long it's valid.",
         'Save it.',
       ],
@@ -16,7 +16,7 @@ export const productArticles: Article[] = [
     he: {
       title: 'יצירת כרטיסייה למכירה',
       steps: [
-        'פתחו את [more.items.Products.title], אחר כך [products.package.tab], ולחצו על +.',
+        'פתחו את [more.items.Products.title], אחר כך [products.package.tab], ולחצו על [products.package.add].',
         'בחרו טיפול, מספר ביקורים, מחיר ותוקף.',
         'שמרו.',
       ],
@@ -69,14 +69,14 @@ export const productArticles: Article[] = [
     en: {
       title: 'Add a product',
       steps: [
-        'Open [common.tabs.More], then [more.items.Products.title], and tap +.',
+        'Open [common.tabs.More], then [more.items.Products.title], and tap [products.product.add].',
         'Enter its name and price, and save.',
       ],
     },
     he: {
       title: 'הוספת מוצר',
       steps: [
-        'פתחו את [common.tabs.More], אחר כך [more.items.Products.title], ולחצו על +.',
+        'פתחו את [common.tabs.More], אחר כך [more.items.Products.title], ולחצו על [products.product.add].',
         'הזינו שם ומחיר ושמרו.',
       ],
     },
