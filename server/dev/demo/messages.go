@@ -39,7 +39,8 @@ func (s *salon) sendDueReminders(ctx context.Context) error {
 	const claimReminders = `
 		UPDATE appointments SET reminded_scheduled_at = scheduled_at
 		WHERE business_id = $1 AND status IN ('booked', 'confirmed') AND starts_at BETWEEN $2 AND $2 + interval '24 hours'
-		RETURNING id, client_id, starts_at - interval '24 hours'`
+			AND scheduled_at < $2
+		RETURNING id, client_id, greatest(starts_at - interval '24 hours', scheduled_at + interval '1 second')`
 	type reminder struct {
 		AppointmentID, ClientID uuid.UUID
 		DueAt                   time.Time

@@ -22,6 +22,7 @@ type seriesResult struct {
 	OccurrenceCount int
 	SkippedDates    []api.SkippedDate
 	freedItems      []availability.Item
+	isAnyMoved      bool
 }
 
 // startSeries makes first the first occurrence of a new series, and books the others up to the horizon.

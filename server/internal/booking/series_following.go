@@ -96,6 +96,7 @@ func moveFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.A
 			continue
 		}
 		result.OccurrenceCount++
+		result.isAnyMoved = result.isAnyMoved || isMoved(current, planned.items)
 		result.freedItems = append(result.freedItems, current.ScheduledItems...)
 	}
 	slices.SortFunc(result.SkippedDates, func(a, b api.SkippedDate) int { return a.Date.Compare(b.Date) })

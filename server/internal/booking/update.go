@@ -11,6 +11,7 @@ import (
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
+	"kavua/server/internal/availability"
 	"kavua/server/internal/database"
 	"kavua/server/internal/servicecatalog"
 )
@@ -40,7 +41,7 @@ func (s *Service) UpdateAppointment(ctx context.Context, actor auth.Actor, appoi
 			isForSeries: series.OccurrenceCount > 0,
 			freedItems:  slices.Concat(current.ScheduledItems, series.freedItems),
 		}
-		if isMoved(current, updated) {
+		if isMoved(current, updated.ScheduledItems) || series.isAnyMoved {
 			change.messageType = api.MessageTypeMoved
 		} else if input.Recurrence != nil {
 			change.messageType = api.MessageTypeConfirmation
@@ -91,7 +92,7 @@ func applyUpdate(ctx context.Context, tx *database.Tx, actor auth.Actor, current
 	if updated, err = appointment.Update(ctx, tx, business, current, edit); err != nil {
 		return updated, series, err
 	}
-	takesNewTime := isMoved(current, updated) || updated.EndsAt.After(current.EndsAt)
+	takesNewTime := isMoved(current, items) || updated.EndsAt.After(current.EndsAt)
 	if takesNewTime && !lo.FromPtr(input.AllowOutsideHours) {
 		err = validateWorkingHours(ctx, tx, business, catalog, updated)
 	}
@@ -103,7 +104,8 @@ func applyUpdate(ctx context.Context, tx *database.Tx, actor auth.Actor, current
 	return updated, started, err
 }
 
-// isMoved reports whether the client should hear of an edit: its start changed, or a staff member was replaced.
-func isMoved(previous, updated appointment.Appointment) bool {
-	return !updated.StartsAt.Equal(previous.StartsAt) || !lo.Every(previous.ListStaffIDs(), updated.ListStaffIDs())
+// isMoved reports whether the client is notified of newItems: the start changes, or a staff member is replaced.
+func isMoved(previous appointment.Appointment, newItems []availability.Item) bool {
+	newStaffIDs := lo.Map(newItems, func(item availability.Item, _ int) uuid.UUID { return item.StaffID })
+	return !newItems[0].Start.Equal(previous.StartsAt) || !lo.Every(previous.ListStaffIDs(), newStaffIDs)
 }
