@@ -6,9 +6,9 @@ import { getSearchIndex, type SearchIndex } from './search-index';
 import { findCorrection } from './spelling';
 import { listBaseForms, splitWords } from './words';
 
-const minScore = 0.14;
+const minScore = 0.17;
 /** Off-topic examples have little in common, so their class scores lower than an article's does. */
-const offTopicScoreFactor = 2;
+const offTopicScoreFactor = 3;
 
 /** Returns the language that `question` is written in, which can differ from the app's. */
 export function detectLanguage(question: string): Language {
