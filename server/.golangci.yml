@@ -13,6 +13,8 @@ linters:
       usetesting,
     ]
   settings:
+    errcheck:
+      exclude-functions: ['(*github.com/coder/websocket.Conn).CloseNow']
     testifylint:
       disable: [require-error]
   exclusions:

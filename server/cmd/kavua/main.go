@@ -11,6 +11,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -27,7 +28,11 @@ import (
 //go:embed all:bookingpage
 var embeddedFiles embed.FS
 
+// gcPercent trades memory for time: with a heap this small, the default collects every few requests.
+const gcPercent = 200
+
 func main() {
+	debug.SetGCPercent(gcPercent)
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	slog.SetDefault(logger)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

@@ -65,7 +65,8 @@ func FindSlot(day Day, query Query, start time.Time) (Slot, bool) {
 func generateSlots(day Day, query Query) iter.Seq[Slot] {
 	return func(yield func(Slot) bool) {
 		search := newSlotSearch(day, query)
-		for minute := 0; minute < localtime.MinutesPerDay; minute += StepMinutes {
+		firstMinute, endMinute := getOpenBounds(day, query.Candidates[0])
+		for minute := firstMinute - firstMinute%StepMinutes; minute < endMinute; minute += StepMinutes {
 			start := localtime.ToInstant(day.Date, minute, day.Location)
 			isSkippedByDST := localtime.GetMinute(start, day.Location) != minute
 			if isSkippedByDST || !query.StartWindow.Contains(start) {
@@ -76,6 +77,18 @@ func generateSlots(day Day, query Query) iter.Seq[Slot] {
 			}
 		}
 	}
+}
+
+// getOpenBounds returns the minutes at which the first of the offerings' staff starts and the last ends.
+func getOpenBounds(day Day, offerings []Offering) (firstMinute, endMinute int) {
+	firstMinute = localtime.MinutesPerDay
+	for _, offering := range offerings {
+		if open := day.Staff[offering.StaffID].Open; len(open) > 0 {
+			firstMinute = min(firstMinute, localtime.GetMinute(open[0].Start, day.Location))
+			endMinute = max(endMinute, localtime.GetMinuteFrom(day.Date, open[len(open)-1].End, day.Location))
+		}
+	}
+	return firstMinute, endMinute
 }
 
 type slotSearch struct {

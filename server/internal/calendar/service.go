@@ -8,6 +8,7 @@ import (
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
@@ -38,7 +39,7 @@ func (s *Service) GetCalendar(ctx context.Context, actor auth.Actor, from, to ci
 		return api.Calendar{}, fmt.Errorf("list bookable staff: %w", err)
 	}
 	staff = slices.DeleteFunc(staff, func(member store.StaffMember) bool { return !actor.CanAccessCalendar(member.ID) })
-	staffSchedule, err := schedule.Load(ctx, s.db.Queries, schedule.Query{Business: actor.Business, Staff: staff, From: from, To: to})
+	hours, err := schedule.LoadHours(ctx, s.db.Queries, schedule.Query{Business: actor.Business, Staff: staff, From: from, To: to})
 	if err != nil {
 		return api.Calendar{}, err
 	}
@@ -48,6 +49,7 @@ func (s *Service) GetCalendar(ctx context.Context, actor auth.Actor, from, to ci
 		return api.Calendar{}, err
 	}
 
+	staffSchedule := hours.WithBusyItems(lo.FlatMap(appointments, func(booked appointment.Appointment, _ int) []availability.Item { return booked.ScheduledItems }))
 	calendar := api.Calendar{Appointments: appointment.FilterVisible(actor, appointments)}
 	for date := from; !date.After(to); date = date.AddDays(1) {
 		calendar.Days = append(calendar.Days, staffSchedule.DescribeDay(date))

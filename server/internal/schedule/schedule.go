@@ -13,6 +13,7 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/availability"
+	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/localtime"
 )
@@ -52,6 +53,22 @@ type staffDate struct {
 
 // Load reads a schedule with four queries, whatever the length of the range.
 func Load(ctx context.Context, queries *store.Queries, query Query) (Schedule, error) {
+	hours, err := LoadHours(ctx, queries, query)
+	if err != nil {
+		return Schedule{}, err
+	}
+	rangeStart, rangeEnd := localtime.GetBounds(query.From, query.To, hours.location)
+	busyItems, err := queries.ListBusyItems(ctx, store.ListBusyItemsParams{
+		BusinessID: query.Business.ID, RangeStart: rangeStart, RangeEnd: rangeEnd.Add(maxBuffer), ExcludedAppointmentIds: query.ExcludedAppointmentIDs,
+	})
+	if err != nil {
+		return Schedule{}, fmt.Errorf("list busy items: %w", err)
+	}
+	return hours.WithBusyItems(database.MapRows(busyItems, toBusyItem)), nil
+}
+
+// LoadHours is Load without the appointments.
+func LoadHours(ctx context.Context, queries *store.Queries, query Query) (Schedule, error) {
 	businessID, location := query.Business.ID, query.Business.Location()
 	rangeStart, rangeEnd := localtime.GetBounds(query.From, query.To, location)
 
@@ -67,12 +84,6 @@ func Load(ctx context.Context, queries *store.Queries, query Query) (Schedule, e
 	if err != nil {
 		return Schedule{}, fmt.Errorf("list time off: %w", err)
 	}
-	busyItems, err := queries.ListBusyItems(ctx, store.ListBusyItemsParams{
-		BusinessID: businessID, RangeStart: rangeStart, RangeEnd: rangeEnd.Add(maxBuffer), ExcludedAppointmentIds: query.ExcludedAppointmentIDs,
-	})
-	if err != nil {
-		return Schedule{}, fmt.Errorf("list busy items: %w", err)
-	}
 
 	return Schedule{
 		location:    location,
@@ -81,25 +92,27 @@ func Load(ctx context.Context, queries *store.Queries, query Query) (Schedule, e
 		dateHours: lo.SliceToMap(dateHours, func(row store.DateHour) (staffDate, api.MinuteRange) {
 			return staffDate{lo.FromPtr(row.StaffID), row.Date}, api.MinuteRange{StartMinute: row.StartMinute, EndMinute: row.EndMinute}
 		}),
-		busy:    groupBusyIntervals(busyItems, location),
 		timeOff: timeOff,
 	}, nil
 }
 
-// groupBusyIntervals lists each item under every date whose slots it can overlap.
-func groupBusyIntervals(rows []store.ListBusyItemsRow, location *time.Location) map[staffDate][]availability.Interval {
-	busy := map[staffDate][]availability.Interval{}
-	for _, row := range rows {
-		item := availability.Item{Start: row.StartsAt}
-		item.Timing = availability.Timing{
-			DurationMinutes: row.DurationMinutes, BufferMinutes: row.BufferMinutes,
-			ProcessingOffsetMinutes: row.ProcessingOffsetMinutes, ProcessingMinutes: row.ProcessingMinutes,
-		}
-		lastDate := localtime.GetDate(item.BufferEnd(), location)
-		for date := localtime.GetDate(item.Start.Add(-maxBuffer), location); !date.After(lastDate); date = date.AddDays(1) {
-			key := staffDate{row.StaffID, date}
-			busy[key] = item.AppendOccupiedIntervals(busy[key])
+// WithBusyItems returns s with items as its appointments, each under every date whose slots it can overlap.
+func (s Schedule) WithBusyItems(items []availability.Item) Schedule {
+	s.busy = map[staffDate][]availability.Interval{}
+	for _, item := range items {
+		firstDate, lastDate := localtime.GetDate(item.Start.Add(-maxBuffer), s.location), localtime.GetDate(item.BufferEnd(), s.location)
+		for date := firstDate; !date.After(lastDate); date = date.AddDays(1) {
+			key := staffDate{item.StaffID, date}
+			s.busy[key] = item.AppendOccupiedIntervals(s.busy[key])
 		}
 	}
-	return busy
+	return s
+}
+
+func toBusyItem(row store.ListBusyItemsRow) availability.Item {
+	timing := availability.Timing{
+		DurationMinutes: row.DurationMinutes, BufferMinutes: row.BufferMinutes,
+		ProcessingOffsetMinutes: row.ProcessingOffsetMinutes, ProcessingMinutes: row.ProcessingMinutes,
+	}
+	return availability.Item{Offering: availability.Offering{StaffID: row.StaffID, Timing: timing}, Start: row.StartsAt}
 }
