@@ -1,5 +1,4 @@
-import { useDevice } from './use-device';
-import { useRemoteSource } from './use-remote-source';
+import { useShareRemoteFile } from './use-share-remote-file';
 import { useSubmit } from './use-submit';
 
 const mimeType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -11,10 +10,9 @@ interface SpreadsheetSharing {
 }
 
 export function useShareSpreadsheet(): SpreadsheetSharing {
-  const { files } = useDevice();
-  const getRemoteSource = useRemoteSource();
-  const { submit, isSubmitting } = useSubmit(async (path: string, name: string) => {
-    await files.shareFile(await files.downloadFile(getRemoteSource(path), { name, mimeType }));
-  });
+  const shareFile = useShareRemoteFile();
+  const { submit, isSubmitting } = useSubmit((path: string, name: string) =>
+    shareFile(path, { name, mimeType }),
+  );
   return { shareSpreadsheet: submit, isSharing: isSubmitting };
 }

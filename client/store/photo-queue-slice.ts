@@ -5,6 +5,7 @@ import type { PhotoKind } from '@/services/api/generated/api';
 export interface PendingPhoto {
   /** Names the photo's file, and is the `Idempotency-Key` of its upload. */
   id: string;
+  userId: string;
   /** Only this staff member's session shows and uploads the photo. */
   staffId: string;
   clientId: string;

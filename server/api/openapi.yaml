@@ -849,6 +849,7 @@ paths:
         422 `ambiguous_dates` if the file needs `dateOrder`.
       tags:
         - Clients
+        - ClientDirectory
       x-access-level: settings
       x-upload-megabytes: 10
       parameters:
@@ -876,6 +877,7 @@ paths:
       description: Imports one batch of the phone's contacts by the rules of `importClientFile`.
       tags:
         - Clients
+        - ClientDirectory
       x-access-level: settings
       requestBody:
         required: true
@@ -937,6 +939,7 @@ paths:
         name, and takes the duplicate's phone and birthday where it has none; a note keeps what differs.
       tags:
         - Clients
+        - ClientDirectory
         - Appointments
         - Payments
         - Waitlist
@@ -961,6 +964,7 @@ paths:
       description: A block stops online bookings from the client's phone. Staff can still book them.
       tags:
         - Clients
+        - ClientDirectory
       x-access-level: clients.delete
       requestBody:
         required: true
@@ -1056,6 +1060,7 @@ paths:
       description: Without `calendar.all`, lists the caller's own clients; a full phone number finds any client.
       tags:
         - Clients
+        - ClientDirectory
       x-access-level: member
       parameters:
         - $ref: '#/components/parameters/Search'
@@ -1074,6 +1079,7 @@ paths:
       operationId: createClient
       tags:
         - Clients
+        - ClientDirectory
       x-access-level: member
       requestBody:
         required: true
@@ -1114,6 +1120,7 @@ paths:
       operationId: updateClient
       tags:
         - Clients
+        - ClientDirectory
         - Appointments
       x-access-level: member
       requestBody:
@@ -1136,6 +1143,7 @@ paths:
       description: A soft delete. Cancels the client's future appointments without a message.
       tags:
         - Clients
+        - ClientDirectory
         - Appointments
         - Waitlist
       x-access-level: clients.delete
@@ -1154,6 +1162,7 @@ paths:
         forms, notes, message bodies, phone and birthday. The name, payments and receipts remain.
       tags:
         - Clients
+        - ClientDirectory
         - Appointments
         - Waitlist
         - Messages

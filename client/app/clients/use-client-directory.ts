@@ -21,7 +21,8 @@ export const clientDirectoryApi = api.injectEndpoints({
         } while (cursor);
         return { data: clients };
       },
-      providesTags: ['Clients'],
+      // Not `Clients`, which every sale and deposit invalidates.
+      providesTags: ['ClientDirectory'],
     }),
   }),
 });

@@ -38,7 +38,7 @@ export function QuestionSheet({
   onRemove,
   onClose,
 }: QuestionSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { control, formState, handleSubmit } = useZodForm(questionSchema, question);
   const isFlagged = useWatch({ control, name: 'isFlagged' });
   const closeSheet = useGuardedClose(formState.isDirty, onClose);
@@ -56,6 +56,7 @@ export function QuestionSheet({
           control={control}
           name={`text.${language}`}
           label={t(`forms.editor.text.${language}`)}
+          textDirection={i18n.dir(language)}
           multiline
         />
       ))}
@@ -74,6 +75,7 @@ export function QuestionSheet({
               control={control}
               name={`alertLabel.${language}`}
               label={t(`forms.editor.alertLabel.${language}`)}
+              textDirection={i18n.dir(language)}
               isFlexible
             />
           ))}

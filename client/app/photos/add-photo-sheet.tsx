@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, PermissionDenied, SegmentedControl, Sheet } from '@/components';
 import { waitForSheetDismissal } from '@/components/sheet/sheet-window';
-import { useDevice, useMembership, useNow, useSubmit } from '@/hooks';
+import { useDevice, useMembership, useNow, useSession, useSubmit } from '@/hooks';
 import type { PhotoKind } from '@/services/api/generated/api';
 import type { ImageOrigin } from '@/services/device/image-picker';
 import { useAppDispatch } from '@/store/hooks';
@@ -33,6 +33,7 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { imagePicker, createUuid } = useDevice();
+  const userId = useSession().user.id;
   const { staffId } = useMembership();
   const now = useNow();
   const pairs = usePhotoPairs(clientId);
@@ -46,7 +47,7 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
     if (result.status === 'denied') setIsCameraDenied(true);
     if (result.status !== 'picked') return;
     const pairId = target.pairId ?? findOpenPair(pairs, kind, now)?.pairId ?? createUuid();
-    await dispatch(enqueuePhoto(result.file, { staffId, clientId, pairId, kind }));
+    await dispatch(enqueuePhoto(result.file, { userId, staffId, clientId, pairId, kind }));
     onClose();
   });
 

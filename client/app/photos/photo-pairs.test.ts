@@ -15,6 +15,7 @@ function createPendingPhoto(kind: PhotoKind): PendingPhoto {
     kind,
     pairId: 'pair',
     takenAt,
+    userId: 'user',
     staffId: 'dana',
     clientId: 'noa',
     failureCount: 0,

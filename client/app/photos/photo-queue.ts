@@ -49,7 +49,7 @@ export function findNextUpload(photos: PendingPhoto[]): PendingPhoto | undefined
 /** Moves `file` into the documents directory and queues its upload. */
 export function enqueuePhoto(
   file: LocalFile,
-  details: Pick<PendingPhoto, 'staffId' | 'clientId' | 'pairId' | 'kind'>,
+  details: Pick<PendingPhoto, 'userId' | 'staffId' | 'clientId' | 'pairId' | 'kind'>,
 ): QueueThunk {
   return async (dispatch, _getState, { device }) => {
     const id = device.createUuid();

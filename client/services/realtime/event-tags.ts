@@ -13,8 +13,8 @@ export const tagsByEventType: Record<RealtimeEventType, readonly Tag[]> = {
   'appointment.changed': ['Appointments'],
   'waitlist.offer': ['Waitlist'],
   'message.status': ['Messages'],
-  // An appointment carries its client's name and health alert.
-  'client.changed': ['Clients', 'Appointments'],
+  // The server also sends `appointment.changed` if a client's name or health alert changes.
+  'client.changed': ['Clients', 'ClientDirectory'],
   'payment.changed': ['Payments'],
   'business.changed': ['Business', 'Services', 'Products', 'Appointments'],
   // Permissions filter the result of nearly every query.

@@ -11,7 +11,8 @@ function recordConsoleMessage(...args: unknown[]): void {
   consoleMessages.push(format(...args));
 }
 
-// RTK Query's cache expiry timers outlive the unmounted app, and would keep the worker running.
+// RTK Query's cache expiry timers outlive the unmounted app, and a response can start one even
+// after the last test. An unreferenced timer does not keep the worker running.
 const timers: NodeJS.Timeout[] = [];
 const startTimer = setTimeout;
 Object.assign(globalThis, {

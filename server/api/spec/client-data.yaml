@@ -27,7 +27,7 @@ paths:
       description: |
         Adds the rows that match no client by name and phone, so a second import adds nothing. Fails with
         422 `ambiguous_dates` if the file needs `dateOrder`.
-      tags: [Clients]
+      tags: [Clients, ClientDirectory]
       x-access-level: settings
       x-upload-megabytes: 10
       parameters:
@@ -49,7 +49,7 @@ paths:
     post:
       operationId: importContacts
       description: Imports one batch of the phone's contacts by the rules of `importClientFile`.
-      tags: [Clients]
+      tags: [Clients, ClientDirectory]
       x-access-level: settings
       requestBody:
         required: true
@@ -92,7 +92,7 @@ paths:
       description: |
         Moves every record of the duplicate to this client and deletes the duplicate. This client keeps its
         name, and takes the duplicate's phone and birthday where it has none; a note keeps what differs.
-      tags: [Clients, Appointments, Payments, Waitlist, Messages]
+      tags: [Clients, ClientDirectory, Appointments, Payments, Waitlist, Messages]
       x-access-level: clients.delete
       requestBody:
         required: true
@@ -106,7 +106,7 @@ paths:
     put:
       operationId: updateClientBlock
       description: A block stops online bookings from the client's phone. Staff can still book them.
-      tags: [Clients]
+      tags: [Clients, ClientDirectory]
       x-access-level: clients.delete
       requestBody:
         required: true

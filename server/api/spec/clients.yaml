@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listClients
       description: Without `calendar.all`, lists the caller's own clients; a full phone number finds any client.
-      tags: [Clients]
+      tags: [Clients, ClientDirectory]
       x-access-level: member
       parameters:
         [
@@ -18,7 +18,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createClient
-      tags: [Clients]
+      tags: [Clients, ClientDirectory]
       x-access-level: member
       requestBody:
         required: true
@@ -42,7 +42,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: updateClient
-      tags: [Clients, Appointments]
+      tags: [Clients, ClientDirectory, Appointments]
       x-access-level: member
       requestBody:
         required: true
@@ -55,7 +55,7 @@ paths:
     delete:
       operationId: deleteClient
       description: A soft delete. Cancels the client's future appointments without a message.
-      tags: [Clients, Appointments, Waitlist]
+      tags: [Clients, ClientDirectory, Appointments, Waitlist]
       x-access-level: clients.delete
       responses:
         '204':
@@ -68,7 +68,7 @@ paths:
       description: |
         A data deletion request, for a current or a deleted client. Deletes the client, then erases photos,
         forms, notes, message bodies, phone and birthday. The name, payments and receipts remain.
-      tags: [Clients, Appointments, Waitlist, Messages]
+      tags: [Clients, ClientDirectory, Appointments, Waitlist, Messages]
       x-access-level: clients.delete
       responses:
         '204':

@@ -7,6 +7,7 @@ export const addTagTypes = [
   'Business',
   'ClientImports',
   'Clients',
+  'ClientDirectory',
   'Payments',
   'Waitlist',
   'Messages',
@@ -315,7 +316,7 @@ const injectedRtkApi = api
             dateOrder: queryArg.dateOrder,
           },
         }),
-        invalidatesTags: ['Clients'],
+        invalidatesTags: ['Clients', 'ClientDirectory'],
       }),
       importContacts: build.mutation<ImportContactsApiResponse, ImportContactsApiArg>({
         query: (queryArg) => ({
@@ -323,7 +324,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.contactImportInput,
         }),
-        invalidatesTags: ['Clients'],
+        invalidatesTags: ['Clients', 'ClientDirectory'],
       }),
       getClientsExport: build.query<GetClientsExportApiResponse, GetClientsExportApiArg>({
         query: () => ({ url: `/exports/clients` }),
@@ -348,7 +349,14 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.mergeInput,
         }),
-        invalidatesTags: ['Clients', 'Appointments', 'Payments', 'Waitlist', 'Messages'],
+        invalidatesTags: [
+          'Clients',
+          'ClientDirectory',
+          'Appointments',
+          'Payments',
+          'Waitlist',
+          'Messages',
+        ],
       }),
       updateClientBlock: build.mutation<UpdateClientBlockApiResponse, UpdateClientBlockApiArg>({
         query: (queryArg) => ({
@@ -356,7 +364,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.blockInput,
         }),
-        invalidatesTags: ['Clients'],
+        invalidatesTags: ['Clients', 'ClientDirectory'],
       }),
       listTreatmentNotes: build.query<ListTreatmentNotesApiResponse, ListTreatmentNotesApiArg>({
         query: (queryArg) => ({
@@ -409,11 +417,11 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Clients'],
+        providesTags: ['Clients', 'ClientDirectory'],
       }),
       createClient: build.mutation<CreateClientApiResponse, CreateClientApiArg>({
         query: (queryArg) => ({ url: `/clients`, method: 'POST', body: queryArg.clientInput }),
-        invalidatesTags: ['Clients'],
+        invalidatesTags: ['Clients', 'ClientDirectory'],
       }),
       getClientFile: build.query<GetClientFileApiResponse, GetClientFileApiArg>({
         query: (queryArg) => ({ url: `/clients/${queryArg.id}` }),
@@ -425,15 +433,15 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.clientInput,
         }),
-        invalidatesTags: ['Clients', 'Appointments'],
+        invalidatesTags: ['Clients', 'ClientDirectory', 'Appointments'],
       }),
       deleteClient: build.mutation<DeleteClientApiResponse, DeleteClientApiArg>({
         query: (queryArg) => ({ url: `/clients/${queryArg.id}`, method: 'DELETE' }),
-        invalidatesTags: ['Clients', 'Appointments', 'Waitlist'],
+        invalidatesTags: ['Clients', 'ClientDirectory', 'Appointments', 'Waitlist'],
       }),
       purgeClient: build.mutation<PurgeClientApiResponse, PurgeClientApiArg>({
         query: (queryArg) => ({ url: `/clients/${queryArg.id}/purge`, method: 'POST' }),
-        invalidatesTags: ['Clients', 'Appointments', 'Waitlist', 'Messages'],
+        invalidatesTags: ['Clients', 'ClientDirectory', 'Appointments', 'Waitlist', 'Messages'],
       }),
       listClientHistory: build.query<ListClientHistoryApiResponse, ListClientHistoryApiArg>({
         query: (queryArg) => ({
