@@ -30,7 +30,7 @@ func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	if err != nil {
 		return // Accept has written the response.
 	}
-	defer conn.CloseNow()
+	defer func() { _ = conn.CloseNow() }()
 	if err := h.streamEvents(r.Context(), conn); errors.Is(err, apperror.ErrUnauthenticated) {
 		_ = conn.Close(StatusUnauthenticated, "unauthenticated")
 	}
