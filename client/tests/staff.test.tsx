@@ -140,3 +140,13 @@ test('deletes a role that nobody has', async () => {
   await screen.findByText('Full access');
   await waitFor(() => expect(screen.queryByText('Receptionist')).toBeNull());
 });
+
+test('a new receptionist takes no appointments by default', async () => {
+  await renderApp({ server, user: await createTestBusiness(server), route: { name: 'Staff' } });
+
+  await pressButton('Add staff member');
+  await pressButton(/^Role/);
+  await pressButton(/Receptionist/);
+
+  expect(await screen.findByRole('switch', { name: 'Takes appointments' })).not.toBeChecked();
+});

@@ -20,7 +20,13 @@ interface AuthForm<Values extends FieldValues> {
   isSubmitting: boolean;
 }
 
-const codeScreens = { sign_in: 'VerifyCode', password_reset: 'ResetPassword' } as const;
+const codeScreens = {
+  sign_in: 'VerifyCode',
+  password_reset: 'ResetPassword',
+  invitation: 'AcceptInvitation',
+} as const;
+
+export type CodeRequestPurpose = keyof typeof codeScreens;
 
 export function useStartSession(): (grant: SessionGrant) => void {
   const dispatch = useAppDispatch();
@@ -47,7 +53,7 @@ export function usePasswordForm(isSignUp: boolean): AuthForm<SignInInput> {
 
 /** Returns the form that sends a one-time code and opens the screen that takes it. */
 export function useCodeRequestForm(
-  purpose: CodePurpose & keyof typeof codeScreens,
+  purpose: CodeRequestPurpose,
   initialAddress = '',
 ): AuthForm<{ address: string }> {
   const navigation = useAppNavigation();

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { staffColors } from '@kavua/common/design-tokens';
 import { emailInputProps } from '@/app/auth/address-field';
 import { SettingsFormScreen } from '@/app/business/settings-form-screen';
-import { FieldError, FormSelectField, FormSwitchRow, FormTextField, ListCard } from '@/components';
+import { FieldError, FormSwitchRow, FormTextField, ListCard, SelectField } from '@/components';
 import { useStaff, useZodForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
@@ -52,9 +52,17 @@ function MemberForm({ title, member }: { title: string; member?: StaffMember }):
     invitedAddress: '',
   });
   const { control } = form;
+  const { field: roleField, fieldState: roleState } = useController({ control, name: 'roleId' });
   const { field: colorField } = useController({ control, name: 'color' });
   const [createMember] = useCreateStaffMemberMutation();
   const [updateMember] = useUpdateStaffMemberMutation();
+
+  function selectRole(roleId: string): void {
+    roleField.onChange(roleId);
+    if (member) return;
+    const isReceptionist = roles.find((role) => role.id === roleId)?.kind === 'receptionist';
+    form.setValue('isBookable', !isReceptionist);
+  }
 
   function saveMember({ invitedAddress, ...profile }: MemberValues): Promise<StaffMember> {
     if (member) return updateMember({ id: member.id, staffProfileInput: profile }).unwrap();
@@ -71,9 +79,10 @@ function MemberForm({ title, member }: { title: string; member?: StaffMember }):
         autoCapitalize="words"
         autoComplete="off"
       />
-      <FormSelectField
-        control={control}
-        name="roleId"
+      <SelectField
+        value={roleField.value}
+        onChange={selectRole}
+        error={roleState.error?.message}
         label={t('staff.role')}
         options={assignableRoles.map((role) => ({
           value: role.id,
