@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { Session } from '@/services/api/generated/api';
 import {
   confirmDialog,
   createFakeDevice,
@@ -124,7 +125,10 @@ test('signs out after a confirmation', async () => {
 test('warns about a photo that has not uploaded before signing out', async () => {
   const owner = await createTestBusiness(server);
   const device = createFakeDevice();
-  const photos = [{ id: 'photo', staffId: owner.staffId, rejectionMessage: 'Too large' }];
+  const { user } = await owner.get<Session>('/session');
+  const photos = [
+    { id: 'photo', userId: user.id, staffId: owner.staffId, rejectionMessage: 'Too large' },
+  ];
   await device.cacheStorage.setItem(
     'kavua.photoQueue',
     JSON.stringify({ photos: JSON.stringify(photos) }),

@@ -143,3 +143,13 @@ test('restores a booked service from the archive', async () => {
   await screen.findByText('Service restored');
   expect(await owner.get('/services')).toEqual([service]);
 });
+
+test('links to the payment settings when a deposit has no payment details', async () => {
+  const owner = await createTestBusiness(server);
+  await createTestService(owner, { depositAgorot: 5000 });
+  await renderApp({ server, user: owner, route: { name: 'Services' } });
+
+  await pressButton('Add details');
+
+  expect(await screen.findByLabelText('Bit phone')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Scissors, type Icon } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Card, CardRow } from '@/components/card';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -43,9 +44,7 @@ export function SelectionCard({
           <CardRow
             key={selected.service.id}
             title={selected.service.name}
-            subtitle={[formatDuration(quote.durationMinutes), staffText]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails(formatDuration(quote.durationMinutes), staffText)}
           >
             {formatQuotePrice(quote)}
           </CardRow>

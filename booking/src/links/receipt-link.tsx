@@ -1,4 +1,5 @@
 import { formatMoney } from '@kavua/common/format-money';
+import { joinDetails } from '@kavua/common/join-details';
 import type { ReactElement } from 'react';
 import { Download, FileText } from 'react-feather';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +38,7 @@ export function ReceiptLink({ token }: LinkProps): ReactElement {
       icon={FileText}
       tone={isVoided ? 'neutral' : 'success'}
       title={t(`receipt.titles.${receipt.documentType}`, { number: receipt.number })}
-      message={[formatDate(date, 'monthDayYear'), clientName].filter(Boolean).join(' · ')}
+      message={joinDetails(formatDate(date, 'monthDayYear'), clientName)}
       actions={
         <AnchorButton icon={Download} href={getReceiptFilePath(token)}>
           {t('receipt.download')}

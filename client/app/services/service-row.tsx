@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { ListRow } from '@/components';
 import type { ListRowProps } from '@/components/list-row';
 import { useFormatters } from '@/hooks';
@@ -28,7 +29,7 @@ export function ServiceRow({ service, staffId, ...rowProps }: ServiceRowProps): 
     <ListRow
       {...rowProps}
       title={service.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={formatMoney(priceAgorot)}
     />
   );

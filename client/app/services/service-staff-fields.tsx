@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import {
   Avatar,
   Checkbox,
@@ -42,7 +43,7 @@ export function ServiceStaffFields(): ReactNode {
       entry?.durationMinutes !== undefined && formatDuration(entry.durationMinutes),
       entry?.priceAgorot !== undefined && formatMoney(entry.priceAgorot),
     ];
-    return ownTerms.filter(Boolean).join(' · ') || t('services.form.standardTerms');
+    return joinDetails(...ownTerms) || t('services.form.standardTerms');
   }
 
   return (

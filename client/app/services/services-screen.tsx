@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/navigation/param-lists';
 import { useListServicesQuery, type Service } from '@/services/api/generated/api';
 
 import { ArchivedServices } from './archived-services';
+import { DepositDetailsBanner } from './deposit-details-banner';
 import { groupByCategory } from './service-catalog';
 import { ServiceRow } from './service-row';
 
@@ -19,9 +20,11 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactNo
   };
 
   function renderCatalog(allServices: Service[]): ReactNode {
-    const groups = groupByCategory(allServices.filter((service) => !service.isArchived));
+    const activeServices = allServices.filter((service) => !service.isArchived);
+    const groups = groupByCategory(activeServices);
     return (
       <>
+        {activeServices.some((service) => service.depositAgorot > 0) && <DepositDetailsBanner />}
         {groups.length === 0 && (
           <EmptyState
             icon="scissors"

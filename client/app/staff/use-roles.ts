@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { useMembership } from '@/hooks';
 import { useListRolesQuery, type Role } from '@/services/api/generated/api';
 
@@ -22,10 +23,10 @@ export function useRoles(): RoleDirectory {
   function describeRole({ permissions }: Role): string {
     if (permissions.length === 0) return t('staff.roles.ownOnly');
     if (permissions.length === permissionItems.length) return t('staff.roles.fullAccess');
-    return permissionItems
+    const titles = permissionItems
       .filter((item) => permissions.includes(item.permission))
-      .map((item) => t(`staff.permissions.${item.textKey}.title`))
-      .join(' · ');
+      .map((item) => t(`staff.permissions.${item.textKey}.title`));
+    return joinDetails(...titles);
   }
 
   return {

@@ -9,6 +9,10 @@ export const services = {
   emptyHint: 'Clients choose from this list on your booking page.',
   uncategorized: 'Other',
   depositOf: '{{amount}} deposit',
+  depositDetails: {
+    missing: 'Clients need your Bit, PayBox or bank details to pay a deposit.',
+    add: 'Add details',
+  },
   saved: 'Service saved',
   remove: 'Remove service',
   removeTitle: 'Remove {{name}}?',

@@ -7,10 +7,10 @@ export const account: Translation<typeof en> = {
   languageRestart: 'האפליקציה תיפתח מחדש',
   verified: 'מאומת',
   verification: {
-    title: 'כדאי לאמת את המייל.',
+    title: 'כדאי לאמת את האימייל.',
     message: 'כך החשבון יישאר שלכם גם אם תשכחו את הסיסמה.',
     action: 'אימות',
-    done: 'המייל אומת',
+    done: 'האימייל אומת',
   },
   password: {
     change: 'החלפת סיסמה',
@@ -30,7 +30,7 @@ export const account: Translation<typeof en> = {
   join: {
     title: 'הצטרפות לעסק',
     hint: 'מאשרים הזמנה בעזרת קוד',
-    message: 'הקלידו את הטלפון או המייל שאליו הגיעה ההזמנה.',
+    message: 'הקלידו את הטלפון או האימייל שאליו הגיעה ההזמנה.',
     done: 'הצטרפתם לצוות',
   },
   signOut: {

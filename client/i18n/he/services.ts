@@ -12,6 +12,10 @@ export const services: Translation<typeof en> = {
   emptyHint: 'מהרשימה הזאת הלקוחות בוחרים בדף קביעת התור.',
   uncategorized: 'כללי',
   depositOf: 'מקדמה {{amount}}',
+  depositDetails: {
+    missing: 'כדי לשלם מקדמה, הלקוחות צריכים את פרטי הביט, הפייבוקס או הבנק שלכם.',
+    add: 'הוספת פרטים',
+  },
   saved: 'הטיפול נשמר',
   remove: 'הסרת הטיפול',
   removeTitle: 'להסיר את ״{{name}}״?',

@@ -5,7 +5,7 @@ export const setup: Translation<typeof en> = {
   progress: 'שלב {{number}} מתוך {{total}}',
   invited: 'הוזמנתם לצוות?',
   join: 'הצטרפות',
-  ownerName: 'השם שלך',
+  ownerName: 'השם שלכם',
   noServices: 'בחרו לפחות טיפול אחד',
   openCalendar: 'ליומן שלי',
   steps: {

@@ -43,7 +43,7 @@ export const staff: Translation<typeof en> = {
     pending: 'מחכים לאישור ההזמנה',
     invite: 'הזמנה',
     inviteTitle: 'הזמנה עבור {{name}}',
-    optionalAddress: 'הזמנה בטלפון או במייל (לא חובה)',
+    optionalAddress: 'הזמנה בטלפון או באימייל (לא חובה)',
     addressHint: 'מצטרפים בכניסה לאפליקציה עם קוד שנשלח לשם.',
     send: 'שליחת הזמנה',
     sent: 'ההזמנה נשלחה',

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { Shield } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
+import { getServerTime } from '@/api/server-clock';
 import { Notice } from '@/components/notice';
+import { shiftInstant } from '@/utils/shift-instant';
 
 import { assignSlotStaff, getQuote } from '../selection';
 import { useBooking } from '../use-booking';
@@ -14,6 +16,10 @@ export function BookingTerms(): ReactElement {
   const { depositAgorot } = getQuote(
     draft.slot ? assignSlotStaff(selection, draft.slot) : selection,
   );
+  const { cancelWindowHours } = business.profile;
+  const isInsideCancelWindow =
+    draft.slot &&
+    Date.parse(shiftInstant(draft.slot.startsAt, -cancelWindowHours * 60)) < getServerTime();
   return (
     <>
       {depositAgorot > 0 && (
@@ -22,7 +28,9 @@ export function BookingTerms(): ReactElement {
         </Notice>
       )}
       <p className="caption">
-        {t('review.cancelWindow', { count: business.profile.cancelWindowHours })}
+        {isInsideCancelWindow
+          ? t(`appointment.afterDeadline.${depositAgorot > 0 ? 'withDeposit' : 'withoutDeposit'}`)
+          : t('review.cancelWindow', { count: cancelWindowHours })}
       </p>
     </>
   );

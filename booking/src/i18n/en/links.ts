@@ -19,9 +19,10 @@ export const appointment = {
     withDeposit: 'Cancel by {{deadline}} and the deposit is refunded.',
   },
   afterDeadline: {
-    withoutDeposit: 'It’s too close to the appointment to change it online, so please call us.',
+    withoutDeposit:
+      'Need to reschedule or cancel? It’s too close to the appointment to do that online, so please call us.',
     withDeposit:
-      'It’s too close to the appointment to change it online, so please call us. A paid deposit isn’t refunded for a late cancellation.',
+      'Need to reschedule or cancel? It’s too close to the appointment to do that online, so please call us. A paid deposit isn’t refunded for a late cancellation.',
   },
   ended: {
     client: { title: 'Your appointment is cancelled', message: 'We hope to see you another time.' },
