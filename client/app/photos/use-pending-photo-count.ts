@@ -1,5 +1,10 @@
-import { usePendingPhotos } from './use-pending-photos';
+import { useSession } from '@/hooks';
+import { useAppSelector } from '@/store/hooks';
 
+/** Counts the user's photos that have not reached the server, in all their businesses. */
 export function usePendingPhotoCount(): number {
-  return usePendingPhotos().length;
+  const { user } = useSession();
+  return useAppSelector(
+    (state) => state.photoQueue.photos.filter(({ userId }) => userId === user.id).length,
+  );
 }

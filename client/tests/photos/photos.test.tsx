@@ -4,8 +4,10 @@ import type { PhotoPage, SessionGrant } from '@/services/api/generated/api';
 import {
   confirmDialog,
   createApiClient,
+  createTestBusiness,
   createTestClient,
   createTestMember,
+  createTestStaff,
   pressButton,
   renderApp,
   selectTab,
@@ -106,6 +108,21 @@ test('hides a queued photo from another user of the device', async () => {
 
   expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
   expect(device.documents.listNames()).toHaveLength(1);
+});
+
+test("warns at sign-out about a photo queued in the user's other business", async () => {
+  const { owner, device, restart } = await queuePhotoOffline();
+  const address = owner.email;
+  const otherOwner = await createTestBusiness(server);
+  await createTestStaff(otherOwner, { invitedAddress: address, roleKind: 'receptionist' });
+  await owner.post('/auth/code/request', { address, purpose: 'invitation' });
+  await owner.post('/account/memberships', { address, code: await server.waitForCode(address) });
+  device.cacheStorage.values.delete('kavua.cache.session');
+  await restart({ isConnected: true, route: { name: 'Account' } });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 photo hasn't uploaded yet/)).toBeOnTheScreen();
 });
 
 test('retries a failed upload by itself', async () => {
