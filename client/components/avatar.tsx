@@ -19,6 +19,12 @@ function deriveTone(name: string): ToneName {
   return staffColors[checksum % staffColors.length];
 }
 
+/** Returns one letter for a Hebrew name, because two Hebrew initials read as a word. */
+function getMonogram(name: string): string {
+  const initials = getInitials(name);
+  return /^[א-ת]/.test(initials) ? initials[0] : initials;
+}
+
 export function Avatar({
   name,
   tone = deriveTone(name),
@@ -34,7 +40,7 @@ export function Avatar({
         allowFontScaling={false}
         style={{ fontSize: Math.round(size * 0.38), lineHeight: Math.round(size * 0.55) }}
       >
-        {getInitials(name)}
+        {getMonogram(name)}
       </Text>
     </Circle>
   );

@@ -31,22 +31,29 @@ export function Banner({
       <View style={styles.icon}>
         <Icon name={icon} size={18} tone={tone} />
       </View>
-      <Text role={isAlert ? 'alert' : undefined} aria-live="polite" tone={tone} style={styles.text}>
-        {title ? (
-          <Text preset="label" tone={tone}>
-            {title}
-          </Text>
-        ) : null}
-        {title && message ? ' ' : null}
-        {message}
-      </Text>
-      {action && (
-        <Touchable hitSlop={spacing.gap} onPress={action.onPress}>
-          <Text preset="label" tone={tone} style={styles.action}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text
+          role={isAlert ? 'alert' : undefined}
+          aria-live="polite"
+          tone={tone}
+          style={styles.text}
+        >
+          {title ? (
+            <Text preset="label" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {title && message ? ' ' : null}
+          {message}
+        </Text>
+        {action && (
+          <Touchable hitSlop={spacing.gap} onPress={action.onPress}>
+            <Text preset="label" tone={tone} style={styles.action}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -60,6 +67,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   icon: { paddingTop: 1 },
-  text: { flex: 1 },
+  // The action moves below a text that needs the whole line.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.tiny },
+  text: { flexGrow: 1, maxWidth: '100%' },
   action: { textDecorationLine: 'underline' },
 });

@@ -6,7 +6,7 @@ import { radii, sizes, useTheme, type ColorName, type ToneName } from '@/theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-const directionalIconPattern = /-(left|right)\b|^(send|log-in|log-out|list|delete)$/;
+const directionalIconPattern = /-(left|right)\b|^(log-in|log-out|list|delete)$/;
 
 interface IconProps {
   /** Name a directional icon for left-to-right layout; it is mirrored in Hebrew. */

@@ -6,6 +6,7 @@ export { Banner } from './banner';
 export { BrandMark } from './brand-mark';
 export { Button } from './button';
 export { Card, Divider, ListCard, RowList } from './card';
+export { CardListItem } from './card-list-item';
 export { Checkbox } from './checkbox';
 export { Chip, ChipGrid } from './chip';
 export { DateField, TimeField } from './form/date-time-fields';

@@ -7,7 +7,6 @@ import {
   createTestClient,
   pressButton,
   renderApp,
-  selectTab,
   setUpTestServer,
   type ApiClient,
 } from '@/tests/support';
@@ -61,7 +60,7 @@ test('disables the import until an ambiguous date order is chosen', async () => 
 test('imports birthdays in the chosen date order', async () => {
   const owner = await openCsvFile('Name,Birthday\nShira Levi,03/04/1990');
 
-  await selectTab('The month');
+  await pressButton('The month');
   await pressButton('Import 1 client');
 
   await screen.findByText('1 client added');

@@ -62,6 +62,16 @@ test('opens the sheet of the next appointment', async () => {
   expect(await screen.findByText('Haircut with Dana')).toBeOnTheScreen();
 });
 
+test('offers to charge an appointment that has ended', async () => {
+  const { owner, bookAppointment } = await createCalendarFixture(server);
+  await bookAppointment('09:00');
+  await renderToday(owner);
+
+  await pressButton('Noa Cohen');
+
+  expect(await screen.findByRole('button', { name: /^Charge/ })).toBeOnTheScreen();
+});
+
 test("lists a client's cancellation", async () => {
   const { owner, bookAppointment } = await createCalendarFixture(server);
   const { id } = await bookAppointment('12:00');

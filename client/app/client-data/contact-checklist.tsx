@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
+  CardListItem,
   Checkbox,
   Column,
-  Divider,
   EmptyState,
   ListRow,
   SearchField,
@@ -43,7 +43,7 @@ export function ContactChecklist({
 
   return (
     <>
-      <Column style={styles.padded}>
+      <Column style={styles.header}>
         <SearchField
           label={t('clientData.contacts.search')}
           value={searchText}
@@ -62,23 +62,24 @@ export function ContactChecklist({
       <FlashList
         data={matches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ListRow
-            leading={<Avatar name={item.name} />}
-            title={item.name}
-            subtitle={isolateLeftToRight(item.phones[0])}
-            hasChevron={false}
-            onPress={() => setSelected([item], !selectedIds.has(item.id))}
-            action={
-              <Checkbox
-                label={item.name}
-                value={selectedIds.has(item.id)}
-                onChange={(isSelected) => setSelected([item], isSelected)}
-              />
-            }
-          />
+        renderItem={({ item, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === matches.length - 1}>
+            <ListRow
+              leading={<Avatar name={item.name} />}
+              title={item.name}
+              subtitle={isolateLeftToRight(item.phones[0])}
+              hasChevron={false}
+              onPress={() => setSelected([item], !selectedIds.has(item.id))}
+              action={
+                <Checkbox
+                  label={item.name}
+                  value={selectedIds.has(item.id)}
+                  onChange={(isSelected) => setSelected([item], isSelected)}
+                />
+              }
+            />
+          </CardListItem>
         )}
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
             isCompact
@@ -89,10 +90,13 @@ export function ContactChecklist({
         }
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.padded}
+        contentContainerStyle={styles.list}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ padded: { paddingHorizontal: spacing.screen } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+  list: { paddingHorizontal: spacing.screen },
+});

@@ -2,7 +2,7 @@ import { isolateLeftToRight } from '@kavua/common/language';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, SegmentedControl } from '@/components';
+import { Banner, Chip, ChipGrid } from '@/components';
 import type { DateOrder } from '@/services/api/generated/api';
 
 const dateOrders: DateOrder[] = ['day_first', 'month_first'];
@@ -24,14 +24,16 @@ export function DateOrderQuestion({ date, value, onChange }: DateOrderQuestionPr
         title={t('clientData.dateOrder.question', { date: isolateLeftToRight(date) })}
         message={t('clientData.dateOrder.hint')}
       />
-      <SegmentedControl
-        options={dateOrders.map((order) => ({
-          value: order,
-          label: t(`clientData.dateOrder.${order}`),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
+      <ChipGrid columnCount={dateOrders.length}>
+        {dateOrders.map((order) => (
+          <Chip
+            key={order}
+            label={t(`clientData.dateOrder.${order}`)}
+            isSelected={order === value}
+            onPress={() => onChange(order)}
+          />
+        ))}
+      </ChipGrid>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Divider, EmptyState, Screen, SectionHeader } from '@/components';
+import { Button, CardListItem, EmptyState, Screen, SectionHeader } from '@/components';
 import { useOpenRoute } from '@/hooks';
 import type { ImportResult } from '@/services/api/generated/api';
 
@@ -57,13 +57,20 @@ export function ImportResultScreen({
     >
       <FlashList
         data={invalidRowsFirst}
-        renderItem={({ item }) => <SkippedClientRow row={item} showsRowNumber={showsRowNumbers} />}
+        renderItem={({ item, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === skippedRows.length - 1}>
+            <SkippedClientRow row={item} showsRowNumber={showsRowNumbers} />
+          </CardListItem>
+        )}
         ListHeaderComponent={summary}
-        ItemSeparatorComponent={Divider}
+        ListHeaderComponentStyle={styles.summary}
         contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.screen } });
+const styles = StyleSheet.create({
+  summary: { paddingBottom: spacing.gap },
+  list: { paddingHorizontal: spacing.screen },
+});

@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Divider, Text } from '@/components';
+import { CardListItem, Text } from '@/components';
 import type { Client } from '@/services/api/generated/api';
+import { spacing } from '@/theme';
 
-import { useStyles } from './client-list-styles';
 import { ClientRow } from './client-row';
 
 interface ClientListProps {
@@ -25,7 +25,6 @@ export function ClientList({
   footer,
   onSelect,
 }: ClientListProps): ReactNode {
-  const styles = useStyles();
   const listRef = useRef<FlashListRef<Client>>(null);
   const isGrouped = searchText === '';
 
@@ -47,14 +46,13 @@ export function ClientList({
             {group}
           </Text>
         )}
-        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-          {!isFirst && <Divider />}
+        <CardListItem isFirst={isFirst} isLast={isLast}>
           <ClientRow
             client={item}
             isSelected={item.id === selectedId}
             onPress={() => onSelect(item)}
           />
-        </View>
+        </CardListItem>
       </View>
     );
   }
@@ -73,3 +71,12 @@ export function ClientList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.tiny,
+    paddingBottom: spacing.screen,
+  },
+  initial: { paddingHorizontal: spacing.tiny, paddingBottom: 6 },
+});

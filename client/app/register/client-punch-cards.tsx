@@ -41,12 +41,12 @@ export function PunchCardsTab({ clientId }: { clientId: string }): ReactNode {
     }
     return (
       <>
+        {hasRegister && <Button {...sellAction} variant="tinted" icon="plus" isSmall />}
         {cards.map((card) => (
           <PunchCardView key={card.id} card={card}>
             {hasRegister && <CardPayments card={card} />}
           </PunchCardView>
         ))}
-        {hasRegister && <Button variant="secondary" icon="plus" {...sellAction} />}
       </>
     );
   }
@@ -81,7 +81,12 @@ function CardPayments({ card }: { card: PunchCard }): ReactNode {
 
   return (
     <>
-      <Button variant="tinted" isSmall label={t('register.cards.history')} onPress={sheet.open} />
+      <Button
+        variant="secondary"
+        isSmall
+        label={t('register.cards.history')}
+        onPress={sheet.open}
+      />
       <ActionSheet
         isOpen={sheet.isOpen}
         title={card.name}

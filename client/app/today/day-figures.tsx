@@ -13,7 +13,10 @@ export function DayFigures({ summary }: { summary: TodaySummary }): ReactNode {
 
   return (
     <Row gap={spacing.small}>
-      <StatCard value={appointmentCount} label={t('today.figures.appointments')} />
+      <StatCard
+        value={appointmentCount}
+        label={t('today.figures.appointments', { count: appointmentCount })}
+      />
       {expectedRevenueAgorot === undefined ? (
         <StatCard value={remainingCount} label={t('today.figures.remaining')} />
       ) : (

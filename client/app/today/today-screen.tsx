@@ -13,6 +13,7 @@ import { DayFigures, DayFiguresSkeleton } from './day-figures';
 import { DueClientsSection } from './due-clients-section';
 import { NextAppointmentsSection } from './next-appointments-section';
 import { TasksSection } from './tasks-section';
+import { UnchargedSection } from './uncharged-section';
 import { WaitlistBanner } from './waitlist-banner';
 
 // The lists also change as time passes, which no realtime event announces.
@@ -37,6 +38,7 @@ function TodayContent({ summary }: { summary: TodaySummary }): ReactNode {
   const agenda = (
     <>
       <NextAppointmentsSection summary={summary} />
+      <UnchargedSection date={summary.date} />
       {waitlistRefills && <WaitlistBanner refills={waitlistRefills} />}
       <ActivitySection activity={recentActivity} />
     </>

@@ -42,7 +42,7 @@ export const messages = {
   call: 'Call',
   callClient: 'Call {{name}}',
   settings: {
-    title: 'Message settings',
+    title: 'Reminders and messages',
     reminder: 'Send the reminder',
     reminderHint: 'A client who books later than that is reminded two hours before.',
     hoursBefore_one: '{{count}} hour before',

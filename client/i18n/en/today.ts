@@ -7,7 +7,8 @@ export const today = {
   assistant: 'Assistant',
   book: 'Book',
   figures: {
-    appointments: 'Appointments',
+    appointments_one: 'Appointment',
+    appointments_other: 'Appointments',
     expected: 'Expected',
     remaining: 'To go',
     booked: 'Booked',
@@ -23,6 +24,7 @@ export const today = {
     skipped: '{{date}} was skipped: {{reason}}',
     dismiss: 'Dismiss',
   },
+  uncharged: 'Not charged yet',
   next: {
     title: 'Up next',
     none: 'Nothing is booked for today',

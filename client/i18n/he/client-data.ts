@@ -28,8 +28,8 @@ export const clientData: Translation<typeof en> = {
   dateOrder: {
     question: 'מה מופיע קודם ב־{{date}}?',
     hint: 'אפשר לקרוא את תאריכי הלידה בקובץ בשתי דרכים.',
-    day_first: 'היום',
-    month_first: 'החודש',
+    day_first: 'יום ואז חודש',
+    month_first: 'חודש ואז יום',
   },
   columns: {
     title: 'עמודות',

@@ -21,7 +21,7 @@ export const clients: Translation<typeof en> = {
   noMatchesHint: 'אפשר לחפש חלק מהשם או כמה ספרות מהטלפון.',
   noSelection: 'בחרו לקוח כדי לפתוח את התיק',
   empty: {
-    title: 'עוד אין לקוחות, בואו נוסיף.',
+    title: 'עוד אין לקוחות',
     message: 'מי שקובע תור אונליין יופיע כאן אוטומטית.',
   },
   fields: {

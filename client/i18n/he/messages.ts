@@ -44,7 +44,7 @@ export const messages: Translation<typeof en> = {
   call: 'חיוג',
   callClient: 'חיוג אל {{name}}',
   settings: {
-    title: 'הגדרות הודעות',
+    title: 'תזכורות והודעות',
     reminder: 'מתי לשלוח תזכורת',
     reminderHint: 'על תור שנקבע מאוחר יותר נשלחת תזכורת שעתיים לפני.',
     hoursBefore_one: 'שעה לפני',

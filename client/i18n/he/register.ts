@@ -108,7 +108,7 @@ export const register: Translation<typeof en> = {
     voidAppointment: 'יהיה אפשר לחייב את התור מחדש.',
     voidRedemption: 'הניקוב יחזור לכרטיסייה.',
     voidCard: 'הכרטיסייה שנמכרה תיסגר.',
-    voidFinal: 'אי אפשר לבטל את הפעולה.',
+    voidFinal: 'הביטול סופי.',
     voidDone: 'התשלום בוטל',
   },
   receipt: {

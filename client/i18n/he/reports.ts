@@ -43,7 +43,7 @@ export const reports: Translation<typeof en> = {
   newClients_two: '2 חדשים',
   newClients_other: '{{count}} חדשים',
   returningShare: 'שיעור הלקוחות החוזרים',
-  emptyTitle: 'אין עדיין נתונים לתקופה הזו',
+  emptyTitle: 'עוד אין נתונים לתקופה הזו',
   emptyMessage: 'הכנסות, תורים ולקוחות יופיעו כאן כשתקבעו תורים ותגבו תשלום.',
   openCalendar: 'מעבר ליומן',
 };

@@ -10,7 +10,9 @@ export const today: Translation<typeof en> = {
   assistant: 'עוזר',
   book: 'קביעה',
   figures: {
-    appointments: 'תורים',
+    appointments_one: 'תור',
+    appointments_two: 'תורים',
+    appointments_other: 'תורים',
     expected: 'הכנסה צפויה',
     remaining: 'נותרו',
     booked: 'תפוסה',
@@ -26,6 +28,7 @@ export const today: Translation<typeof en> = {
     skipped: 'דילגנו על {{date}}: {{reason}}',
     dismiss: 'הסרה',
   },
+  uncharged: 'עוד לא שילמו',
   next: {
     title: 'התורים הבאים',
     none: 'אין תורים להיום',

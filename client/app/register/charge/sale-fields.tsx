@@ -16,6 +16,7 @@ export function SaleFields({ sale, isValidated }: { sale: Sale; isValidated: boo
   const { buyer, preview, previewError, changeValues } = sale;
   const discountError = previewError?.fields?.['discount.value'];
   const isRejected = previewError && previewError.status >= 400 && previewError.status < 500;
+  const showsDiscount = preview?.subtotalAgorot !== 0 || sale.discount.value > 0;
 
   return (
     <>
@@ -24,11 +25,13 @@ export function SaleFields({ sale, isValidated }: { sale: Sale; isValidated: boo
         pricedLines={previewError ? undefined : preview?.lines}
         onChange={(lines) => changeValues({ lines })}
       />
-      <DiscountFields
-        value={sale.discount}
-        error={discountError}
-        onChange={(discount) => changeValues({ discount })}
-      />
+      {showsDiscount && (
+        <DiscountFields
+          value={sale.discount}
+          error={discountError}
+          onChange={(discount) => changeValues({ discount })}
+        />
+      )}
       {previewError && !discountError && (
         <Banner
           tone="danger"
