@@ -97,3 +97,12 @@ test.describe('with a requested deposit', () => {
     await expect(page.getByText('Paid, and comes off the price')).toBeVisible();
   });
 });
+
+test('states when the deposit is forfeited before the client books', async ({
+  page,
+  bookingPage,
+}) => {
+  await bookingPage.goToReview('highlights');
+
+  await expect(page.getByText(/close 24 hours before.*the deposit isn.t refunded/)).toBeVisible();
+});

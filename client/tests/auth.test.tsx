@@ -65,6 +65,24 @@ test('signs a new user up with a code sent to a phone', async () => {
   expect(await screen.findByText('Tell us about your business')).toBeOnTheScreen();
 });
 
+test('suggests the sign-up phone as the business phone', async () => {
+  await renderApp({ server });
+  await requestSignInCode('0523456780');
+
+  await typeText('6-digit code', await server.waitForCode('+972523456780'));
+
+  expect(await screen.findByLabelText('Business phone')).toHaveDisplayValue('052-345-6780');
+});
+
+test('keeps the typed email after switching to sign-in by code', async () => {
+  await renderApp({ server });
+  await typeText('Email', 'dana@studio.test');
+
+  await selectTab('With a code');
+
+  expect(await screen.findByLabelText('Phone or email')).toHaveDisplayValue('dana@studio.test');
+});
+
 test('shows the error for a wrong code', async () => {
   const email = createUniqueEmail();
   await renderApp({ server });

@@ -127,3 +127,11 @@ test('a second business starts Setup without the services of the first', async (
 
   expect(screen.queryByText('Keratin')).toBeNull();
 });
+
+test('says where to add staff before the link is shared', async () => {
+  await renderApp({ server, user: await createTestBusiness(server, { setupStep: 'rules' }) });
+
+  await continueTo('Your booking page is live');
+
+  expect(screen.getByText(/More, Staff and roles/)).toBeOnTheScreen();
+});

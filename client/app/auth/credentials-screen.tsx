@@ -32,6 +32,11 @@ export function CredentialsScreen(): ReactNode {
   const activeForm = method === 'password' ? passwordForm : codeForm;
   const passwordLabel = t(isSignUp ? 'auth.signUp' : 'auth.signIn');
 
+  function selectMethod(selectedMethod: typeof method): void {
+    if (!codeForm.form.getValues('address')) codeForm.form.setValue('address', getValues('email'));
+    setMethod(selectedMethod);
+  }
+
   const footer = (
     <>
       <Button
@@ -63,7 +68,7 @@ export function CredentialsScreen(): ReactNode {
       )}
       <SegmentedControl
         value={method}
-        onChange={setMethod}
+        onChange={selectMethod}
         options={
           [
             { value: 'password', label: t('auth.withPassword') },

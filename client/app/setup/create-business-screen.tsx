@@ -4,10 +4,11 @@ import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { formatPhone } from '@kavua/common/format-contact';
 import { ProfileFields } from '@/app/business/profile-fields';
 import { createProfileSchema } from '@/app/business/profile-schema';
 import { Banner, Chip, ChipGrid, FormTextField } from '@/components';
-import { useDebouncedValue, useLanguage, useSubmit, useZodForm } from '@/hooks';
+import { useDebouncedValue, useLanguage, useSession, useSubmit, useZodForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
   api,
@@ -34,11 +35,12 @@ export function CreateBusinessScreen({
   const isFirstBusiness = navigation.getState().routes[0].key === route.key;
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const { user } = useSession();
   const form = useZodForm(createProfileSchema(t).and(ownerSchema), {
     kind: 'hair',
     name: '',
     ownerName: '',
-    phone: '',
+    phone: user.phone ? formatPhone(user.phone) : '',
     address: '',
     slug: '',
     timeZone: 'Asia/Jerusalem',

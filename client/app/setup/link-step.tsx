@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingLinkCard } from '@/app/business/booking-link-card';
 import { useShareBookingLink } from '@/app/business/use-share-booking-link';
-import { Button } from '@/components';
+import { Banner, Button } from '@/components';
 import { useSubmit } from '@/hooks';
 
 import { StepScreen, type StepProps } from './step-screen';
@@ -28,6 +28,7 @@ export function LinkStep({ onComplete, onBack }: StepProps): ReactNode {
         label={t('business.link.share')}
         onPress={shareLink}
       />
+      <Banner icon="users" message={t('setup.teamHint')} />
     </StepScreen>
   );
 }

@@ -5,6 +5,7 @@ export const setup = {
   ownerName: 'Your name',
   noServices: 'Choose at least one service',
   openCalendar: 'Open my calendar',
+  teamHint: 'Have a team? Add them under More, Staff and roles, so clients can book them too.',
   steps: {
     business: {
       title: 'Tell us about your business',

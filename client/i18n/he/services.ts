@@ -8,7 +8,7 @@ export const services: Translation<typeof en> = {
   edit: 'עריכת טיפול',
   search: 'חיפוש טיפול',
   noResults: 'לא נמצא טיפול כזה',
-  empty: 'עוד אין טיפולים, הוסיפו אחד.',
+  empty: 'עוד אין טיפולים',
   emptyHint: 'מהרשימה הזאת הלקוחות בוחרים בדף קביעת התור.',
   uncategorized: 'כללי',
   depositOf: 'מקדמה {{amount}}',

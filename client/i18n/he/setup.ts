@@ -8,6 +8,8 @@ export const setup: Translation<typeof en> = {
   ownerName: 'השם שלכם',
   noServices: 'בחרו לפחות טיפול אחד',
   openCalendar: 'ליומן שלי',
+  teamHint:
+    'יש לכם צוות? הוסיפו אותו בלשונית ״עוד״, תחת ״צוות והרשאות״, ויהיה אפשר לקבוע אצל כולם.',
   steps: {
     business: {
       title: 'ספרו לנו על העסק',

@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { Shield } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
-import { getServerTime } from '@/api/server-clock';
 import { Notice } from '@/components/notice';
-import { shiftInstant } from '@/utils/shift-instant';
 
 import { assignSlotStaff, getQuote } from '../selection';
 import { useBooking } from '../use-booking';
@@ -16,10 +14,6 @@ export function BookingTerms(): ReactElement {
   const { depositAgorot } = getQuote(
     draft.slot ? assignSlotStaff(selection, draft.slot) : selection,
   );
-  const { cancelWindowHours } = business.profile;
-  const isInsideCancelWindow =
-    draft.slot &&
-    Date.parse(shiftInstant(draft.slot.startsAt, -cancelWindowHours * 60)) < getServerTime();
   return (
     <>
       {depositAgorot > 0 && (
@@ -28,9 +22,8 @@ export function BookingTerms(): ReactElement {
         </Notice>
       )}
       <p className="caption">
-        {isInsideCancelWindow
-          ? t(`appointment.afterDeadline.${depositAgorot > 0 ? 'withDeposit' : 'withoutDeposit'}`)
-          : t('review.cancelWindow', { count: cancelWindowHours })}
+        {t('review.cancelWindow', { count: business.profile.cancelWindowHours })}{' '}
+        {t(`review.afterWindow.${depositAgorot > 0 ? 'withDeposit' : 'withoutDeposit'}`)}
       </p>
     </>
   );

@@ -54,9 +54,14 @@ export const review = {
   marketingOptIn: 'Send me offers and a birthday greeting from {{business}}',
   deposit:
     'A {{amount}} deposit secures this appointment and comes off the price. We’ll hold your time while you pay.',
-  cancelWindow_zero: 'You can reschedule or cancel online until the appointment starts.',
-  cancelWindow_one: 'You can reschedule or cancel online until an hour before.',
-  cancelWindow_other: 'You can reschedule or cancel online until {{count}} hours before.',
+  cancelWindow_zero: 'Online changes and cancellations close when the appointment starts.',
+  cancelWindow_one: 'Online changes and cancellations close an hour before the appointment.',
+  cancelWindow_other:
+    'Online changes and cancellations close {{count}} hours before the appointment.',
+  afterWindow: {
+    withoutDeposit: 'After that, please call us.',
+    withDeposit: 'If you cancel after that, the deposit isn’t refunded.',
+  },
   alreadyBooked:
     'Your earlier booking did go through: its details are in your messages. Continue only if you’d like a second appointment.',
   blocked: { title: 'Please call us to book', message: 'We can’t take this booking online.' },

@@ -59,6 +59,10 @@ export const review: typeof en.review & { cancelWindow_two: string } = {
   cancelWindow_one: 'אפשר להזיז או לבטל אונליין עד שעה לפני התור.',
   cancelWindow_two: 'אפשר להזיז או לבטל אונליין עד שעתיים לפני התור.',
   cancelWindow_other: 'אפשר להזיז או לבטל אונליין עד {{count}} שעות לפני התור.',
+  afterWindow: {
+    withoutDeposit: 'לשינוי מאוחר יותר צריך להתקשר אלינו.',
+    withDeposit: 'בביטול מאוחר יותר המקדמה לא מוחזרת.',
+  },
   alreadyBooked:
     'התור הקודם שביקשת כן נקבע, והפרטים נשלחו אליך בהודעה. המשיכו רק אם אתם רוצים תור נוסף.',
   blocked: { title: 'התקשרו אלינו לקביעת תור', message: 'את התור הזה אי אפשר לקבוע אונליין.' },
