@@ -17,5 +17,7 @@ export default defineConfig({
     // The server's Content-Security-Policy rejects fonts in data: URLs.
     assetsInlineLimit: 0,
     modulePreload: { polyfill: false },
+    // Brotli is expected to take most of this short build.
+    rolldownOptions: { checks: { bundlerTimings: false } },
   },
 });

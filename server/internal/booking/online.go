@@ -49,6 +49,9 @@ type onlineBooking struct {
 // bookOnline applies the rules for a client's own booking: a listed slot, the health form and the
 // deposit. The caller holds the calendar lock.
 func (s *Service) bookOnline(ctx context.Context, tx *database.Tx, business store.Business, request onlineBooking) (appointment.Appointment, error) {
+	if err := validateBookingCount(ctx, tx, request.client); err != nil {
+		return appointment.Appointment{}, err
+	}
 	finder, err := newChoiceFinder(ctx, tx.Queries, business, tx.Now, request.choices)
 	if err != nil {
 		return appointment.Appointment{}, err

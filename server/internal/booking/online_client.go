@@ -18,7 +18,12 @@ import (
 	"kavua/server/internal/servicecatalog"
 )
 
-var ErrClientBlocked = apperror.New(apperror.KindForbidden, "client_blocked")
+const maxUpcomingOnlineBookings = 10
+
+var (
+	ErrClientBlocked   = apperror.New(apperror.KindForbidden, "client_blocked")
+	ErrTooManyBookings = apperror.New(apperror.KindRateLimited, "too_many_bookings")
+)
 
 // ListVerifiedClients returns the clients who share the visitor's phone, to ask who a booking is for.
 func (s *Service) ListVerifiedClients(ctx context.Context, visitor auth.VerifiedPhone) ([]api.VerifiedClient, error) {
@@ -66,6 +71,18 @@ func resolveOnlineClient(ctx context.Context, tx *database.Tx, visitor auth.Veri
 		return store.Client{}, fmt.Errorf("save online client: %w", err)
 	}
 	return client, realtime.Broadcast(ctx, tx, visitor.Business.ID, api.RealtimeEventTypeClientChanged)
+}
+
+// validateBookingCount keeps one phone from filling the calendar.
+func validateBookingCount(ctx context.Context, tx *database.Tx, client store.Client) error {
+	bookingCount, err := tx.CountUpcomingOnlineBookings(ctx, store.CountUpcomingOnlineBookingsParams{BusinessID: client.BusinessID, Phone: client.Phone, Now: tx.Now})
+	if err != nil {
+		return fmt.Errorf("count bookings from the phone of client %s: %w", client.ID, err)
+	}
+	if bookingCount >= maxUpcomingOnlineBookings {
+		return ErrTooManyBookings.WithData(apperror.Data{"Limit": maxUpcomingOnlineBookings})
+	}
+	return nil
 }
 
 func listPhoneClients(ctx context.Context, queries *store.Queries, visitor auth.VerifiedPhone) ([]store.Client, error) {

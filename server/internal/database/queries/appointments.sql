@@ -60,3 +60,8 @@ WHERE business_id = @business_id AND id = @id;
 
 -- name: ListExpiredHolds :many
 SELECT id, business_id FROM appointments WHERE status = 'requested' AND hold_expires_at <= @now::timestamptz;
+
+-- name: CountUpcomingOnlineBookings :one
+SELECT count(*) FROM clients JOIN appointments ON appointments.client_id = clients.id
+WHERE clients.business_id = $1 AND clients.phone = $2
+    AND appointments.starts_at > @now AND appointments.source = 'online' AND appointments.status <> 'cancelled';
