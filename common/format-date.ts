@@ -35,12 +35,23 @@ export function formatTimeRange(startMinute: number, endMinute: number): string 
   return isolateLeftToRight(`${formatTime(startMinute)}–${formatTime(endMinute)}`);
 }
 
-const durationUnits = { en: { hour: 'h', minute: 'min' }, he: { hour: 'ש׳', minute: 'דק׳' } };
+function formatEnglishDuration(hours: number, minutes: number): string {
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
 
-/** Formats 75 as `1 h 15 min`. */
+const hebrewHourNames: Partial<Record<number, string>> = { 1: 'שעה', 2: 'שעתיים' };
+const hebrewMinuteSuffixes: Partial<Record<number, string>> = { 0: '', 15: ' ורבע', 30: ' וחצי' };
+
+function formatHebrewDuration(hours: number, minutes: number): string {
+  if (hours === 0) return `${minutes} דק׳`;
+  const suffix = hebrewMinuteSuffixes[minutes];
+  if (suffix === undefined) return `${hours}:${String(minutes).padStart(2, '0')} שעות`;
+  return (hebrewHourNames[hours] ?? `${hours} שעות`) + suffix;
+}
+
+/** Formats 75 as `1 h 15 min`, or in Hebrew as the spoken "an hour and a quarter". */
 export function formatDuration(totalMinutes: number, language: Language): string {
-  const hours = `${Math.floor(totalMinutes / 60)} ${durationUnits[language].hour}`;
-  const minutes = `${totalMinutes % 60} ${durationUnits[language].minute}`;
-  if (totalMinutes < 60) return minutes;
-  return totalMinutes % 60 === 0 ? hours : `${hours} ${minutes}`;
+  const formatParts = language === 'he' ? formatHebrewDuration : formatEnglishDuration;
+  return formatParts(Math.floor(totalMinutes / 60), totalMinutes % 60);
 }

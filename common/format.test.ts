@@ -28,6 +28,17 @@ test.each([
   expect(formatDuration(minutes, 'en')).toBe(expectedText);
 });
 
+test.each([
+  [45, '45 דק׳'],
+  [60, 'שעה'],
+  [75, 'שעה ורבע'],
+  [65, '1:05 שעות'],
+  [150, 'שעתיים וחצי'],
+  [180, '3 שעות'],
+])('formats a duration of %i minutes in Hebrew as %s', (minutes, expectedText) => {
+  expect(formatDuration(minutes, 'he')).toBe(expectedText);
+});
+
 test('formats a time past midnight as the next day’s', () => {
   expect(formatTime(1470)).toBe('00:30');
 });

@@ -26,6 +26,10 @@ export function toLocalDate(date: Date): LocalDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+export function getYear(date: LocalDate): string {
+  return date.slice(0, 4);
+}
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }

@@ -95,6 +95,8 @@ const useStyles = createStyles(({ colors }) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   tinted: {
+    // Short labels in consecutive rows get the same width.
+    minWidth: 74,
     borderWidth: 1,
     borderColor: colors.primaryBorder,
     backgroundColor: colors.primaryTint,

@@ -51,7 +51,7 @@ export function Chip({
         isDisabled && styles.disabled,
       ]}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={hasFixedWidth ? 12 : 16} color={color} />}
       <Text weight="medium" color={color} isCentered style={styles.label}>
         {label}
       </Text>
@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.chip,
     backgroundColor: colors.surface,
   },
-  narrow: { flexGrow: 1, paddingHorizontal: 0 },
+  narrow: { flexGrow: 1, gap: 3, paddingHorizontal: 0 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },

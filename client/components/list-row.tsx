@@ -49,7 +49,7 @@ export function ListRow({
       {icon && <IconCircle name={icon} tone={isDestructive ? 'danger' : tone} />}
       {leading}
       <View style={styles.texts}>
-        <Text preset="label" color={isDestructive ? 'danger' : titleColor} numberOfLines={2}>
+        <Text preset="label" color={isDestructive ? 'danger' : titleColor} numberOfLines={4}>
           {title}
         </Text>
         {subtitle ? <Text preset="caption">{subtitle}</Text> : null}

@@ -16,6 +16,7 @@ export function ProgressBar({ progress, label, tone, height = 6 }: ProgressBarPr
   const styles = useStyles();
   const { colors, getTone } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
+  const minWidth = progress > 0 ? height : 0;
   const backgroundColor = tone ? getTone(tone).accent : colors.accent;
 
   return (
@@ -29,7 +30,7 @@ export function ProgressBar({ progress, label, tone, height = 6 }: ProgressBarPr
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, height, backgroundColor }]} />
+      <View style={[styles.fill, { width: `${percent}%`, minWidth, height, backgroundColor }]} />
     </View>
   );
 }

@@ -14,18 +14,9 @@ interface StepperProps {
   min: number;
   max: number;
   step?: number;
-  formatValue?: (value: number) => string;
 }
 
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  step = 1,
-  formatValue = String,
-}: StepperProps): ReactNode {
+export function Stepper({ label, value, onChange, min, max, step = 1 }: StepperProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -37,7 +28,7 @@ export function Stepper({
         onPress={() => onChange(Math.max(min, value - step))}
       />
       <Text preset="label" aria-live="polite" isCentered style={styles.value}>
-        {formatValue(value)}
+        {value}
       </Text>
       <IconButton
         icon="plus"

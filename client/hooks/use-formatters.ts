@@ -12,6 +12,7 @@ import {
 import { formatMoney } from '@kavua/common/format-money';
 import {
   countDaysBetween,
+  getYear,
   toInstant,
   toLocalDateTime,
   type LocalDate,
@@ -50,7 +51,7 @@ export function useFormatters(): Formatters {
       if (dayOffset === 0) return t('common.today');
       if (dayOffset === 1) return t('common.tomorrow');
       if (dayOffset === -1) return t('common.yesterday');
-      const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+      const isCurrentYear = getYear(date) === getYear(today);
       return formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'monthDayYear', language);
     }
 

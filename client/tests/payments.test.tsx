@@ -23,7 +23,7 @@ describe('payment history', () => {
     await sellService();
     await openRoute('Register');
 
-    await typeText('Client, receipt number or reference', 'Yael');
+    await typeText('Client, receipt or reference', 'Yael');
 
     expect(await screen.findByText('No payment matches that')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChargeButton, ReceiptAction } from '@/app/register/appointment-billing';
-import { ActionButton, Row } from '@/components';
+import { ActionButton, Divider, Row } from '@/components';
 import { useAppNavigation, useDisclosure } from '@/hooks';
 import type { Appointment } from '@/services/api/generated/api';
 
@@ -21,6 +21,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
 
   return (
     <>
+      <Divider />
       <Row>
         {canEdit && (
           <ActionButton

@@ -26,13 +26,13 @@ export function DateTimeSheet({
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <MonthPicker value={values.date} onChange={(date) => onChange({ date })} />
       <TimeField
         label={t('appointment.time.start')}
         hint={t('appointment.time.startHint')}
         value={values.startMinute}
         onChange={(startMinute) => onChange({ startMinute })}
       />
+      <MonthPicker value={values.date} onChange={(date) => onChange({ date })} />
     </Sheet>
   );
 }

@@ -51,12 +51,12 @@ export function ItemSheet({ item, onChange, onRemove, onClose }: ItemSheetProps)
         <ListRow
           icon="clock"
           title={t('appointment.form.duration')}
+          subtitle={formatDuration(item.durationMinutes)}
           action={
             <Stepper
               {...durationLimits}
               label={t('appointment.form.duration')}
               value={item.durationMinutes}
-              formatValue={formatDuration}
               onChange={(durationMinutes) => onChange({ ...item, durationMinutes })}
             />
           }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { Card, Column, EmptyState, Icon, Screen, Text } from '@/components';
 import { useLanguage } from '@/hooks';
@@ -35,6 +35,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
+  const lastIndex = exchanges.length - 1;
 
   // Building the index blocks the JavaScript thread, so it runs before the user starts to type.
   useEffect(
@@ -50,6 +51,10 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
     askQuestion(article[language].title, false, article);
   }
 
+  function scrollToExchange(event: LayoutChangeEvent): void {
+    scrollView.current?.scrollTo({ y: event.nativeEvent.layout.y });
+  }
+
   return (
     <Screen
       title={t('assistant.title')}
@@ -61,7 +66,6 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
         ref={scrollView}
         contentContainerStyle={styles.conversation}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => scrollView.current?.scrollToEnd()}
       >
         {exchanges.length === 0 && (
           <Column>
@@ -79,7 +83,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
           </Column>
         )}
         {exchanges.map(({ question, isSpoken, article }, index) => (
-          <Column key={index}>
+          <Column key={index} onLayout={index === lastIndex ? scrollToExchange : undefined}>
             <View style={styles.question}>
               {isSpoken && <Icon name="mic" size={16} color="onPrimary" />}
               <Text color="onPrimary" style={styles.questionText}>
@@ -93,7 +97,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
                 <Text>{t('assistant.noMatch')}</Text>
               </Card>
             )}
-            {index === exchanges.length - 1 && (
+            {index === lastIndex && (
               <TopicChips
                 title={t(article ? 'assistant.related' : 'assistant.suggestions')}
                 articleIds={article?.relatedIds ?? suggestedIds}

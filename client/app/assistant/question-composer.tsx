@@ -76,7 +76,7 @@ export function QuestionComposer({
             onPressIn={voice.startListening}
             onPressOut={voice.stopListening}
           >
-            <IconCircle name="mic" tone={isListening ? 'danger' : 'primary'} size={sizes.control} />
+            <IconCircle name={isListening ? 'radio' : 'mic'} tone="primary" size={sizes.control} />
           </Touchable>
         )}
       </Row>

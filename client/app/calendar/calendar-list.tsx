@@ -11,7 +11,7 @@ import { useAppNavigation, useFormatters } from '@/hooks';
 import type { Calendar } from '@/services/api/generated/api';
 import { createStyles, maxWidths, spacing } from '@/theme';
 
-import { getDayLoad } from './day-load';
+import { getBookedPercent } from './booked-percent';
 import { usePageSwipe } from './use-page-swipe';
 
 interface DayAppointmentsProps {
@@ -28,7 +28,7 @@ function DayAppointments({ calendar, date, staffIds }: DayAppointmentsProps): Re
   const day = calendar?.days.find((each) => each.date === date);
   if (!calendar || !day) return <ListSkeleton />;
 
-  const load = getDayLoad(day, staffIds);
+  const percent = getBookedPercent(day, staffIds);
   const appointments = calendar.appointments
     .filter((appointment) => appointment.date === date)
     .filter(({ items }) => items.some((item) => staffIds.includes(item.staffId)))
@@ -37,8 +37,8 @@ function DayAppointments({ calendar, date, staffIds }: DayAppointmentsProps): Re
   if (appointments.length === 0) {
     return (
       <EmptyState
-        icon={load === null ? 'moon' : 'calendar'}
-        title={t(load === null ? 'calendar.closedDay' : 'calendar.emptyDay')}
+        icon={percent === null ? 'moon' : 'calendar'}
+        title={t(percent === null ? 'calendar.closedDay' : 'calendar.emptyDay')}
         action={{
           label: t('calendar.bookAppointment'),
           onPress: () => navigation.navigate('NewAppointment', { date }),
@@ -55,7 +55,7 @@ function DayAppointments({ calendar, date, staffIds }: DayAppointmentsProps): Re
         </Text>
         <Text color="textSecondary">
           {t('calendar.appointmentCount', { count: appointments.length })}
-          {load !== null && ` · ${t('calendar.load', { percent: Math.round(load * 100) })}`}
+          {percent !== null && ` · ${t('calendar.load', { percent })}`}
         </Text>
       </Row>
       <ListCard>

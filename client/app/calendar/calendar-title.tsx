@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { isolateLeftToRight } from '@kavua/common/language';
-import { getMonthStart } from '@kavua/common/local-date';
+import { getMonthStart, getYear } from '@kavua/common/local-date';
 import { Icon, Text, Touchable } from '@/components';
 import { useDisclosure, useFormatters, useToday } from '@/hooks';
 import { fontSizes, sizes, spacing, useIsTablet } from '@/theme';
@@ -27,7 +27,7 @@ export function CalendarTitle({ date, period, setDate }: CalendarNavigation): Re
 
   function formatTitle(): string {
     if (period === 'day') {
-      return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'longMonth' : 'monthYear');
+      return formatDate(date, getYear(date) === getYear(today) ? 'longMonth' : 'monthYear');
     }
     const { from, to } = getWeekRange(date);
     const monthStyle = isTablet ? 'longMonth' : 'month';

@@ -9,7 +9,7 @@ import { Text, Touchable } from '@/components';
 import { useFormatters, useToday } from '@/hooks';
 import { createStyles, radii, spacing, type ColorName } from '@/theme';
 
-import { getDayLoad } from './day-load';
+import { getBookedPercent } from './booked-percent';
 import { useCalendarWeek } from './use-calendar-week';
 import { usePageSwipe } from './use-page-swipe';
 
@@ -37,9 +37,9 @@ export function WeekStrip({ date, staffIds, onSelectDate }: WeekStripProps): Rea
 
   function renderDay(dayDate: LocalDate, index: number): ReactNode {
     const isSelected = dayDate === date;
-    const load = days && getDayLoad(days[index], staffIds);
-    const isClosed = load === null;
-    const percent = Math.round((load ?? 0) * 100);
+    const bookedPercent = days && getBookedPercent(days[index], staffIds);
+    const isClosed = bookedPercent === null;
+    const percent = bookedPercent ?? 0;
     const loadText = isClosed ? t('calendar.closed') : t('calendar.load', { percent });
 
     return (

@@ -34,7 +34,7 @@ export function ExportDataScreen(): ReactNode {
           title={t('clientData.export.appointments')}
           subtitle={t('clientData.export.appointmentsHint')}
         />
-        <Row align="flex-start">
+        <Row canWrap align="flex-start">
           <DateField
             isFlexible
             label={t('clientData.export.from')}

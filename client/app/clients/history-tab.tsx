@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { joinDetails } from '@kavua/common/join-details';
-import { countDaysBetween } from '@kavua/common/local-date';
+import { countDaysBetween, getYear } from '@kavua/common/local-date';
 import { Column, EmptyState, ListCard, ListRow, QueryView, Text } from '@/components';
 import { LoadMoreButton } from '@/components/load-more-button';
 import { useAppNavigation, useFormatters, useToday } from '@/hooks';
@@ -90,7 +90,7 @@ function HistoryRow({
             {formatDate(date, 'month')}
           </Text>
           <Text preset="subheading">{formatDate(date, 'day')}</Text>
-          {needsYear && <Text preset="caption">{date.slice(0, 4)}</Text>}
+          {needsYear && <Text preset="caption">{getYear(date)}</Text>}
         </Column>
       }
       trailing={<AppointmentStatusBadge status={status} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getYear } from '@kavua/common/local-date';
 import { Banner, Column } from '@/components';
 import { useFormatters, useLanguage, useToday } from '@/hooks';
 import { useGetClientFileQuery, type ClientFile } from '@/services/api/generated/api';
@@ -58,7 +59,7 @@ function FlaggedAnswers({ file }: { file: ClientFile }): ReactNode {
   const alertTexts = healthAlerts.map(({ label, details }) =>
     details ? `${label[language]}: ${details}` : label[language],
   );
-  const isCurrentYear = formSignedDate.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYear(formSignedDate) === getYear(today);
   const date = formatDate(formSignedDate, isCurrentYear ? 'monthDay' : 'monthDayYear');
 
   return (

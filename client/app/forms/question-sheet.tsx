@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { languages } from '@kavua/common/language';
 import { Button, FormSwitchRow, FormTextField, Row, Sheet, Text } from '@/components';
-import { useGuardedClose, useZodForm } from '@/hooks';
+import { useGuardedClose, useLanguage, useZodForm } from '@/hooks';
 import type { FormQuestion } from '@/services/api/generated/api';
 
 const textSchema = z.string().trim().max(300);
@@ -42,6 +42,8 @@ export function QuestionSheet({
   const { control, formState, handleSubmit } = useZodForm(questionSchema, question);
   const isFlagged = useWatch({ control, name: 'isFlagged' });
   const closeSheet = useGuardedClose(formState.isDirty, onClose);
+  const { language: appLanguage } = useLanguage();
+  const orderedLanguages = [...new Set([appLanguage, ...languages])];
 
   return (
     <Sheet
@@ -50,7 +52,7 @@ export function QuestionSheet({
       footer={<Button label={t('common.done')} onPress={handleSubmit(onSave)} />}
       onClose={closeSheet}
     >
-      {languages.map((language) => (
+      {orderedLanguages.map((language) => (
         <FormTextField
           key={language}
           control={control}
@@ -69,7 +71,7 @@ export function QuestionSheet({
       />
       {isFlagged && (
         <Row>
-          {languages.map((language) => (
+          {orderedLanguages.map((language) => (
             <FormTextField
               key={language}
               control={control}

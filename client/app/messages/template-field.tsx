@@ -38,7 +38,7 @@ export function TemplateField({ template, value, onChange, error }: TemplateFiel
         }}
       />
       <Text preset="caption">{t('messages.templates.placeholderHint')}</Text>
-      <ChipGrid columnCount={4}>
+      <ChipGrid>
         {template.placeholders.map((placeholder) => (
           <Chip
             key={placeholder}

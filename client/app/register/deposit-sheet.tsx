@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@kavua/common/join-details';
 import { Banner, Button, MoneyField, QueryView, Row, Sheet, Text } from '@/components';
 import { useFormatters, useGuardedClose } from '@/hooks';
 import {
@@ -136,10 +135,8 @@ export function DepositSheet({
       }
     >
       <Text color="textSecondary">
-        {joinDetails(
-          clientPhone && formatPhone(clientPhone),
-          t('register.deposit.appointmentAt', { time: formatInstant(startsAt) }),
-        )}
+        {t('register.deposit.appointmentAt', { time: formatInstant(startsAt) })}
+        {clientPhone && `\n${formatPhone(clientPhone)}`}
       </Text>
       <QueryView query={query} isCompact>
         {renderFields}

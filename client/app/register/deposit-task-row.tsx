@@ -31,6 +31,7 @@ export function DepositTaskRow({ task }: { task: DepositTask }): ReactNode {
           <Button
             variant="tinted"
             isSmall
+            requiresConnection
             label={label}
             accessibilityLabel={`${label}: ${title}`}
             onPress={sheet.open}

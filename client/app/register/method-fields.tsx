@@ -9,6 +9,7 @@ import { selectableMethods } from './payment-methods';
 
 // In a narrower window, or with larger text, the chips wrap instead of breaking their labels.
 const minOneRowWidth = 340;
+const minChipWidth = 90;
 
 export interface MethodChoice {
   method?: PaymentMethod;
@@ -27,10 +28,11 @@ export function MethodFields({ value, onChange, isValidated }: MethodFieldsProps
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const fitsOneRow = width / fontScale >= minOneRowWidth;
+  const narrowColumnCount = Math.max(2, Math.floor(width / fontScale / minChipWidth));
 
   return (
     <>
-      <ChipGrid columnCount={fitsOneRow ? selectableMethods.length : undefined}>
+      <ChipGrid columnCount={fitsOneRow ? selectableMethods.length : narrowColumnCount}>
         {selectableMethods.map((method) => (
           <Chip
             key={method}

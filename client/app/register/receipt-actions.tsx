@@ -10,7 +10,7 @@ import {
   useSendReceiptMutation,
   type Payment,
 } from '@/services/api/generated/api';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 /** View, send and share. Renders nothing for a payment without a receipt. */
 export function ReceiptActions({ payment }: { payment: Payment }): ReactNode {
@@ -32,9 +32,10 @@ export function ReceiptActions({ payment }: { payment: Payment }): ReactNode {
 
   const buttonProps = {
     variant: 'secondary',
+    isSmall: true,
     isFlexible: true,
     requiresConnection: true,
-    style: { paddingHorizontal: spacing.tiny },
+    style: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.tiny },
   } as const;
   return (
     <Row gap={spacing.small} align="stretch">

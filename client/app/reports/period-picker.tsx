@@ -30,7 +30,7 @@ function CustomPeriodFields({
   const { t } = useTranslation();
 
   return (
-    <Row align="flex-start">
+    <Row canWrap align="flex-start">
       <DateField
         isFlexible
         label={t('reports.from')}

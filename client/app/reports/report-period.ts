@@ -2,6 +2,7 @@ import {
   getMonthEnd,
   getMonthStart,
   getWeekStart,
+  getYear,
   shiftDate,
   type LocalDate,
 } from '@kavua/common/local-date';
@@ -16,10 +17,6 @@ export type CalendarUnit = Exclude<PeriodUnit, 'custom'>;
 export interface Period {
   from: LocalDate;
   to: LocalDate;
-}
-
-export function getYear(date: LocalDate): string {
-  return date.slice(0, 4);
 }
 
 /** Returns the week, month or year that contains `date`. */

@@ -1,6 +1,7 @@
+import { getYear } from '@kavua/common/local-date';
 import { useFormatters, useToday } from '@/hooks';
 
-import { getYear, isWholeUnit, type Period } from './report-period';
+import { isWholeUnit, type Period } from './report-period';
 
 /** Returns a function that names a period: `2026`, `December`, `Tue, Jan 12` or `Jan 3 – Jan 9`. */
 export function useFormatPeriod(): (period: Period) => string {

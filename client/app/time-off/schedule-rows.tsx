@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { shiftDate } from '@kavua/common/local-date';
 import { IconButton, ListRow } from '@/components';
 import {
@@ -37,7 +38,7 @@ function ScheduleRow(props: ScheduleRowProps): ReactNode {
   const member = useStaff().staffById.get(staffId ?? '');
   const { submit, isSubmitting } = useSubmit(onDelete, { successMessage: t('timeOff.removed') });
   const name = staffId ? member?.name : t('timeOff.wholeBusiness');
-  const title = [name, reason].filter(Boolean).join(' · ');
+  const title = joinDetails(name, reason);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({

@@ -69,7 +69,7 @@ export function EntryFields({
         label={t('waitlist.form.staff')}
         options={[{ value: anyStaffId, label: t('waitlist.anyStaff') }, ...staffOptions]}
       />
-      <Row align="flex-start">
+      <Row canWrap align="flex-start">
         <DateField
           isFlexible
           label={t('waitlist.form.dateFrom')}

@@ -10,6 +10,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { PickerField, type BasePickerFieldProps } from './picker-field';
 
 const defaultMinute = 9 * 60;
+/** Fits a date with its year, so that a `Row` with `canWrap` stacks fields that would be narrower. */
+const minDateFieldWidth = 160;
 
 export interface DateFieldProps extends BasePickerFieldProps {
   value: LocalDate | null | undefined;
@@ -42,6 +44,7 @@ export function DateField({
     <>
       <PickerField
         {...fieldProps}
+        style={[{ minWidth: minDateFieldWidth }, fieldProps.style]}
         icon="calendar"
         valueText={value ? formatDate(value, 'monthDayYear') : undefined}
         onPress={picker.open}

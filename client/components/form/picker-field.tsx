@@ -55,7 +55,7 @@ export function PickerField({
           <Text
             preset="control"
             color={valueText ? 'text' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.pickerText}
           >
             {valueText ?? placeholder ?? t('common.select')}

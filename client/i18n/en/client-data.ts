@@ -17,7 +17,7 @@ export const clientData = {
     importing_one: 'Adding 1 client…',
     importing_other: 'Adding {{count}} clients…',
     new: 'New',
-    existing: 'Already here',
+    existing: 'Existing',
     invalid: 'Need fixing',
     preview: 'Preview',
   },

@@ -1,5 +1,5 @@
 export const products = {
-  title: 'Products and punch cards',
+  title: 'Products and cards',
   name: 'Name',
   price: 'Price',
   deleteTitle: 'Delete “{{name}}”?',
@@ -24,7 +24,7 @@ export const products = {
     noExpiry: 'No expiry',
     months_one: '{{count}}\u00A0month',
     months_other: '{{count}}\u00A0months',
-    visits: '{{visitCount}} visits',
+    visits: '{{visitCount}}\u00A0visits',
     perVisit: '{{amount}} a visit, instead of {{regularAmount}}',
   },
 } as const;

@@ -28,7 +28,7 @@ export const products: Translation<typeof en> = {
     months_one: 'חודש',
     months_two: 'חודשיים',
     months_other: '{{count}}\u00A0חודשים',
-    visits: '{{visitCount}} ביקורים',
+    visits: '{{visitCount}}\u00A0ביקורים',
     perVisit: '{{amount}} לביקור, במקום {{regularAmount}}',
   },
 };
