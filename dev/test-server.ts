@@ -20,7 +20,7 @@ export interface OutboxMessage {
 
 export interface DevServerOptions {
   binaryPath: string;
-  /** The RFC 3339 instant at which the server's clock stands. */
+  /** The RFC 3339 instant at which the server's clock is fixed. */
   now: string;
   /** Whether to add the demo salons. */
   seed: boolean;

@@ -101,7 +101,7 @@ test.describe('by link', () => {
     await expect(page.getByRole('radiogroup')).toHaveCount(1);
   });
 
-  test('spares the client the form in their next booking', async ({ bookingPage }) => {
+  test('skips the form in the client’s next booking', async ({ bookingPage }) => {
     await bookingPage.fillHealthForm();
     await bookingPage.clickButton('Sign and send');
     await bookingPage.waitUntilLoaded();

@@ -77,7 +77,11 @@ test('asks to call the business once the cancellation window starts', async ({
   await expect(bookingPage.getButton('Reschedule')).toBeHidden();
 });
 
-test('leads from a past appointment to a new booking', async ({ page, bookingPage, server }) => {
+test('navigates from a past appointment to a new booking', async ({
+  page,
+  bookingPage,
+  server,
+}) => {
   await server.setClock('2027-01-14T11:00:00+02:00');
   await page.reload();
   await expect(bookingPage.getHeading()).toHaveText('This appointment has passed');

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('refuses 10:30 once someone else has booked 10:00 to 11:00', async ({
+test('rejects 10:30 once someone else has booked 10:00 to 11:00', async ({
   page,
   bookingPage,
   business,
@@ -59,7 +59,7 @@ test('keeps the step and the typed details after a reload', async ({ page, booki
   await expect(page.getByLabel('Full name')).toHaveValue('Noa Cohen');
 });
 
-test('keeps each choice on the way Back', async ({ page, bookingPage }) => {
+test('keeps each choice after Back navigation', async ({ page, bookingPage }) => {
   await bookingPage.goToReview();
 
   await page.goBack();

@@ -48,7 +48,7 @@ test('reaches the last bookable date through the month view', async ({ bookingPa
   await expect(bookingPage.getButton('Next month')).toBeDisabled();
 });
 
-test('leads from a day without slots to the next day with one', async ({ bookingPage }) => {
+test('navigates from a day without slots to the next day with one', async ({ bookingPage }) => {
   await bookingPage.goToTimes('haircut');
   await bookingPage.getRadio('Sat, Jan 16, no free times').check();
 

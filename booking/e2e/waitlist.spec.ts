@@ -72,7 +72,7 @@ test.describe('with an offer', () => {
     expect(await business.listWaitlistEntries()).toMatchObject([{ status: 'waiting' }]);
   });
 
-  test('says so when someone else took the slot', async ({ bookingPage, business }) => {
+  test('reports that another client booked the slot', async ({ bookingPage, business }) => {
     await business.bookOtherClient();
 
     await bookingPage.clickButton('Book this time');

@@ -15,7 +15,7 @@ const textsByLanguage = {
   he: { ...heInitial, ...heDeferred },
 };
 
-/** What a client does in the browser, in either language. */
+/** Page object for the booking and link pages, in either language. */
 export class BookingPage {
   readonly texts;
   readonly names;

@@ -43,7 +43,7 @@ export function createPhone(): string {
   return `+972523${randomInt(100_000, 1_000_000)}`;
 }
 
-/** A business with the sample services, and what its owner does through the API. */
+/** A business with the sample services, and API helpers that act as its owner. */
 export class TestBusiness {
   /** The E.164 phone of the client who uses the page. */
   readonly clientPhone = createPhone();

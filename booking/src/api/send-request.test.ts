@@ -19,13 +19,13 @@ test('keeps the code and the field errors of the server’s error body', () => {
   expect(toApiError(createResponseError(body))).toMatchObject(body);
 });
 
-test('hides a proxy’s error page behind a general message', () => {
+test('maps a proxy’s HTML error body to the generic message', () => {
   expect(toApiError(createResponseError('<h1>Bad Gateway</h1>')).message).toBe(
     common.errors.unexpected,
   );
 });
 
-test('tells a timeout from a lost connection', () => {
+test('distinguishes a timeout from a network error', () => {
   expect(toApiError(new AxiosError('', AxiosError.ETIMEDOUT)).message).toBe(common.errors.timeout);
   expect(toApiError(new AxiosError('', AxiosError.ERR_NETWORK)).message).toBe(
     common.errors.offline,

@@ -1,6 +1,6 @@
 let offsetMs = 0;
 
-/** Records how far the device's clock is from `response.serverTime`, and returns `response`. */
+/** Stores the device clock's offset from `response.serverTime`, and returns `response`. */
 export function syncServerClock<Response extends { serverTime: string }>(
   response: Response,
 ): Response {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { splitDateRange } from './date-ranges';
 
-test('keeps a range of exactly the maximum length whole', () => {
+test('does not split a range of exactly the maximum length', () => {
   const range = { from: '2027-01-12', to: '2027-03-14' };
 
   expect(splitDateRange(range, 62)).toEqual([range]);

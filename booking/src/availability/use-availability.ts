@@ -9,7 +9,7 @@ import { useBookableRange } from './use-bookable-range';
 const maxDaysPerRequest = 62;
 
 interface AvailabilitySource {
-  /** Identifies the services and staff that the two functions ask about. */
+  /** Identifies the services and staff that `listDates` and `listSlots` query. */
   cacheKey: unknown;
   listDates: (range: DateRange) => Promise<LocalDate[]>;
   listSlots: (date: LocalDate) => Promise<Slot[]>;
@@ -35,7 +35,7 @@ export function useAvailability(source: AvailabilitySource, chosenDate?: LocalDa
   const date = chosenDate
     ? clampDate(chosenDate, bookableRange)
     : dates && (dates[0] ?? bookableRange.from);
-  const slotsQuery = useSWR(date ? { date, slotsOf: source.cacheKey } : null, (key) =>
+  const slotsQuery = useSWR(date ? { date, sourceKey: source.cacheKey } : null, (key) =>
     source.listSlots(key.date),
   );
 

@@ -9,7 +9,7 @@ import { createIdempotencyKey } from '@/utils/create-idempotency-key';
 
 /** Everything that a visitor has chosen or typed. It lives in the tab's session storage. */
 export interface Draft {
-  /** What verifying the phone leads to. */
+  /** The flow that continues after phone verification. */
   goal: 'booking' | 'waitlist' | 'rebooking';
   items: ServiceChoice[];
   date?: LocalDate;
@@ -23,7 +23,7 @@ export interface Draft {
   marketingOptIn: boolean;
   idempotencyKey: string;
   /** Why the visitor was sent back to an earlier step. */
-  interruption?: 'slotTaken' | 'verificationExpired';
+  redirectReason?: 'slotTaken' | 'verificationExpired';
 }
 
 export function createDraft(): Draft {

@@ -1,6 +1,6 @@
 import { getVerifiedPath, isGoalComplete, type Draft } from './draft';
 
-/** Returns the step to show instead of `path` when the draft does not fit it, as after Back. */
+/** Returns the step to show instead of `path` if `draft` fails its preconditions, as after Back. */
 export function getRedirectPath(path: string, draft: Draft): string | undefined {
   switch (path) {
     case '/time':

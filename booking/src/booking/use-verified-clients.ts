@@ -9,11 +9,11 @@ import { useBooking } from './use-booking';
 /** Loads the verified phone's clients, and forgets a verification that has expired. */
 export function useVerifiedClients(): SWRResponse<VerifiedClient[], ApiError> {
   const { draft, updateDraft } = useBooking();
-  const key = draft.verification && { clientsOf: draft.verification.token };
-  return useSWR(key, ({ clientsOf }) => listVerifiedClients(clientsOf), {
+  const key = draft.verification && { phoneToken: draft.verification.token };
+  return useSWR(key, ({ phoneToken }) => listVerifiedClients(phoneToken), {
     onError(error: ApiError) {
       if (error.code === 'unauthenticated') {
-        updateDraft({ verification: undefined, interruption: 'verificationExpired' });
+        updateDraft({ verification: undefined, redirectReason: 'verificationExpired' });
       }
     },
   });

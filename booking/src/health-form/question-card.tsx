@@ -24,7 +24,7 @@ export function QuestionCard({
   const { t } = useTranslation();
   const labelId = useId();
   const errorId = useId();
-  const isMissing = isSubmitted && !answer;
+  const isAnswerMissing = isSubmitted && !answer;
   return (
     <Card>
       <strong id={labelId}>{question.text}</strong>
@@ -32,8 +32,8 @@ export function QuestionCard({
         className={styles.answers}
         role="radiogroup"
         aria-labelledby={labelId}
-        aria-describedby={isMissing ? errorId : undefined}
-        aria-invalid={isMissing}
+        aria-describedby={isAnswerMissing ? errorId : undefined}
+        aria-invalid={isAnswerMissing}
         aria-required
       >
         {[true, false].map((isYes) => (
@@ -47,7 +47,7 @@ export function QuestionCard({
           </Chip>
         ))}
       </div>
-      <FieldError id={errorId} message={isMissing ? t('form.answerRequired') : undefined} />
+      <FieldError id={errorId} message={isAnswerMissing ? t('form.answerRequired') : undefined} />
       {answer?.isYes && (
         <TextField
           label={t('form.details')}

@@ -37,10 +37,10 @@ export function useSubmission(clientName: string): (form?: FormSubmission) => Pr
   function handleError(error: ApiError): never {
     switch (error.code) {
       case 'slot_conflict':
-        updateDraft({ slot: undefined, interruption: 'slotTaken' });
+        updateDraft({ slot: undefined, redirectReason: 'slotTaken' });
         break;
       case 'unauthenticated':
-        updateDraft({ verification: undefined, interruption: 'verificationExpired' });
+        updateDraft({ verification: undefined, redirectReason: 'verificationExpired' });
         break;
       case 'health_form_required':
         navigate('/health-form');

@@ -68,7 +68,7 @@ function ServiceOption({ service }: { service: PublicService }): ReactElement {
       date: undefined,
       slot: undefined,
       waitlistRequest: undefined,
-      interruption: undefined,
+      redirectReason: undefined,
     });
   }
 

@@ -78,7 +78,7 @@ export function TimeStep(): ReactElement {
       }
     >
       <PageTitle>{t('time.title')}</PageTitle>
-      {draft.interruption === 'slotTaken' && (
+      {draft.redirectReason === 'slotTaken' && (
         <Notice tone="danger" role="alert">
           {t('time.slotTaken')}
         </Notice>
@@ -88,7 +88,7 @@ export function TimeStep(): ReactElement {
         availability={availability}
         selectedSlot={slot}
         onSelectDate={(newDate) => updateDraft({ date: newDate, slot: undefined })}
-        onSelectSlot={(newSlot) => updateDraft({ date, slot: newSlot, interruption: undefined })}
+        onSelectSlot={(newSlot) => updateDraft({ date, slot: newSlot, redirectReason: undefined })}
       />
       <InlineAction prompt={t('time.nothingFits')} onClick={openWaitlist}>
         {t('waitlist.join')}

@@ -28,7 +28,7 @@ export function DetailsStep(): ReactElement {
 
   const sendCode = useAction(async () => {
     await requestBookingCode(business.profile.slug, { phone: draft.phone });
-    updateDraft({ interruption: undefined });
+    updateDraft({ redirectReason: undefined });
     navigate('/code');
   });
   const phoneError =
@@ -58,7 +58,7 @@ export function DetailsStep(): ReactElement {
     >
       <PageTitle>{t(isRebooking ? 'details.rebookingTitle' : 'details.title')}</PageTitle>
       <p className="secondary">{t(isRebooking ? 'details.rebookingIntro' : 'details.intro')}</p>
-      {draft.interruption === 'verificationExpired' && (
+      {draft.redirectReason === 'verificationExpired' && (
         <Notice tone="warning" role="alert">
           {t('details.verificationExpired')}
         </Notice>

@@ -2,7 +2,7 @@ import type { CancellationReason, ManagedAppointment } from '@/api/generated/sch
 
 export type EndedState = CancellationReason | 'no_show' | 'past';
 
-/** Returns why nothing more can be done with the appointment, or undefined while it is ahead. */
+/** Returns the appointment's terminal state, or undefined while it is upcoming. */
 export function getEndedState({
   status,
   cancellationReason,

@@ -19,7 +19,7 @@ import type { AppointmentLinkProps } from '../link-props';
 import { ChangeActions } from './change-actions';
 import { ManagedAppointmentCard } from './managed-appointment-card';
 
-function getHeadline(
+function getHeadlineKey(
   { status }: ManagedAppointment,
   path: string,
 ): 'confirmed' | 'booked' | 'moved' | 'upcoming' {
@@ -32,13 +32,13 @@ export function UpcomingAppointmentPage(props: AppointmentLinkProps): ReactEleme
   const { token, appointment, onChange, onRefresh } = props;
   const { t } = useTranslation();
   const [path] = useLocation();
-  const headline = getHeadline(appointment, path);
+  const headlineKey = getHeadlineKey(appointment, path);
   const confirmation = useAction(() => confirmArrival(token).then(onChange), onRefresh);
-  const asksToConfirm = headline === 'upcoming' && appointment.canConfirm;
+  const shouldShowConfirmButton = headlineKey === 'upcoming' && appointment.canConfirm;
 
   const calendarButton = (
     <AnchorButton
-      variant={asksToConfirm ? 'secondary' : 'primary'}
+      variant={shouldShowConfirmButton ? 'secondary' : 'primary'}
       icon={Calendar}
       href={getCalendarFilePath(token)}
     >
@@ -53,19 +53,21 @@ export function UpcomingAppointmentPage(props: AppointmentLinkProps): ReactEleme
 
   return (
     <StatusPage
-      icon={headline === 'upcoming' ? Calendar : Check}
+      icon={headlineKey === 'upcoming' ? Calendar : Check}
       tone="success"
-      title={t(`appointment.${headline}.title`)}
-      message={t(`appointment.${headline}.message`, { name: getFirstName(appointment.clientName) })}
+      title={t(`appointment.${headlineKey}.title`)}
+      message={t(`appointment.${headlineKey}.message`, {
+        name: getFirstName(appointment.clientName),
+      })}
       actions={
         <>
           <ErrorNotice error={confirmation.error} />
-          {asksToConfirm ? confirmButton : calendarButton}
+          {shouldShowConfirmButton ? confirmButton : calendarButton}
         </>
       }
     >
       <ManagedAppointmentCard appointment={appointment} />
-      {asksToConfirm && calendarButton}
+      {shouldShowConfirmButton && calendarButton}
       <ChangeActions {...props} />
       <Card>
         <ContactRows />
