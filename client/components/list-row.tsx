@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ToneName } from '@/theme';
+import { spacing, useIsNarrow, type ToneName } from '@/theme';
 
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -14,6 +14,8 @@ export interface ListRowProps {
   icon?: IconName;
   tone?: ToneName;
   leading?: ReactNode;
+  /** Omits `icon` and `leading` in a narrow window, to leave the text room beside a wide `action`. */
+  isLeadingOptional?: boolean;
   /** Emphasized text at the end, such as a price. */
   value?: string;
   /** Static content at the end, such as a `Badge`. */
@@ -34,6 +36,7 @@ export function ListRow({
   icon,
   tone,
   leading,
+  isLeadingOptional,
   value,
   trailing,
   action,
@@ -43,11 +46,13 @@ export function ListRow({
   isDisabled,
   isDestructive,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const showsLeading = !(isNarrow && isLeadingOptional);
   const titleColor = isSelected ? 'primary' : 'text';
   const content = (
     <>
-      {icon && <IconCircle name={icon} tone={isDestructive ? 'danger' : tone} />}
-      {leading}
+      {showsLeading && icon && <IconCircle name={icon} tone={isDestructive ? 'danger' : tone} />}
+      {showsLeading && leading}
       <View style={styles.texts}>
         <Text preset="label" color={isDestructive ? 'danger' : titleColor} numberOfLines={4}>
           {title}

@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import { Card } from './card';
 import { Text } from './text';
 
 /** A figure above its label. Several in a `Row` share its width. */
 export function StatCard({ value, label }: { value: string | number; label: string }): ReactNode {
+  const isNarrow = useIsNarrow();
+
   return (
-    <Card accessible aria-label={`${label}: ${value}`} style={styles.card}>
+    <Card
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.card, { flexBasis: isNarrow ? 'auto' : 0 }]}
+    >
       <Text preset="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
@@ -21,5 +27,12 @@ export function StatCard({ value, label }: { value: string | number; label: stri
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignSelf: 'stretch', gap: 0, padding: spacing.gap, paddingEnd: spacing.tiny },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    gap: 0,
+    padding: spacing.gap,
+    paddingEnd: spacing.tiny,
+  },
 });

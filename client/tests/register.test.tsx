@@ -17,6 +17,15 @@ async function listPayments(member: ApiClient): Promise<Payment[]> {
   return (await member.get<PaymentPage>('/payments?from=2027-01-12&to=2027-01-12')).payments;
 }
 
+test('links to the tax details before the first receipt', async () => {
+  const { openRoute } = await createRegisterFixture(server);
+  await openRoute('Charge');
+
+  await pressButton('Tax details');
+
+  expect(await screen.findByLabelText('First receipt number')).toBeOnTheScreen();
+});
+
 describe('a sale', () => {
   test('of ₪200 with 10% off, paid by Bit, totals ₪180 and gets the next receipt', async () => {
     const { owner, sellService, openRoute } = await createRegisterFixture(server);

@@ -9,5 +9,5 @@ export {
 
 export { createStyles } from './create-styles';
 export type { FontWeight } from './fonts';
-export { maxWidths, useIsTablet } from './layout';
+export { maxWidths, useIsNarrow, useIsTablet } from './layout';
 export { useTheme, type ColorName, type Theme } from './theme';

@@ -53,6 +53,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen
+      isCard
       title={t('account.deletion.title')}
       footer={
         <Button

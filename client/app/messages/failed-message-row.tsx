@@ -18,6 +18,7 @@ export function FailedMessageRow({ message }: { message: Message }): ReactNode {
   return (
     <>
       <ListRow
+        isLeadingOptional
         icon="message-circle"
         tone="blue"
         title={t(

@@ -1,3 +1,4 @@
+import { brandGradient } from '@kavua/common/design-tokens';
 import { createStyles, radii, spacing } from '@/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
@@ -18,7 +19,7 @@ export const useStyles = createStyles(({ colors }) => ({
     width: 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.surface,
+    backgroundColor: brandGradient.text,
   },
   labelledFrame: { alignItems: 'flex-start', padding: spacing.small },
   row: { flexDirection: 'row' },

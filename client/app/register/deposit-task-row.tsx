@@ -23,6 +23,7 @@ export function DepositTaskRow({ task }: { task: DepositTask }): ReactNode {
   return (
     <>
       <ListRow
+        isLeadingOptional
         icon={isRefund ? 'corner-up-left' : 'shield'}
         tone={depositTones[task.kind]}
         title={title}

@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipGrid, FieldError, TextField } from '@/components';
 import type { PaymentMethod } from '@/services/api/generated/api';
+import { useIsNarrow } from '@/theme';
 
 import { selectableMethods } from './payment-methods';
-
-// In a narrower window, or with larger text, the chips wrap instead of breaking their labels.
-const minOneRowWidth = 340;
-const minChipWidth = 90;
 
 export interface MethodChoice {
   method?: PaymentMethod;
@@ -26,13 +22,11 @@ interface MethodFieldsProps {
 /** A payment method and its reference. */
 export function MethodFields({ value, onChange, isValidated }: MethodFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const fitsOneRow = width / fontScale >= minOneRowWidth;
-  const narrowColumnCount = Math.max(2, Math.floor(width / fontScale / minChipWidth));
+  const columnCount = useIsNarrow() ? 3 : selectableMethods.length;
 
   return (
     <>
-      <ChipGrid columnCount={fitsOneRow ? selectableMethods.length : narrowColumnCount}>
+      <ChipGrid columnCount={columnCount}>
         {selectableMethods.map((method) => (
           <Chip
             key={method}

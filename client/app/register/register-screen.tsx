@@ -6,6 +6,7 @@ import { useDebouncedValue } from '@/hooks';
 import type { TabScreenProps } from '@/navigation/param-lists';
 import { useIsTablet } from '@/theme';
 
+import { FirstReceiptBanner } from './first-receipt-banner';
 import { PaymentHistory } from './payment-history';
 import { PaymentPane } from './payment-screen';
 
@@ -37,6 +38,7 @@ export function RegisterScreen({ navigation }: TabScreenProps<'Register'>): Reac
             />
           }
         >
+          <FirstReceiptBanner />
           <PaymentHistory
             search={search}
             selectedId={selectedId}

@@ -28,6 +28,7 @@ export function DueClientRow({ client }: { client: DueClient }): ReactNode {
 
   return (
     <ListRow
+      isLeadingOptional
       leading={<Avatar name={clientName} />}
       title={clientName}
       subtitle={subtitleLines.join('\n')}

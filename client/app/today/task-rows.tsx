@@ -23,6 +23,7 @@ export function HealthAlertRow({ appointment }: { appointment: Appointment }): R
 
   return (
     <ListRow
+      isLeadingOptional
       icon="alert-triangle"
       tone="danger"
       title={alertText ? `${clientName}: ${alertText}` : clientName}
@@ -47,6 +48,7 @@ export function MissingFormRow({ appointment }: { appointment: Appointment }): R
 
   return (
     <ListRow
+      isLeadingOptional
       icon="file-text"
       tone="warning"
       title={t('today.tasks.unsigned', { name: clientName })}
@@ -73,6 +75,7 @@ export function SkippedOccurrenceRow({ occurrence }: { occurrence: SkippedOccurr
 
   return (
     <ListRow
+      isLeadingOptional
       icon="repeat"
       tone="violet"
       title={clientName}

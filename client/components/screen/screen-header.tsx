@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useIsNarrow } from '@/theme';
 
 import { IconButton } from '../icon-button';
 import { Row } from '../layout';
@@ -29,6 +29,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const isTab = kind === 'tab';
+  const isNarrow = useIsNarrow();
 
   return (
     <Row gap={spacing.small} style={styles.header}>
@@ -50,6 +51,7 @@ export function ScreenHeader({
             isCentered={!isTab}
             numberOfLines={2}
             maxFontSizeMultiplier={1.5}
+            style={isTab && isNarrow && styles.narrowTitle}
           >
             {title}
           </Text>
@@ -77,5 +79,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 60, paddingVertical: spacing.small },
   backButton: { marginStart: -10, marginEnd: 8 },
   titles: { flex: 1 },
+  narrowTitle: { fontSize: 20, lineHeight: 28 },
   actions: { minWidth: sizes.touchTarget, marginEnd: -2 },
 });

@@ -6,6 +6,10 @@ export const register = {
   referenceOf: 'reference {{reference}}',
   punchCardVisit: 'Punch card, visit {{visit}}',
   methodRequired: 'Choose a payment method',
+  firstReceipt: {
+    message: "Add your tax details before the first receipt. A receipt can't be changed later.",
+    action: 'Tax details',
+  },
   methods: {
     cash: 'Cash',
     bit: 'Bit',

@@ -34,7 +34,7 @@ export const staff = {
   bookableHint: 'Has a calendar column and appears on the booking page',
   access: {
     title: 'App access',
-    hasLogin: 'Signs in to the app',
+    hasLogin: 'Has a login',
     noLogin: 'No login',
     noLoginHint: 'Invite them to see their calendar on their own phone',
     pending: 'Waiting for them to join',

@@ -9,6 +9,10 @@ export const register: Translation<typeof en> = {
   referenceOf: 'אסמכתה {{reference}}',
   punchCardVisit: 'כרטיסייה, ניקוב {{visit}}',
   methodRequired: 'בחרו אמצעי תשלום',
+  firstReceipt: {
+    message: 'לפני הקבלה הראשונה כדאי למלא את פרטי העוסק. קבלה שהופקה אי אפשר לשנות.',
+    action: 'פרטי העוסק',
+  },
   methods: {
     cash: 'מזומן',
     bit: 'ביט',

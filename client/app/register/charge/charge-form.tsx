@@ -17,6 +17,7 @@ import {
   type SaleLineKind,
 } from '@/services/api/generated/api';
 
+import { FirstReceiptBanner } from '../first-receipt-banner';
 import { BuyerRow } from './buyer-row';
 import type { ChargeResult } from './charge-success';
 import { ItemPicker } from './item-picker';
@@ -93,6 +94,7 @@ export function ChargeForm({
         )
       }
     >
+      <FirstReceiptBanner />
       {!fixedBuyer && <BuyerRow buyer={sale.buyer} onChange={(buyer) => changeValues({ buyer })} />}
       {hasLines ? (
         <SaleFields sale={sale} isValidated={isValidated} />
