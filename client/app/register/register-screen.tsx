@@ -55,7 +55,12 @@ export function RegisterScreen({ navigation }: TabScreenProps<'Register'>): Reac
         selectedId ? (
           <PaymentPane paymentId={selectedId} header="none" />
         ) : (
-          <EmptyState icon="file-text" tone="neutral" title={t('register.history.selectPayment')} />
+          <EmptyState
+            isCompact
+            icon="file-text"
+            tone="neutral"
+            title={t('register.history.noSelection')}
+          />
         )
       }
     />

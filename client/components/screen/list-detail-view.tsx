@@ -26,7 +26,7 @@ export function ListDetailView({
   const isTablet = useIsTablet();
   const pane = (
     <Screen header={detail ? 'tab' : 'none'} title={detail?.title} hasOfflineBanner={false}>
-      {detail?.content ?? <EmptyState tone="neutral" {...placeholder} />}
+      {detail?.content ?? <EmptyState isCompact tone="neutral" {...placeholder} />}
     </Screen>
   );
 

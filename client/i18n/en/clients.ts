@@ -15,7 +15,7 @@ export const clients = {
   showMore: 'Show more',
   noMatches: 'No client matches',
   noMatchesHint: 'Try part of the name or a few digits of the phone.',
-  noSelection: 'Choose a client to open their file',
+  noSelection: 'Client files open here',
   empty: {
     title: 'No clients yet, add one.',
     message: 'Clients who book online appear here by themselves.',

@@ -8,7 +8,7 @@ export const messages = {
   bookAppointment: 'Book an appointment',
   noFailures: 'Nothing needs you',
   noFailuresHint: "A message that doesn't arrive waits for you here.",
-  noSelection: 'Choose a message to read it',
+  noSelection: 'Messages open here',
   types: {
     confirmation: 'Confirmation',
     reminder: 'Reminder',

@@ -36,7 +36,7 @@ export const register = {
     empty: 'No payments on this day',
     emptyHint: 'Charge an appointment from the calendar, or start a sale here.',
     noResults: 'No payment matches that',
-    selectPayment: 'Choose a payment to see its receipt',
+    noSelection: 'Receipts open here',
   },
   charge: {
     title: 'Charge {{name}}',

@@ -3,7 +3,7 @@ export const waitlist = {
   empty: 'Nobody is waiting',
   emptyHint:
     'When a day is full, clients join here or on your booking page. A time that opens up is offered to them one by one.',
-  noSelection: 'Choose a client to see their offers',
+  noSelection: 'Requests and offers open here',
   add: 'Add to waitlist',
   added: 'Added to the waitlist',
   howItWorks: 'When a time opens up, each client in turn gets a message and an hour to take it.',

@@ -19,7 +19,7 @@ export const clients: Translation<typeof en> = {
   showMore: 'להציג עוד',
   noMatches: 'לא נמצאו לקוחות',
   noMatchesHint: 'אפשר לחפש חלק מהשם או כמה ספרות מהטלפון.',
-  noSelection: 'בחרו לקוח כדי לפתוח את התיק',
+  noSelection: 'תיק הלקוח יופיע כאן',
   empty: {
     title: 'עוד אין לקוחות',
     message: 'מי שקובע תור אונליין יופיע כאן אוטומטית.',

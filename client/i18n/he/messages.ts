@@ -10,7 +10,7 @@ export const messages: Translation<typeof en> = {
   bookAppointment: 'קביעת תור',
   noFailures: 'אין הודעות שמחכות לכם',
   noFailuresHint: 'הודעה שלא תגיע ליעדה תחכה לכם כאן.',
-  noSelection: 'בחרו הודעה כדי לקרוא אותה',
+  noSelection: 'תוכן ההודעה יופיע כאן',
   types: {
     confirmation: 'אישור תור',
     reminder: 'תזכורת',

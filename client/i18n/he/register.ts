@@ -39,7 +39,7 @@ export const register: Translation<typeof en> = {
     empty: 'אין תשלומים ביום הזה',
     emptyHint: 'אפשר לחייב תור מהיומן, או לפתוח כאן מכירה.',
     noResults: 'לא נמצא תשלום כזה',
-    selectPayment: 'בחרו תשלום כדי לראות את הקבלה',
+    noSelection: 'הקבלה תופיע כאן',
   },
   charge: {
     title: 'חיוב {{name}}',
