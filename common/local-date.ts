@@ -74,7 +74,7 @@ export function listMonthWeeks(date: LocalDate): LocalDate[][] {
   );
 }
 
-/** Costs about 1 ms on Hermes: call it once per fetched value, never in a gesture. */
+/** Slow with the Intl polyfills: call it once per fetched value, never in a gesture. */
 export function toLocalDateTime(instant: string | number, timeZone: string): LocalDateTime {
   const zonedDate = new TZDateMini(new Date(instant).getTime(), timeZone);
   return {

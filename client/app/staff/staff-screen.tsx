@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Screen, SegmentedControl, SplitView } from '@/components';
+import { EmptyState, IconButton, Screen, SegmentedControl, SplitView } from '@/components';
 import { useMembership, useStaff } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useIsTablet } from '@/theme';
@@ -52,10 +52,12 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
     </Screen>
   );
 
-  const detail = (
+  const detail = isTeamTab ? (
     <Screen header="none" hasOfflineBanner={false}>
       {selectedMember && <MemberDetails key={selectedMember.id} member={selectedMember} />}
     </Screen>
+  ) : (
+    <EmptyState isCompact icon="key" tone="neutral" title={t('staff.roles.noSelection')} />
   );
 
   return <SplitView list={list} detail={detail} />;

@@ -25,8 +25,11 @@ function parseList<Value extends string>(option: string, allValues: readonly Val
   });
 }
 
-/** Lists the screenshots that the command line selects. A filter is a prefix of a shot's name. */
-export function listShots(): Shot[] {
+/**
+ * Lists the screenshots that the command line selects, as one batch per device, language and color
+ * scheme. A filter is a prefix of a shot's name.
+ */
+export function listShotBatches(): Shot[][] {
   const { values, positionals: filters } = parseArgs({
     allowPositionals: true,
     options: {
@@ -47,17 +50,20 @@ export function listShots(): Shot[] {
     ),
   );
 
-  return Object.entries(scenesByFlow)
-    .flatMap(([flow, scenes]) => scenes.map((scene) => ({ path: `${flow}/${scene.name}`, scene })))
+  const namedScenes = Object.entries(scenesByFlow).flatMap(([flow, scenes]) =>
+    scenes.map((scene) => ({ path: `${flow}/${scene.name}`, scene })),
+  );
 
-    .flatMap(({ path, scene }) =>
-      variants
-        .filter(({ device }) => (scene.devices ?? defaultDevices).includes(device))
-        .map((variant) => ({
+  return variants
+    .map((variant) =>
+      namedScenes
+        .filter(({ scene }) => (scene.devices ?? defaultDevices).includes(variant.device))
+        .map(({ path, scene }) => ({
           ...variant,
           scene,
           name: [path, ...Object.values(variant)].join('.'),
-        })),
+        }))
+        .filter(({ name }) => !hasFilter || filters.some((filter) => name.startsWith(filter))),
     )
-    .filter(({ name }) => !hasFilter || filters.some((filter) => name.startsWith(filter)));
+    .filter((batch) => batch.length > 0);
 }

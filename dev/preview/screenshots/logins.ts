@@ -18,14 +18,15 @@ const profiles = {
   he: { language: 'he', name: 'סטודיו דנה', ownerName: 'דנה', address: 'הרצל 12, תל אביב' },
 } as const;
 
-// Password attempts are rate-limited, so each demo user signs in once.
-const grantsByEmail = new Map<string, Promise<SessionGrant>>();
+// Password attempts are rate-limited, so each demo user signs in once per server.
+const grantsByServer = new WeakMap<DevServer, Map<string, Promise<SessionGrant>>>();
 
 async function signInToDemo(server: DevServer, email: string): Promise<ApiClient> {
+  const grantsByEmail = grantsByServer.get(server) ?? new Map<string, Promise<SessionGrant>>();
   const grant =
     grantsByEmail.get(email) ??
     createApiClient(server).post<SessionGrant>('/auth/login', { email, password: demoPassword });
-  grantsByEmail.set(email, grant);
+  grantsByServer.set(server, grantsByEmail.set(email, grant));
   return createApiClient(server, (await grant).token);
 }
 

@@ -5,7 +5,7 @@ import { findChromium } from '../../chromium';
 import { buildDevServer, startDevServer } from '../../test-server';
 import { captureShot, type CaptureSession } from './capture-shot';
 import { exportPreview } from './export-preview';
-import { listShots, type Shot } from './list-shots';
+import { listShotBatches, type Shot } from './list-shots';
 import { serveDirectory } from './serve-directory';
 
 const now = '2027-01-12T10:55:00+02:00';
@@ -28,8 +28,8 @@ async function drainQueue(browser: Browser, session: CaptureSession, queue: Shot
 }
 
 async function main(): Promise<void> {
-  const queue = listShots();
-  if (queue.length === 0) throw new Error('no scene matches the filters');
+  const batches = listShotBatches();
+  if (batches.length === 0) throw new Error('no scene matches the filters');
 
   const [bundleDirectory, binaryPath] = await Promise.all([
     exportPreview(repositoryDirectory),
@@ -40,15 +40,18 @@ async function main(): Promise<void> {
     executablePath: findChromium(),
     args: ['--font-render-hinting=none'],
   });
-  const server = await startDevServer({ binaryPath, now, seed: true });
 
   try {
-    const session = { server, previewUrl, outputDirectory, now };
-    await Promise.all(
-      Array.from({ length: workerCount }, () => drainQueue(browser, session, queue)),
-    );
+    // The fixed clock never ends a rate-limit window, so one server cannot take every batch's sign-ups.
+    for (const queue of batches) {
+      const server = await startDevServer({ binaryPath, now, seed: true });
+      const session = { server, previewUrl, outputDirectory, now };
+      await Promise.all(
+        Array.from({ length: workerCount }, () => drainQueue(browser, session, queue)),
+      ).finally(() => server.stop());
+    }
   } finally {
-    await Promise.all([browser.close(), server.stop()]);
+    await browser.close();
   }
 }
 
