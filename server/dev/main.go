@@ -81,7 +81,7 @@ func runServer(ctx context.Context, databaseURL, mediaDirectory string) error {
 		Mailer:         outbox,
 		GatewaySecret:  "dev-gateway-secret",
 		SocketOrigins:  []string{"*"},
-		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError})),
 		Tuning:         app.DefaultTuning,
 	}
 	config.Tuning.BcryptCost = bcrypt.MinCost
