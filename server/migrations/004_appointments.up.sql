@@ -59,7 +59,7 @@ CREATE TABLE appointments (
     FOREIGN KEY (business_id, series_id) REFERENCES recurrence_series (business_id, id)
 );
 CREATE INDEX ON appointments (business_id, starts_at);
-CREATE INDEX ON appointments (client_id, starts_at) INCLUDE (status);
+CREATE INDEX ON appointments (client_id, starts_at, business_id) INCLUDE (status);
 CREATE UNIQUE INDEX ON appointments (series_id, series_index) WHERE series_id IS NOT NULL;
 CREATE INDEX ON appointments (hold_expires_at) WHERE status = 'requested';
 CREATE INDEX ON appointments (business_id, created_at) WHERE source = 'online';

@@ -27,7 +27,7 @@ CREATE TABLE messages (
 );
 CREATE INDEX ON messages (business_id, sort_index);
 CREATE INDEX ON messages (business_id, sort_index) WHERE status = 'failed' AND resolution IS NULL;
-CREATE INDEX ON messages (client_id, sort_index);
+CREATE INDEX ON messages (client_id, sort_index, business_id);
 CREATE INDEX ON messages (phone, sort_index);
 CREATE INDEX ON messages (retry_at) WHERE retry_at IS NOT NULL;
 CREATE INDEX ON messages (created_at) WHERE client_id IS NULL;

@@ -21,7 +21,7 @@ CREATE TABLE waitlist_entries (
 );
 CREATE INDEX ON waitlist_entries (business_id, sort_index) WHERE status IN ('waiting', 'offered');
 CREATE INDEX ON waitlist_entries (business_id, date_to);
-CREATE INDEX ON waitlist_entries (client_id);
+CREATE INDEX ON waitlist_entries (client_id, business_id);
 CREATE INDEX ON waitlist_entries (expires_at) WHERE status = 'waiting';
 
 CREATE TABLE waitlist_offers (

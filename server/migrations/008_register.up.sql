@@ -64,7 +64,7 @@ CREATE TABLE payments (
     FOREIGN KEY (business_id, created_by_staff_id) REFERENCES staff_members (business_id, id)
 );
 CREATE INDEX ON payments (business_id, paid_on, sort_index) INCLUDE (received_agorot);
-CREATE INDEX ON payments (client_id) INCLUDE (received_agorot);
+CREATE INDEX ON payments (client_id, business_id) INCLUDE (received_agorot);
 CREATE INDEX ON payments (appointment_id);
 -- An appointment has at most one sale and one deposit in effect.
 CREATE UNIQUE INDEX ON payments (appointment_id, kind) WHERE kind <> 'refund' AND voided_at IS NULL;
@@ -81,7 +81,7 @@ CREATE TABLE payment_tenders (
     amount_agorot int NOT NULL CHECK (amount_agorot > 0),
     -- amount_agorot; negative in a refund, and 0 for deposit credit.
     received_agorot int NOT NULL,
-    PRIMARY KEY (payment_id, sort_index),
+    PRIMARY KEY (payment_id, sort_index, business_id),
     FOREIGN KEY (payment_id, business_id) REFERENCES payments (id, business_id)
 );
 CREATE INDEX ON payment_tenders (business_id, paid_on) INCLUDE (method, received_agorot);
@@ -134,7 +134,7 @@ CREATE TABLE payment_lines (
     -- Set on a redemption, which costs 0: the card, and which of its visits this was, from 1.
     punch_card_id uuid,
     punch_card_visit int,
-    PRIMARY KEY (payment_id, sort_index),
+    PRIMARY KEY (payment_id, sort_index, business_id),
     FOREIGN KEY (payment_id, business_id) REFERENCES payments (id, business_id),
     FOREIGN KEY (business_id, staff_id) REFERENCES staff_members (business_id, id),
     FOREIGN KEY (business_id, service_id) REFERENCES services (business_id, id),
