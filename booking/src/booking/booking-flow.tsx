@@ -3,7 +3,7 @@ import useSWR from 'swr';
 import useSessionStorageState from 'use-session-storage-state';
 import { Route, Switch } from 'wouter';
 
-import { getPublicBusiness } from '@/api/booking-api';
+import { loadBookingApi } from '@/api/load-booking-api';
 import { ProfileContext } from '@/hooks/use-profile';
 import { QueryFallback } from '@/layout/query-fallback';
 
@@ -16,9 +16,13 @@ const LaterSteps = lazy(() => import('./later-steps'));
 
 /** The routes under `/book/{slug}`. */
 export function BookingFlow({ slug }: { slug: string }): ReactElement {
-  const businessQuery = useSWR(`business:${slug}`, () => getPublicBusiness(slug), {
-    revalidateIfStale: false,
-  });
+  const businessQuery = useSWR(
+    `business:${slug}`,
+    async () => (await loadBookingApi()).getPublicBusiness(slug),
+    {
+      revalidateIfStale: false,
+    },
+  );
   const [draft, setDraft] = useSessionStorageState(`draft:${slug}`, { defaultValue: createDraft });
 
   useEffect(() => {

@@ -1,8 +1,8 @@
 import useSWR, { type SWRResponse } from 'swr';
 
 import type { ApiError } from '@/api/api-error';
-import { listVerifiedClients } from '@/api/booking-api';
 import type { VerifiedClient } from '@/api/generated/schema';
+import { loadBookingApi } from '@/api/load-booking-api';
 
 import { useBooking } from './use-booking';
 
@@ -10,11 +10,15 @@ import { useBooking } from './use-booking';
 export function useVerifiedClients(): SWRResponse<VerifiedClient[], ApiError> {
   const { draft, updateDraft } = useBooking();
   const key = draft.verification && { phoneToken: draft.verification.token };
-  return useSWR(key, ({ phoneToken }) => listVerifiedClients(phoneToken), {
-    onError(error: ApiError) {
-      if (error.code === 'unauthenticated') {
-        updateDraft({ verification: undefined, redirectReason: 'verificationExpired' });
-      }
+  return useSWR(
+    key,
+    async ({ phoneToken }) => (await loadBookingApi()).listVerifiedClients(phoneToken),
+    {
+      onError(error: ApiError) {
+        if (error.code === 'unauthenticated') {
+          updateDraft({ verification: undefined, redirectReason: 'verificationExpired' });
+        }
+      },
     },
-  });
+  );
 }
