@@ -89,7 +89,7 @@ func createStaffBooking(ctx context.Context, tx *database.Tx, business store.Bus
 // validateWorkingHours runs after the write, so that an overlap, which no confirmation can allow, is
 // reported first.
 func validateWorkingHours(ctx context.Context, tx *database.Tx, business store.Business, catalog servicecatalog.Catalog, written appointment.Appointment) error {
-	daySchedule, err := schedule.Load(ctx, tx.Queries, schedule.Query{Business: business, Staff: catalog.Staff, From: written.Date, To: written.Date})
+	daySchedule, err := schedule.LoadHours(ctx, tx.Queries, schedule.Query{Business: business, Staff: catalog.Staff, From: written.Date, To: written.Date})
 	if err != nil {
 		return err
 	}

@@ -30,7 +30,7 @@ func (s *Service) GetPublicBusiness(ctx context.Context, slug string) (api.Publi
 	}
 	now := s.db.Now()
 	today := row.GetDate(now)
-	todaySchedule, err := schedule.Load(ctx, s.db.Queries, schedule.Query{Business: row, Staff: catalog.Staff, From: today, To: today})
+	todaySchedule, err := schedule.LoadHours(ctx, s.db.Queries, schedule.Query{Business: row, Staff: catalog.Staff, From: today, To: today})
 	if err != nil {
 		return api.PublicBusiness{}, err
 	}

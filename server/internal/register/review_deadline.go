@@ -27,7 +27,7 @@ func getReviewDeadline(ctx context.Context, tx *database.Tx, business store.Busi
 	}
 	today := business.GetDate(tx.Now)
 	lastDate := today.AddDays(lo.Clamp(current.Date.DaysSince(today), 0, schedule.MaxRangeDays))
-	upcoming, err := schedule.Load(ctx, tx.Queries, schedule.Query{Business: business, Staff: staff, From: today, To: lastDate})
+	upcoming, err := schedule.LoadHours(ctx, tx.Queries, schedule.Query{Business: business, Staff: staff, From: today, To: lastDate})
 	if err != nil {
 		return time.Time{}, err
 	}
