@@ -33,7 +33,8 @@ paths:
   /account/memberships:
     post:
       operationId: acceptInvitation
-      description: Takes an `invitation` code sent to the invited address, which need not be the user's own.
+      description: >-
+        Takes an `invitation` code sent to the invited address, which need not be the user's own. An address with only expired invitations gets 410 `invitation_expired`.
       tags:
         - Session
       x-access-level: user
@@ -2911,7 +2912,7 @@ paths:
   /staff/{id}/access:
     post:
       operationId: inviteStaffMember
-      description: Sends an invitation, which replaces the member's pending one.
+      description: Sends an invitation that is valid for 14 days, and replaces the member's earlier one.
       tags:
         - Staff
       x-access-level: settings
@@ -3901,6 +3902,9 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BusinessSummary'
+        expiredInvitationBusinessName:
+          type: string
+          description: For a verified user in no business, the business whose invitation to them has expired.
     User:
       type: object
       required:
@@ -6326,7 +6330,10 @@ components:
           type: boolean
         invitedAddress:
           type: string
-          description: A pending invitation. Needs `settings`.
+          description: An invitation that is not accepted yet. Needs `settings`.
+        isInvitationExpired:
+          type: boolean
+          description: Present with `invitedAddress`. An expired invitation must be sent again.
     StaffProfileInput:
       type: object
       required:

@@ -62,8 +62,9 @@ CREATE TABLE staff_members (
     is_active boolean NOT NULL DEFAULT true,
     is_bookable boolean NOT NULL,
     has_own_hours boolean NOT NULL DEFAULT false,
-    -- A pending invitation: whoever verifies this address becomes the staff member.
+    -- Whoever verifies invited_address before invitation_expires_at becomes the staff member.
     invited_address text,
+    invitation_expires_at timestamptz CHECK ((invitation_expires_at IS NULL) = (invited_address IS NULL)),
     UNIQUE (business_id, id),
     UNIQUE (user_id, business_id),
     UNIQUE (invited_address, business_id),

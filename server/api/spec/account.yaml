@@ -15,7 +15,9 @@ paths:
   /account/memberships:
     post:
       operationId: acceptInvitation
-      description: Takes an `invitation` code sent to the invited address, which need not be the user's own.
+      description: >-
+        Takes an `invitation` code sent to the invited address, which need not be the user's own.
+        An address with only expired invitations gets 410 `invitation_expired`.
       tags: [Session]
       x-access-level: user
       requestBody:

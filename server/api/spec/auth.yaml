@@ -149,6 +149,9 @@ components:
         user: { $ref: '#/components/schemas/User' }
         membership: { $ref: '#/components/schemas/Membership' }
         businesses: { type: array, items: { $ref: '#/components/schemas/BusinessSummary' } }
+        expiredInvitationBusinessName:
+          type: string
+          description: For a verified user in no business, the business whose invitation to them has expired.
     User:
       type: object
       required: [id, isVerified, hasPassword]

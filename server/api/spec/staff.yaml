@@ -56,7 +56,7 @@ paths:
   /staff/{id}/access:
     post:
       operationId: inviteStaffMember
-      description: Sends an invitation, which replaces the member's pending one.
+      description: Sends an invitation that is valid for 14 days, and replaces the member's earlier one.
       tags: [Staff]
       x-access-level: settings
       parameters: [{ $ref: '#/components/parameters/ID' }]
@@ -153,7 +153,11 @@ components:
         isBookable: { type: boolean }
         isActive: { type: boolean }
         hasLogin: { type: boolean }
-        invitedAddress: { type: string, description: A pending invitation. Needs `settings`. }
+        invitedAddress:
+          { type: string, description: An invitation that is not accepted yet. Needs `settings`. }
+        isInvitationExpired:
+          type: boolean
+          description: Present with `invitedAddress`. An expired invitation must be sent again.
     StaffProfileInput:
       type: object
       required: [name, roleId, color, isBookable]

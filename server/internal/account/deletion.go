@@ -76,7 +76,7 @@ func deleteUser(ctx context.Context, tx *database.Tx, actor auth.Actor, confirme
 // lockBusinesses takes the lock that staff changes take, in ID order, so that of two owners who leave
 // at once the second sees that they are the last.
 func lockBusinesses(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
-	memberships, err := listMemberships(ctx, tx, userID)
+	memberships, err := listMemberships(ctx, tx.Queries, userID)
 	if err != nil {
 		return err
 	}

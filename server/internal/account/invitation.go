@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -15,7 +16,10 @@ import (
 	"kavua/server/internal/realtime"
 )
 
-var ErrNoInvitation = apperror.New(apperror.KindNotFound, "no_invitation")
+var (
+	ErrNoInvitation      = apperror.New(apperror.KindNotFound, "no_invitation")
+	ErrInvitationExpired = apperror.New(apperror.KindExpired, "invitation_expired")
+)
 
 // AcceptInvitation joins the businesses that invited the address, which need not be the user's own, and
 // moves the session to one of them. Only a correct code reveals whether the address is invited.
@@ -32,16 +36,23 @@ func (s *Service) AcceptInvitation(ctx context.Context, actor auth.Actor, input 
 		if err != nil {
 			return err
 		}
-		if len(joinedBusinessIDs) == 0 {
-			return ErrNoInvitation
+		if len(joinedBusinessIDs) > 0 {
+			return MoveSession(ctx, tx, actor, joinedBusinessIDs[0])
 		}
-		return MoveSession(ctx, tx, actor, joinedBusinessIDs[0])
+		businessName, err := findExpiredInvitation(ctx, tx.Queries, address, tx.Now)
+		if err != nil {
+			return err
+		}
+		if businessName != nil {
+			return ErrInvitationExpired.WithData(apperror.Data{"Business": *businessName})
+		}
+		return ErrNoInvitation
 	})
 }
 
 // acceptInvitations must only follow a code sent to address.
 func acceptInvitations(ctx context.Context, tx *database.Tx, userID uuid.UUID, address string) (businessIDs []uuid.UUID, err error) {
-	businessIDs, err = tx.AcceptInvitations(ctx, store.AcceptInvitationsParams{UserID: userID, Address: address})
+	businessIDs, err = tx.AcceptInvitations(ctx, store.AcceptInvitationsParams{UserID: userID, Address: address, Now: tx.Now})
 	if err != nil {
 		return nil, fmt.Errorf("accept invitations of user %s: %w", userID, err)
 	}
@@ -51,4 +62,16 @@ func acceptInvitations(ctx context.Context, tx *database.Tx, userID uuid.UUID, a
 		}
 	}
 	return businessIDs, nil
+}
+
+// findExpiredInvitation returns the name of the business whose invitation to address expired last, or nil.
+func findExpiredInvitation(ctx context.Context, queries *store.Queries, address string, now time.Time) (businessName *string, err error) {
+	name, err := queries.GetExpiredInvitationBusinessName(ctx, store.GetExpiredInvitationBusinessNameParams{Address: address, Now: now})
+	if database.IsNotFound(err) {
+		return nil, nil
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find expired invitation: %w", err)
+	}
+	return &name, nil
 }

@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -21,8 +22,11 @@ func (s *Service) GetSession(ctx context.Context, actor auth.Actor) (api.Session
 	if err != nil {
 		return api.Session{}, err
 	}
-	memberships, err := s.db.ListMemberships(ctx, user.ID)
-	return toAPISession(user, memberships, actor.StaffID), err
+	memberships, err := listMemberships(ctx, s.db.Queries, user.ID)
+	if err != nil {
+		return api.Session{}, err
+	}
+	return describeSession(ctx, s.db.Queries, user, memberships, actor.StaffID, s.db.Now())
 }
 
 // SignOut revokes the actor's session and closes its sockets.
@@ -50,7 +54,7 @@ func (s *Service) getUser(ctx context.Context, actor auth.Actor) (store.User, er
 
 // grantSession opens a session in the user's last business, or else in their first.
 func grantSession(ctx context.Context, tx *database.Tx, user store.User) (api.SessionGrant, error) {
-	memberships, err := listMemberships(ctx, tx, user.ID)
+	memberships, err := listMemberships(ctx, tx.Queries, user.ID)
 	if err != nil {
 		return api.SessionGrant{}, err
 	}
@@ -61,13 +65,17 @@ func grantSession(ctx context.Context, tx *database.Tx, user store.User) (api.Se
 		}
 	}
 	token, err := auth.CreateSession(ctx, tx, user.ID, staffID)
-	return api.SessionGrant{Token: token, Session: toAPISession(user, memberships, lo.FromPtr(staffID))}, err
+	if err != nil {
+		return api.SessionGrant{}, err
+	}
+	session, err := describeSession(ctx, tx.Queries, user, memberships, lo.FromPtr(staffID), tx.Now)
+	return api.SessionGrant{Token: token, Session: session}, err
 }
 
 // MoveSession returns apperror.ErrNotFound unless the user is an active member of the business. It
 // closes the session's sockets in the business that it leaves.
 func MoveSession(ctx context.Context, tx *database.Tx, actor auth.Actor, businessID uuid.UUID) error {
-	memberships, err := listMemberships(ctx, tx, actor.UserID)
+	memberships, err := listMemberships(ctx, tx.Queries, actor.UserID)
 	if err != nil {
 		return err
 	}
@@ -96,7 +104,7 @@ func lockSessionUser(ctx context.Context, tx *database.Tx, actor auth.Actor) err
 
 // refreshSockets makes the sockets in each of the user's businesses authenticate again when tx commits.
 func refreshSockets(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
-	memberships, err := listMemberships(ctx, tx, userID)
+	memberships, err := listMemberships(ctx, tx.Queries, userID)
 	if err != nil {
 		return err
 	}
@@ -108,12 +116,22 @@ func refreshSockets(ctx context.Context, tx *database.Tx, userID uuid.UUID) erro
 	return nil
 }
 
-func listMemberships(ctx context.Context, tx *database.Tx, userID uuid.UUID) ([]store.ListMembershipsRow, error) {
-	memberships, err := tx.ListMemberships(ctx, userID)
+func listMemberships(ctx context.Context, queries *store.Queries, userID uuid.UUID) ([]store.ListMembershipsRow, error) {
+	memberships, err := queries.ListMemberships(ctx, userID)
 	if err != nil {
 		return nil, fmt.Errorf("list memberships of user %s: %w", userID, err)
 	}
 	return memberships, nil
+}
+
+// describeSession names an expired invitation, which explains why signing in joined no business. An
+// unverified user may not own their address, so their session names none.
+func describeSession(ctx context.Context, queries *store.Queries, user store.User, memberships []store.ListMembershipsRow, currentStaffID uuid.UUID, now time.Time) (session api.Session, err error) {
+	session = toAPISession(user, memberships, currentStaffID)
+	if user.IsVerified && len(memberships) == 0 {
+		session.ExpiredInvitationBusinessName, err = findExpiredInvitation(ctx, queries, user.Address, now)
+	}
+	return session, err
 }
 
 func toAPISession(user store.User, memberships []store.ListMembershipsRow, currentStaffID uuid.UUID) api.Session {

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -103,6 +104,20 @@ func TestInvitationsAreRateLimitedPerBusiness(t *testing.T) {
 	responses := sendConcurrently(31, func(int) apiResponse { return business.postInvitation(t, member.ID, generateEmail()) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 30, http.StatusTooManyRequests: 1}, countStatuses(responses))
+}
+
+func TestInvitationsAreRateLimitedPerIPAddress(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	// Each business stays below its own limit.
+	businesses := lo.Times(3, func(int) testBusiness { return server.createEmptyBusiness(t) })
+	members := lo.Map(businesses, func(business testBusiness, _ int) api.StaffMember { return business.createStaffMember(t, "Maya") })
+
+	responses := sendConcurrently(61, func(index int) apiResponse {
+		return businesses[index%3].postInvitation(t, members[index%3].ID, generateEmail())
+	})
+
+	assert.Equal(t, map[int]int{http.StatusOK: 60, http.StatusTooManyRequests: 1}, countStatuses(responses))
 }
 
 func TestInvitedAddressIsHiddenWithoutSettingsPermission(t *testing.T) {

@@ -30,7 +30,8 @@ func (s *Service) loadContent(ctx context.Context, queries *store.Queries, messa
 		return newCodeContent(message.Phone, message.Language), nil
 	}
 	if messageType == api.MessageTypeInvitation {
-		return loadInvitationContent(ctx, queries, invitation{BusinessID: *message.BusinessID, StaffID: message.ObjectID, AddressHash: auth.HashToken(message.Phone)})
+		queued := invitation{BusinessID: *message.BusinessID, StaffID: message.ObjectID, AddressHash: auth.HashToken(message.Phone)}
+		return loadInvitationContent(ctx, queries, queued, s.db.Now())
 	}
 	business, err := queries.GetBusiness(ctx, *message.BusinessID)
 	if err != nil {

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -38,7 +39,7 @@ func QueueInvitation(ctx context.Context, tx *database.Tx, business store.Busine
 }
 
 func (s *Service) sendInvitationEmail(ctx context.Context, job *river.Job[invitation]) error {
-	content, err := loadInvitationContent(ctx, s.db.Queries, job.Args)
+	content, err := loadInvitationContent(ctx, s.db.Queries, job.Args, s.db.Now())
 	if errors.Is(err, ErrOutdated) {
 		return nil
 	}
@@ -48,9 +49,9 @@ func (s *Service) sendInvitationEmail(ctx context.Context, job *river.Job[invita
 	return s.sendEmail(ctx, content, "")
 }
 
-// loadInvitationContent returns ErrOutdated once the invitation is accepted, withdrawn or replaced.
-func loadInvitationContent(ctx context.Context, queries *store.Queries, queued invitation) (content, error) {
-	pending, err := queries.GetPendingInvitation(ctx, store.GetPendingInvitationParams{BusinessID: queued.BusinessID, ID: queued.StaffID})
+// loadInvitationContent returns ErrOutdated once the invitation is accepted, withdrawn, replaced or expired.
+func loadInvitationContent(ctx context.Context, queries *store.Queries, queued invitation, now time.Time) (content, error) {
+	pending, err := queries.GetPendingInvitation(ctx, store.GetPendingInvitationParams{BusinessID: queued.BusinessID, ID: queued.StaffID, Now: now})
 	if err != nil && !database.IsNotFound(err) {
 		return content{}, fmt.Errorf("get invitation of staff member %s: %w", queued.StaffID, err)
 	}

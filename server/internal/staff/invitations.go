@@ -16,7 +16,11 @@ import (
 	"kavua/server/internal/messaging"
 )
 
-const addressFieldPath = "invitedAddress"
+const (
+	addressFieldPath = "invitedAddress"
+	// invitationLifetime is also stated in the text "message.template.invitation".
+	invitationLifetime = 14 * 24 * time.Hour
+)
 
 var ErrNotInvitable = apperror.New(apperror.KindConflict, "not_invitable")
 
@@ -26,8 +30,8 @@ var (
 	invitationsPerIPAddress = auth.RateLimit{Name: "invitation_ip", MaxCount: 60, Window: time.Hour}
 )
 
-// InviteStaffMember sends an invitation, which replaces the member's pending one. It returns
-// ErrNotInvitable for a member who is deactivated or has a login.
+// InviteStaffMember sends an invitation, which replaces the member's earlier one, expired or not. It
+// returns ErrNotInvitable for a member who is deactivated or has a login.
 func (s *Service) InviteStaffMember(ctx context.Context, actor auth.Actor, requester auth.Requester, staffID uuid.UUID, input api.InvitationInput) (api.StaffMember, error) {
 	address, err := s.reserveInvitation(ctx, actor, requester, input.InvitedAddress)
 	if err != nil {
@@ -37,15 +41,15 @@ func (s *Service) InviteStaffMember(ctx context.Context, actor auth.Actor, reque
 		if !member.IsActive || member.UserID != nil {
 			return ErrNotInvitable
 		}
-		member.InvitedAddress = &address
+		member.InvitedAddress, member.InvitationExpiresAt = &address, new(tx.Now.Add(invitationLifetime))
 		return queueInvitation(ctx, tx, actor.Business, staffID, address)
 	})
 }
 
-// RevokeAccess removes the member's pending invitation, or their login and its sessions.
+// RevokeAccess removes the member's invitation, or their login and its sessions.
 func (s *Service) RevokeAccess(ctx context.Context, actor auth.Actor, staffID uuid.UUID) (api.StaffMember, error) {
 	return s.editMember(ctx, actor, staffID, func(tx *database.Tx, member *store.StaffMember) error {
-		member.InvitedAddress, member.UserID = nil, nil
+		member.InvitedAddress, member.InvitationExpiresAt, member.UserID = nil, nil, nil
 		return tx.DeleteStaffSessions(ctx, staffID)
 	})
 }

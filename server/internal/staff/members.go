@@ -3,6 +3,7 @@ package staff
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -18,7 +19,8 @@ var ErrLastOwner = apperror.New(apperror.KindConflict, "last_owner")
 
 func (s *Service) ListStaff(ctx context.Context, actor auth.Actor) ([]api.StaffMember, error) {
 	rows, err := s.db.ListStaffMembers(ctx, actor.Business.ID)
-	return database.MapRows(rows, func(row store.StaffMember) api.StaffMember { return toAPIStaffMember(actor, row) }), err
+	now := s.db.Now()
+	return database.MapRows(rows, func(row store.StaffMember) api.StaffMember { return toAPIStaffMember(actor, row, now) }), err
 }
 
 // CreateStaffMember adds a member, and queues an invitation if input has an address.
@@ -34,17 +36,21 @@ func (s *Service) CreateStaffMember(ctx context.Context, actor auth.Actor, reque
 		if _, err := getGrantableRole(ctx, tx, actor, input.RoleID); err != nil {
 			return api.StaffMember{}, err
 		}
-		row, err := tx.CreateStaffMember(ctx, store.CreateStaffMemberParams{
+		params := store.CreateStaffMemberParams{
 			BusinessID: actor.Business.ID, RoleID: input.RoleID, Name: contact.CleanText(input.Name),
-			Color: string(input.Color), IsBookable: input.IsBookable, InvitedAddress: input.InvitedAddress,
-		})
+			Color: string(input.Color), IsBookable: input.IsBookable,
+		}
+		if input.InvitedAddress != nil {
+			params.InvitedAddress, params.InvitationExpiresAt = input.InvitedAddress, new(tx.Now.Add(invitationLifetime))
+		}
+		row, err := tx.CreateStaffMember(ctx, params)
 		if err != nil {
 			return api.StaffMember{}, mapDuplicateInvitationError(fmt.Errorf("create staff member: %w", err))
 		}
 		if row.InvitedAddress != nil {
 			err = queueInvitation(ctx, tx, actor.Business, row.ID, *row.InvitedAddress)
 		}
-		return toAPIStaffMember(actor, row), err
+		return toAPIStaffMember(actor, row, tx.Now), err
 	})
 }
 
@@ -73,7 +79,7 @@ func (s *Service) UpdateStatus(ctx context.Context, actor auth.Actor, staffID uu
 		if isActive {
 			return nil
 		}
-		member.InvitedAddress = nil
+		member.InvitedAddress, member.InvitationExpiresAt = nil, nil
 		return tx.DeleteStaffSessions(ctx, staffID)
 	})
 }
@@ -96,7 +102,7 @@ func (s *Service) editMember(ctx context.Context, actor auth.Actor, staffID uuid
 		if err := edit(tx, &row.StaffMember); err != nil {
 			return api.StaffMember{}, err
 		}
-		return toAPIStaffMember(actor, row.StaffMember), saveMember(ctx, tx, row.StaffMember)
+		return toAPIStaffMember(actor, row.StaffMember, tx.Now), saveMember(ctx, tx, row.StaffMember)
 	})
 }
 
@@ -111,7 +117,8 @@ func getMember(ctx context.Context, queries *store.Queries, actor auth.Actor, st
 func saveMember(ctx context.Context, tx *database.Tx, member store.StaffMember) error {
 	err := tx.UpdateStaffMember(ctx, store.UpdateStaffMemberParams{
 		BusinessID: member.BusinessID, ID: member.ID, UserID: member.UserID, RoleID: member.RoleID, Name: member.Name, Color: member.Color,
-		IsActive: member.IsActive, IsBookable: member.IsBookable, HasOwnHours: member.HasOwnHours, InvitedAddress: member.InvitedAddress,
+		IsActive: member.IsActive, IsBookable: member.IsBookable, HasOwnHours: member.HasOwnHours,
+		InvitedAddress: member.InvitedAddress, InvitationExpiresAt: member.InvitationExpiresAt,
 	})
 	if err != nil {
 		return mapDuplicateInvitationError(fmt.Errorf("update staff member %s: %w", member.ID, err))
@@ -126,13 +133,13 @@ func saveMember(ctx context.Context, tx *database.Tx, member store.StaffMember) 
 	return nil
 }
 
-func toAPIStaffMember(actor auth.Actor, row store.StaffMember) api.StaffMember {
+func toAPIStaffMember(actor auth.Actor, row store.StaffMember, now time.Time) api.StaffMember {
 	member := api.StaffMember{
 		ID: row.ID, Name: row.Name, RoleID: row.RoleID, Color: api.StaffColor(row.Color),
 		IsBookable: row.IsBookable, IsActive: row.IsActive, HasLogin: row.UserID != nil,
 	}
-	if actor.HasPermission(api.PermissionSettings) {
-		member.InvitedAddress = row.InvitedAddress
+	if row.InvitedAddress != nil && actor.HasPermission(api.PermissionSettings) {
+		member.InvitedAddress, member.IsInvitationExpired = row.InvitedAddress, new(!now.Before(*row.InvitationExpiresAt))
 	}
 	return member
 }

@@ -1810,6 +1810,8 @@ export type Session = {
   user: User;
   membership?: Membership;
   businesses: BusinessSummary[];
+  /** For a verified user in no business, the business whose invitation to them has expired. */
+  expiredInvitationBusinessName?: string;
 };
 export type SessionGrant = {
   token: string;
@@ -2500,8 +2502,10 @@ export type StaffMember = {
   isBookable: boolean;
   isActive: boolean;
   hasLogin: boolean;
-  /** A pending invitation. Needs `settings`. */
+  /** An invitation that is not accepted yet. Needs `settings`. */
   invitedAddress?: string;
+  /** Present with `invitedAddress`. An expired invitation must be sent again. */
+  isInvitationExpired?: boolean;
 };
 export type StaffMemberInput = {
   name: Name;

@@ -14,8 +14,8 @@ UPDATE roles SET name = $3, permissions = $4 WHERE business_id = $1 AND id = $2 
 DELETE FROM roles WHERE business_id = $1 AND id = $2;
 
 -- name: CreateStaffMember :one
-INSERT INTO staff_members (business_id, user_id, role_id, name, color, is_bookable, invited_address)
-VALUES ($1, $2, $3, $4, $5, $6, $7)
+INSERT INTO staff_members (business_id, user_id, role_id, name, color, is_bookable, invited_address, invitation_expires_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
 RETURNING *;
 
 -- name: ListStaffMembers :many
@@ -29,7 +29,7 @@ WHERE staff_members.business_id = $1 AND staff_members.id = $2;
 -- name: UpdateStaffMember :exec
 UPDATE staff_members SET
     user_id = $3, role_id = $4, name = $5, color = $6, is_active = $7, is_bookable = $8, has_own_hours = $9,
-    invited_address = $10
+    invited_address = $10, invitation_expires_at = $11
 WHERE business_id = $1 AND id = $2;
 
 -- name: HasOwnerWithLogin :one
@@ -85,7 +85,7 @@ WHERE service_staff.business_id = @business_id AND service_staff.staff_id = @sta
 -- name: GetPendingInvitation :one
 SELECT staff_members.invited_address::text AS address, businesses.name AS business_name, businesses.language
 FROM staff_members JOIN businesses ON businesses.id = staff_members.business_id
-WHERE staff_members.business_id = $1 AND staff_members.id = $2 AND invited_address IS NOT NULL;
+WHERE staff_members.business_id = $1 AND staff_members.id = $2 AND invitation_expires_at > @now::timestamptz;
 
 -- name: LockStaffMember :exec
 SELECT FROM staff_members WHERE business_id = $1 AND id = $2 FOR NO KEY UPDATE;

@@ -25,11 +25,18 @@ WHERE staff_members.user_id = @user_id::uuid AND staff_members.is_active
 ORDER BY staff_members.sort_index;
 
 -- name: AcceptInvitations :many
-UPDATE staff_members SET user_id = @user_id::uuid, invited_address = NULL
-WHERE staff_members.invited_address = @address::text AND staff_members.is_active AND NOT EXISTS (
-    SELECT FROM staff_members AS existing
-    WHERE existing.user_id = @user_id::uuid AND existing.business_id = staff_members.business_id)
+UPDATE staff_members SET user_id = @user_id::uuid, invited_address = NULL, invitation_expires_at = NULL
+WHERE staff_members.invited_address = @address::text AND staff_members.invitation_expires_at > @now::timestamptz
+    AND staff_members.is_active AND NOT EXISTS (
+        SELECT FROM staff_members AS existing
+        WHERE existing.user_id = @user_id::uuid AND existing.business_id = staff_members.business_id)
 RETURNING business_id;
+
+-- name: GetExpiredInvitationBusinessName :one
+SELECT businesses.name FROM staff_members JOIN businesses ON businesses.id = staff_members.business_id
+WHERE staff_members.invited_address = @address::text AND staff_members.invitation_expires_at <= @now::timestamptz
+ORDER BY staff_members.invitation_expires_at DESC
+LIMIT 1;
 
 -- name: MarkUserVerified :exec
 UPDATE users SET is_verified = true WHERE id = $1 AND address = $2;
@@ -67,7 +74,7 @@ ORDER BY staff_members.sort_index;
 -- name: CloseBusiness :exec
 -- Deleting the clients ends their links and messages. Payments and receipts are not changed.
 WITH deactivated_staff AS (
-    UPDATE staff_members SET is_active = false, user_id = NULL, invited_address = NULL
+    UPDATE staff_members SET is_active = false, user_id = NULL, invited_address = NULL, invitation_expires_at = NULL
     WHERE staff_members.business_id = @business_id
     RETURNING staff_members.id
 ), deleted_sessions AS (
