@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme, type ToneName } from '@/theme';
 
 import { Icon, type IconName } from './icon';
+import { Spinner } from './state/spinner';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -13,7 +14,7 @@ interface BannerProps {
   /** A bold lead-in on the same line as `message`. */
   title?: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; isLoading?: boolean; onPress: () => void };
 }
 
 export function Banner({
@@ -46,7 +47,8 @@ export function Banner({
           {title && message ? ' ' : null}
           {message}
         </Text>
-        {action && (
+        {action?.isLoading && <Spinner />}
+        {action && !action.isLoading && (
           <Touchable hitSlop={spacing.gap} onPress={action.onPress}>
             <Text preset="label" tone={tone} style={styles.action}>
               {action.label}

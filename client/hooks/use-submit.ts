@@ -3,7 +3,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ConfirmOptions } from '@/components/overlay/overlay-context';
-import { isApiError, type ApiError } from '@/services/api/api-error';
+import { isApiError, isClientError, type ApiError } from '@/services/api/api-error';
 
 import { useConfirm, useToast } from './use-overlays';
 
@@ -40,9 +40,8 @@ function applyFieldErrors<Values extends FieldValues>(
 ): boolean {
   if (!form) return false;
   const values = form.getValues();
-  const isClientError = error.status >= 400 && error.status < 500;
   const fields =
-    error.fields ?? (errorField && isClientError ? { [errorField]: error.message } : {});
+    error.fields ?? (errorField && isClientError(error) ? { [errorField]: error.message } : {});
   const fieldErrors = Object.entries(fields)
     .map(([path, message]) => ({ path: path.replace(fieldPrefix, '') as Path<Values>, message }))
     .filter(({ path }) => path.split('.')[0] in values);

@@ -19,9 +19,9 @@ export function LaunchScreen({ query }: { query: QueryState<unknown> }): ReactNo
 
   return (
     <Screen header="none" hasOfflineBanner={false}>
-      {query.error && !query.isFetching ? (
+      {query.error ? (
         <>
-          <ErrorState error={query.error} onRetry={query.refetch} />
+          <ErrorState error={query.error} onRetry={query.refetch} isRetrying={query.isFetching} />
           <Button variant="link" label={t('common.signOut')} onPress={signOut} />
         </>
       ) : (

@@ -4,8 +4,11 @@ import axios, { AxiosError } from 'axios';
 import {
   createFakeDevice,
   createTestBusiness,
+  failRequests,
+  hangRequests,
   pressButton,
   renderApp,
+  restoreRequests,
   setUpTestServer,
   testPassword,
   typeText,
@@ -13,20 +16,10 @@ import {
 
 const server = setUpTestServer();
 
-afterEach(() => axios.interceptors.request.clear());
-
-/** Makes requests whose path starts with `pathPrefix` fail without a response. */
-function failRequests(pathPrefix: string, errorCode: string) {
-  axios.interceptors.request.use((config) => {
-    if (config.url?.startsWith(pathPrefix)) throw new AxiosError('request failed', errorCode);
-    return config;
-  });
-}
-
 async function signInWithUnreachableServer() {
   failRequests('/', AxiosError.ERR_NETWORK);
   await renderApp({ server });
-  await typeText('Email', 'dana@example.test');
+  await typeText('Phone or email', 'dana@example.test');
   await typeText('Password', testPassword);
   await pressButton('Sign in');
   return screen.findByRole('alert');
@@ -42,7 +35,7 @@ test('an unreachable server counts as offline', async () => {
 test('goes online by itself when the server is reachable again', async () => {
   await signInWithUnreachableServer();
 
-  axios.interceptors.request.clear();
+  restoreRequests();
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled());
 });
@@ -54,10 +47,24 @@ test('offers Retry after a timeout', async () => {
   await screen.findByText('This is taking too long. Try again.');
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
-  axios.interceptors.request.clear();
+  restoreRequests();
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('No services yet, add one.')).toBeOnTheScreen();
+});
+
+test('keeps an error on screen, with a busy Retry, during the retry', async () => {
+  const owner = await createTestBusiness(server);
+  failRequests('/products', AxiosError.ETIMEDOUT);
+  await renderApp({ server, user: owner, route: { name: 'Products' } });
+  const retryButton = await screen.findByRole('button', { name: 'Retry', disabled: false });
+
+  restoreRequests();
+  hangRequests('/products');
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: 'Retry', busy: true })).toBeOnTheScreen();
+  expect(screen.getByText('This is taking too long. Try again.')).toBeOnTheScreen();
 });
 
 test('reports a network error after 15 seconds as a timeout', async () => {

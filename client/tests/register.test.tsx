@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Appointment, Payment, PaymentPage } from '@/services/api/generated/api';
 import {
+  hangRequests,
   pressButton,
   selectTab,
   setUpTestServer,
@@ -101,6 +102,22 @@ describe('a sale', () => {
 
     expect(await screen.findByText('A discount can be at most 100%.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Record payment' })).toBeDisabled();
+  });
+
+  test("keeps a field's error while another device's sale refetches the totals", async () => {
+    const { sellService, openRoute } = await createRegisterFixture(server);
+    await openRoute('Charge');
+    await pressButton(/Haircut/);
+    await pressButton('Other');
+    await selectTab('Percent');
+    await typeText('Discount percent', '101');
+    await screen.findByText('A discount can be at most 100%.');
+
+    const refetchStart = hangRequests('/sale-preview');
+    await sellService();
+    await act(() => refetchStart);
+
+    expect(screen.getByText('A discount can be at most 100%.')).toBeOnTheScreen();
   });
 
   test('cannot be recorded offline', async () => {

@@ -36,11 +36,12 @@ export function CalendarScreen(props: TabScreenProps<'Calendar'>): ReactNode {
 
   function renderContent(): ReactNode {
     const failedQueries = [weekQuery, staffQuery].filter(
-      (query) => query.error && !query.currentData && !query.isFetching,
+      (query) => query.error && !query.currentData,
     );
     if (failedQueries.length > 0) {
       const refetchQueries = (): void => failedQueries.forEach((query) => query.refetch());
-      return <ErrorState error={failedQueries[0].error} onRetry={refetchQueries} />;
+      const [{ error, isFetching }] = failedQueries;
+      return <ErrorState error={error} onRetry={refetchQueries} isRetrying={isFetching} />;
     }
     if (!staffQuery.currentData) {
       return (

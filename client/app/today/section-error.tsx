@@ -13,15 +13,16 @@ interface SectionErrorProps {
 export function SectionError({ message, queries }: SectionErrorProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const failedQueries = queries.filter((query) => query.error && !query.isFetching);
+  const failedQueries = queries.filter((query) => query.error);
   if (isOffline || failedQueries.length === 0) return null;
 
   const refetchQueries = (): void => failedQueries.forEach((query) => query.refetch());
+  const isLoading = failedQueries.some((query) => query.isFetching);
   return (
     <Banner
       tone="danger"
       message={message}
-      action={{ label: t('common.retry'), onPress: refetchQueries }}
+      action={{ label: t('common.retry'), isLoading, onPress: refetchQueries }}
     />
   );
 }

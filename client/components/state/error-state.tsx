@@ -8,12 +8,14 @@ import { EmptyState } from './empty-state';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
+  isRetrying?: boolean;
   isCompact?: boolean;
 }
 
-export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactNode {
+export function ErrorState({ error, onRetry, isRetrying, isCompact }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
-  const sharedProps = { isCompact, action: { label: t('common.retry'), onPress: onRetry } };
+  const action = { label: t('common.retry'), isLoading: isRetrying, onPress: onRetry };
+  const sharedProps = { isCompact, action };
 
   if (isApiError(error, 'offline')) {
     return (

@@ -18,7 +18,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's skeleton, error or data. Cached data stays during and after a failed refetch. */
+/** Renders a query's skeleton, error or data. Data or an error stays until a refetch succeeds. */
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
@@ -26,6 +26,13 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (query.currentData !== undefined) return children(query.currentData);
-  if (!query.error || query.isFetching) return skeleton;
-  return <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;
+  if (!query.error) return skeleton;
+  return (
+    <ErrorState
+      error={query.error}
+      onRetry={query.refetch}
+      isRetrying={query.isFetching}
+      isCompact={isCompact}
+    />
+  );
 }

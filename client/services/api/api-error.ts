@@ -14,3 +14,8 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   if (typeof error !== 'object' || error === null) return false;
   return 'status' in error && 'code' in error && (code === undefined || error.code === code);
 }
+
+/** Reports whether the status is 4xx, so that repeating the request would not help. */
+export function isClientError(error: ApiError): boolean {
+  return error.status >= 400 && error.status < 500;
+}

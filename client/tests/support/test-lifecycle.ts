@@ -2,6 +2,8 @@ import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { format } from 'node:util';
 
+import { restoreRequests } from './requests';
+
 configure({ asyncUtilTimeout: 20_000 });
 Object.assign(axios.defaults, { adapter: 'http', proxy: false });
 
@@ -34,5 +36,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  restoreRequests();
   expect(consoleMessages).toEqual([]);
 });

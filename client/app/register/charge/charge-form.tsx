@@ -44,9 +44,13 @@ export function ChargeForm({
   const { showError } = useToast();
   const { staffId } = useMembership();
   const { idempotencyKey } = useIdempotencyKey();
-  const [createSale] = useCreateSaleMutation();
+  const [createSale, { isLoading, isSuccess }] = useCreateSaleMutation();
   const [isValidated, setIsValidated] = useState(false);
-  const sale = useSale(appointment, fixedBuyer);
+  const sale = useSale({
+    appointment,
+    initialBuyer: fixedBuyer,
+    isSubmitted: isLoading || isSuccess,
+  });
   const { draft, preview, parts, changeValues } = sale;
   const hasLines = sale.lines.length > 0;
   const sendReceipt = sale.sendReceipt && Boolean(sale.buyer?.phone);
@@ -87,7 +91,7 @@ export function ChargeForm({
           <Button
             label={getButtonLabel()}
             requiresConnection
-            isDisabled={!sale.isPreviewCurrent}
+            isDisabled={!sale.isPreviewCurrent && !isSubmitting}
             isLoading={isSubmitting}
             onPress={recordSale}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '@kavua/common/format-contact';
 import { Banner, ListCard, SwitchRow } from '@/components';
+import { isClientError } from '@/services/api/api-error';
 
 import { DiscountFields } from './discount-fields';
 import { SaleLines } from './sale-lines';
@@ -15,7 +16,11 @@ export function SaleFields({ sale, isValidated }: { sale: Sale; isValidated: boo
   const { t } = useTranslation();
   const { buyer, preview, previewError, changeValues } = sale;
   const discountError = previewError?.fields?.['discount.value'];
-  const isRejected = previewError && previewError.status >= 400 && previewError.status < 500;
+  const retryAction = {
+    label: t('common.retry'),
+    isLoading: sale.isPreviewFetching,
+    onPress: sale.retryPreview,
+  };
   const showsDiscount = preview?.subtotalAgorot !== 0 || sale.discount.value > 0;
 
   return (
@@ -36,7 +41,7 @@ export function SaleFields({ sale, isValidated }: { sale: Sale; isValidated: boo
         <Banner
           tone="danger"
           message={previewError.message}
-          action={isRejected ? undefined : { label: t('common.retry'), onPress: sale.retryPreview }}
+          action={isClientError(previewError) ? undefined : retryAction}
         />
       )}
       {!previewError && <SaleTotals preview={preview} discount={sale.discount} />}

@@ -33,12 +33,20 @@ export interface Sale extends SaleValues {
   preview?: SalePreview;
   /** Whether `preview` prices the current `draft`. */
   isPreviewCurrent: boolean;
+  isPreviewFetching: boolean;
   previewError?: ApiError;
   retryPreview: () => void;
 }
 
+interface SaleOptions {
+  appointment?: Appointment;
+  initialBuyer?: Buyer;
+  /** Stops the pricing, which the server refuses for an appointment that it has just charged. */
+  isSubmitted: boolean;
+}
+
 /** Holds a sale being edited, and has the server price it. */
-export function useSale(appointment?: Appointment, initialBuyer?: Buyer): Sale {
+export function useSale({ appointment, initialBuyer, isSubmitted }: SaleOptions): Sale {
   const [initialLines] = useState(() => (appointment ? listAppointmentLines(appointment) : []));
   const [values, setValues] = useState<SaleValues>({
     buyer: initialBuyer,
@@ -54,7 +62,8 @@ export function useSale(appointment?: Appointment, initialBuyer?: Buyer): Sale {
     lines: lines.map(toLineInput),
     discount,
   };
-  const query = usePreviewSaleQuery(lines.length > 0 ? { saleDraft: draft } : skipToken, {
+  const needsPreview = lines.length > 0 && !isSubmitted;
+  const query = usePreviewSaleQuery(needsPreview ? { saleDraft: draft } : skipToken, {
     refetchOnMountOrArgChange: true,
   });
 
@@ -67,8 +76,9 @@ export function useSale(appointment?: Appointment, initialBuyer?: Buyer): Sale {
       parts.some((part) => part.reference || part.amountAgorot),
     draft,
     preview: lines.length > 0 ? query.data : undefined,
-    isPreviewCurrent: query.currentData !== undefined && !query.isError,
-    previewError: query.isError && isApiError(query.error) ? query.error : undefined,
+    isPreviewCurrent: query.currentData !== undefined && !query.error,
+    isPreviewFetching: query.isFetching,
+    previewError: isApiError(query.error) ? query.error : undefined,
     retryPreview: query.refetch,
   };
 }
