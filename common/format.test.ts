@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { formatPhone, getInitials } from './format-contact';
-import { formatDate, formatDuration, formatTime } from './format-date';
+import { formatDate } from './format-date';
+import { formatDuration, formatTime } from './format-time';
 import { formatMoney } from './format-money';
 
 test.each([

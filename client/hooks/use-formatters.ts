@@ -2,13 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '@kavua/common/format-contact';
-import {
-  formatDate,
-  formatDuration,
-  formatTime,
-  formatTimeRange,
-  type DateStyle,
-} from '@kavua/common/format-date';
+import { formatDate, type DateStyle } from '@kavua/common/format-date';
+import { formatDuration, formatTime, formatTimeRange } from '@kavua/common/format-time';
 import { formatMoney } from '@kavua/common/format-money';
 import {
   countDaysBetween,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import { shiftDate, type LocalDate } from '@kavua/common/local-date';
 import { WeekStrip } from '@/app/calendar/week-strip';
 import { Banner, FieldError, QueryView, SectionHeader, SegmentedControl } from '@/components';

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, formatTimeRange } from '@kavua/common/format-date';
+import { formatDate } from '@kavua/common/format-date';
+import { formatTimeRange } from '@kavua/common/format-time';
 import { listWeekDates } from '@kavua/common/local-date';
 import { Column, Icon, ListCard, Row, SwitchRow, Text } from '@/components';
 import { useLanguage } from '@/hooks';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import type { LocalDate } from '@kavua/common/local-date';
 import { useToday } from '@/hooks/use-clock';
 import { useDevice } from '@/hooks/use-device';

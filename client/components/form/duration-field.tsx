@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '@kavua/common/format-date';
+import { formatDuration } from '@kavua/common/format-time';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useLanguage } from '@/hooks/use-language';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import { Button, Sheet } from '@/components';
 import type {
   DatePickerProps,

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { formatTimeRange } from '@kavua/common/format-date';
+import { formatTimeRange } from '@kavua/common/format-time';
 import type { AppointmentItem } from '@/services/api/generated/api';
 import { createStyles, radii } from '@/theme';
 

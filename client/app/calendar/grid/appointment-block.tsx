@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { formatTimeRange } from '@kavua/common/format-date';
+import { formatTimeRange } from '@kavua/common/format-time';
 import { Icon, Touchable } from '@/components';
 import { useAppNavigation } from '@/hooks';
 import type { AppointmentStatus } from '@/services/api/generated/api';

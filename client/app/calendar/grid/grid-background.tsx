@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import { createStyles } from '@/theme';
 
 import type { GridLayout } from '../layout/grid-layout';

@@ -2,7 +2,8 @@ import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 
-import { formatDate, formatTime, formatTimeRange } from '@kavua/common/format-date';
+import { formatDate } from '@kavua/common/format-date';
+import { formatTime, formatTimeRange } from '@kavua/common/format-time';
 import { useAppNavigation, useLanguage } from '@/hooks';
 import type { BlockedRange, MinuteRange } from '@/services/api/generated/api';
 import { createStyles } from '@/theme';

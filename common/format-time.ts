@@ -1,0 +1,32 @@
+import { isolateLeftToRight, type Language } from './language';
+
+/** Formats minutes since midnight as 24-hour time: 570 is `09:30`. */
+export function formatTime(minuteOfDay: number): string {
+  const hours = String(Math.floor(minuteOfDay / 60) % 24).padStart(2, '0');
+  return `${hours}:${String(minuteOfDay % 60).padStart(2, '0')}`;
+}
+
+export function formatTimeRange(startMinute: number, endMinute: number): string {
+  return isolateLeftToRight(`${formatTime(startMinute)}–${formatTime(endMinute)}`);
+}
+
+function formatEnglishDuration(hours: number, minutes: number): string {
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+const hebrewHourNames: Partial<Record<number, string>> = { 1: 'שעה', 2: 'שעתיים' };
+const hebrewMinuteSuffixes: Partial<Record<number, string>> = { 0: '', 15: ' ורבע', 30: ' וחצי' };
+
+function formatHebrewDuration(hours: number, minutes: number): string {
+  if (hours === 0) return `${minutes} דק׳`;
+  const suffix = hebrewMinuteSuffixes[minutes];
+  if (suffix === undefined) return `${hours}:${String(minutes).padStart(2, '0')} שעות`;
+  return (hebrewHourNames[hours] ?? `${hours} שעות`) + suffix;
+}
+
+/** Formats 75 as `1 h 15 min`, or in Hebrew as the spoken "an hour and a quarter". */
+export function formatDuration(totalMinutes: number, language: Language): string {
+  const formatParts = language === 'he' ? formatHebrewDuration : formatEnglishDuration;
+  return formatParts(Math.floor(totalMinutes / 60), totalMinutes % 60);
+}
