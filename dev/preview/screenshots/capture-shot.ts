@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { join } from 'node:path';
 
+import type { ColorScheme } from '@kavua/common/design-tokens';
 import { createI18n } from '@/i18n/create-i18n';
 
 import type { DevServer } from '../../test-server';
@@ -34,15 +35,25 @@ async function resetPage(page: Page, previewUrl: string): Promise<void> {
   await page.mouse.up();
 }
 
-/** Writes the shot's PNG, also if a step fails. Returns the errors of the steps and the page. */
+async function writeScreenshot(page: Page, colorScheme: ColorScheme, path: string): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // The media query fires in the next frame, and React renders the theme before the one after it.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+  await page.screenshot({ path });
+}
+
+/** Writes the shot's PNGs, also if a step fails. Returns the errors of the steps and the page. */
 export async function captureShot(
   page: Page,
   { server, previewUrl, outputDirectory, now }: CaptureSession,
-  { name, scene, device, language, colorScheme }: Shot,
+  { name, scene, device, language, colorSchemes }: Shot,
 ): Promise<string[]> {
   const { viewport, insets } = devices[device];
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
+  await page.emulateMedia({ colorScheme: colorSchemes[0] });
   page.setDefaultTimeout(actionTimeoutMs);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -88,9 +99,10 @@ export async function captureShot(
     errors.push(String(error));
   }
 
-  await page
-    .screenshot({ path: join(outputDirectory, `${name}.png`) })
-    .catch((error) => errors.push(String(error)));
+  for (const colorScheme of colorSchemes) {
+    const path = join(outputDirectory, `${name}.${colorScheme}.png`);
+    await writeScreenshot(page, colorScheme, path).catch((error) => errors.push(String(error)));
+  }
   await resetPage(page, previewUrl);
   await devTools.detach();
   return errors;

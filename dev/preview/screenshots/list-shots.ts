@@ -7,13 +7,14 @@ import { scenesByFlow } from '../scenes';
 import { defaultDevices, devices, type DeviceName } from './devices';
 import type { Scene } from './scene';
 
+/** One run of a scene. It yields a file per color scheme, because the theme changes without a restart. */
 export interface Shot {
-  /** The file's path under the output directory, without its extension. */
+  /** The files' path under the output directory, without the color scheme and the extension. */
   name: string;
   scene: Scene;
   device: DeviceName;
   language: Language;
-  colorScheme: ColorScheme;
+  colorSchemes: ColorScheme[];
 }
 
 function parseList<Value extends string>(option: string, allValues: readonly Value[]): Value[] {
@@ -26,8 +27,8 @@ function parseList<Value extends string>(option: string, allValues: readonly Val
 }
 
 /**
- * Lists the screenshots that the command line selects, as one batch per device, language and color
- * scheme. A filter is a prefix of a shot's name.
+ * Lists the shots that the command line selects, as one batch per device and language. A filter is
+ * a prefix of a shot's name.
  */
 export function listShotBatches(): Shot[][] {
   const { values, positionals: filters } = parseArgs({
@@ -45,9 +46,7 @@ export function listShotBatches(): Shot[][] {
   );
   const colorSchemes = parseList(values.scheme ?? (hasFilter ? 'light' : 'all'), ['light', 'dark']);
   const variants = deviceNames.flatMap((device) =>
-    parseList(values.language ?? 'all', languages).flatMap((language) =>
-      colorSchemes.map((colorScheme) => ({ device, language, colorScheme })),
-    ),
+    parseList(values.language ?? 'all', languages).map((language) => ({ device, language })),
   );
 
   const namedScenes = Object.entries(scenesByFlow).flatMap(([flow, scenes]) =>
@@ -61,6 +60,7 @@ export function listShotBatches(): Shot[][] {
         .map(({ path, scene }) => ({
           ...variant,
           scene,
+          colorSchemes,
           name: [path, ...Object.values(variant)].join('.'),
         }))
         .filter(({ name }) => !hasFilter || filters.some((filter) => name.startsWith(filter))),

@@ -21,7 +21,7 @@ async function drainQueue(browser: Browser, session: CaptureSession, queue: Shot
   });
   for (let shot = queue.shift(); shot; shot = queue.shift()) {
     const errors = await captureShot(page, session, shot);
-    console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} screenshots/${shot.name}.png`);
+    console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} screenshots/${shot.name}`);
     for (const error of new Set(errors)) console.error(`     ${error.slice(0, 600)}`);
     if (errors.length > 0) process.exitCode = 1;
   }
