@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { use, useState, type ReactNode, type RefCallback } from 'react';
+import { View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -32,6 +32,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'kind'> {
   hasOfflineBanner?: boolean;
   /** Pass false for a non-scrollable screen that has no input and is costly to resize. */
   avoidsKeyboard?: boolean;
+  scrollViewRef?: RefCallback<ScrollView>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -45,6 +46,7 @@ export function Screen({
   isCard = header === 'close' && isScrollable && !isFullWidth,
   hasOfflineBanner = true,
   avoidsKeyboard = true,
+  scrollViewRef,
   style,
   children,
   ...headerProps
@@ -79,9 +81,12 @@ export function Screen({
     }
     const content = <View style={[styles.content, contentStyle]}>{children}</View>;
     return isInCardFrame ? (
-      <InputScrollView contentContainerStyle={styles.scrollContent}>{content}</InputScrollView>
+      <InputScrollView ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
+        {content}
+      </InputScrollView>
     ) : (
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + fieldClearance}
         extraKeyboardSpace={-keyboardOffset}
         keyboardShouldPersistTaps="handled"

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useIsTablet } from '@/theme';
 
 interface SplitViewProps {
   list: ReactNode;
-  /** Rendered only on a tablet. On a phone, navigate to the detail screen instead. */
+  /** Shown only on a tablet. On a phone, navigate to the detail screen instead. */
   detail: ReactNode;
 }
 
@@ -13,11 +13,16 @@ interface SplitViewProps {
 export function SplitView({ list, detail }: SplitViewProps): ReactNode {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  // A window that narrows hides the pane without unmounting it, which would drop unsaved input.
+  const [isDetailMounted, setIsDetailMounted] = useState(isTablet);
+  if (isTablet && !isDetailMounted) setIsDetailMounted(true);
 
   return (
     <View style={styles.panes}>
       <View style={isTablet ? styles.listPane : styles.flexiblePane}>{list}</View>
-      {isTablet && <View style={styles.flexiblePane}>{detail}</View>}
+      {isDetailMounted && (
+        <View style={isTablet ? styles.flexiblePane : styles.hiddenPane}>{detail}</View>
+      )}
     </View>
   );
 }
@@ -26,4 +31,5 @@ const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   listPane: { width: '44%', maxWidth: 400, borderEndWidth: 1, borderColor: colors.border },
   flexiblePane: { flex: 1 },
+  hiddenPane: { display: 'none' },
 }));
