@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Appointment, Calendar } from '@/services/api/generated/api';
 import {
   confirmDialog,
+  createTestClient,
   createTestService,
   createTestStaff,
   pickTime,
@@ -54,6 +55,19 @@ describe('tap counts', () => {
     await typeText(clientSearchLabel, 'Noa');
     await pressButton(/Noa Cohen/);
     await screen.findByText('Haircut with Dana');
+    await pressButton('Book');
+
+    expect(await findBlock('Noa Cohen', '14:00–15:00')).toBeOnTheScreen();
+  });
+
+  test('books a first-time client in five taps from an empty slot', async () => {
+    const { owner, staffId } = await createCalendarFixture(server);
+    await renderApp({ server, user: owner });
+
+    await pressSlot({ staffId, time: '14:00' });
+    await pressButton('Choose a client');
+    await pressButton(/Noa Cohen/);
+    await pressButton('Haircut');
     await pressButton('Book');
 
     expect(await findBlock('Noa Cohen', '14:00–15:00')).toBeOnTheScreen();
@@ -117,6 +131,7 @@ describe('time', () => {
 
   test('previews the date that a series will skip', async () => {
     const { bookAppointment } = await renderFilledForm();
+    await bookAppointment('12:00', { date: '2027-01-19' });
     await bookAppointment('12:00', { date: '2027-01-26' });
 
     await pressButton('Repeat');
@@ -142,11 +157,46 @@ describe('client and services', () => {
     await pressButton('New client');
     await pressButton('Add client');
     await screen.findByText('No phone, so no reminders');
-    await pressButton('Choose a service');
     await pressButton('Haircut');
     await submitBooking();
 
     expect(await listAppointments(owner)).toMatchObject([{ clientName: 'Yael Bar' }]);
+  });
+
+  test("offers a first-time client the services of the slot's staff member", async () => {
+    const { owner, staffId, client } = await createCalendarFixture(server);
+    const yossi = await createTestStaff(owner);
+    await createTestService(owner, { name: 'Color', isForAllStaff: false, staff: [{ staffId }] });
+    const params = { clientId: client.id, staffId: yossi.id };
+
+    await renderApp({ server, user: owner, route: { name: 'NewAppointment', params } });
+
+    await screen.findByRole('button', { name: 'Haircut' });
+    expect(screen.queryByRole('button', { name: 'Color' })).not.toBeOnTheScreen();
+  });
+
+  test("replaces the previous client's usual service with a choice for a first-time client", async () => {
+    const { owner } = await renderFilledForm();
+    await createTestClient(owner, { name: 'Yael Bar' });
+
+    await pressButton(/Noa Cohen/);
+    await pressButton(/Yael Bar/);
+    await pressButton('Haircut');
+
+    expect(await screen.findByText('Haircut with Dana')).toBeOnTheScreen();
+    expect(screen.queryByText('Color with Dana')).not.toBeOnTheScreen();
+  });
+
+  test('assigns a service from the picker to a member who performs it', async () => {
+    const { owner } = await createCalendarFixture(server);
+    const staff = [{ staffId: (await createTestStaff(owner)).id }];
+    await createTestService(owner, { name: 'Skin fade', isForAllStaff: false, staff });
+    await renderApp({ server, user: owner, route: { name: 'NewAppointment' } });
+
+    await pressButton('Choose a service');
+    await pressButton('Skin fade');
+
+    expect(await screen.findByText('Skin fade with Yossi')).toBeOnTheScreen();
   });
 
   test('books a second service with its own staff member and duration', async () => {
@@ -181,7 +231,9 @@ describe('client and services', () => {
 
     expect(await screen.findByText('Blow-dry with Dana')).toBeOnTheScreen();
   });
+});
 
+describe('validation and closing', () => {
   test('names every missing value', async () => {
     const { owner } = await createCalendarFixture(server);
     await renderApp({ server, user: owner, route: { name: 'NewAppointment' } });

@@ -20,6 +20,7 @@ interface AppointmentFormProps {
   appointment?: Appointment;
   preferredStaffId?: string;
   rebookBaseDate?: LocalDate;
+  showsServiceChips?: boolean;
   /** Pinned under the title. */
   banner?: ReactNode;
 }
@@ -29,6 +30,7 @@ export function AppointmentForm({
   appointment,
   preferredStaffId,
   rebookBaseDate,
+  showsServiceChips,
   banner,
 }: AppointmentFormProps): ReactNode {
   const { t } = useTranslation();
@@ -62,6 +64,7 @@ export function AppointmentForm({
       <ClientItemsCard
         {...sectionProps}
         preferredStaffId={preferredStaffId}
+        showsServiceChips={showsServiceChips}
         clientError={errors.client?.message}
         itemsError={errors.items?.message}
       />

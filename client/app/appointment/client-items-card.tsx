@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ClientPickerSheet } from '@/app/clients/client-picker-sheet';
 import { AddRow, Avatar, ListCard, ListRow } from '@/components';
@@ -9,11 +10,14 @@ import type { FormSectionProps, ItemDraft } from './form-values';
 import { ItemPickerSheet } from './item-picker-sheet';
 import { ItemRow } from './item-row';
 import { ItemSheet } from './item-sheet';
+import { ServiceChips } from './service-chips';
 
 const maxItemCount = 5;
 
 interface ClientItemsCardProps extends FormSectionProps {
   preferredStaffId?: string;
+  /** Lists the services inline until one is chosen. */
+  showsServiceChips?: boolean;
   clientError?: string;
   itemsError?: string;
 }
@@ -23,6 +27,7 @@ export function ClientItemsCard({
   onChange,
   appointment,
   preferredStaffId,
+  showsServiceChips,
   clientError,
   itemsError,
 }: ClientItemsCardProps): ReactNode {
@@ -31,6 +36,10 @@ export function ClientItemsCard({
   const clientPicker = useDisclosure();
   const itemPicker = useDisclosure();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  function addItem(item: ItemDraft): void {
+    onChange({ items: [...items, item] });
+  }
 
   function replaceEditedItem(newItem: ItemDraft): void {
     const chosenItem = { ...newItem, isUsual: false };
@@ -75,14 +84,19 @@ export function ClientItemsCard({
           />
         ))}
         {items.length === 0 && (
-          <ListRow
-            icon="scissors"
-            tone="success"
-            title={t('appointment.form.chooseService')}
-            subtitle={itemsError}
-            isDestructive={Boolean(itemsError)}
-            onPress={itemPicker.open}
-          />
+          <View>
+            <ListRow
+              icon="scissors"
+              tone="success"
+              title={t('appointment.form.chooseService')}
+              subtitle={itemsError}
+              isDestructive={Boolean(itemsError)}
+              onPress={itemPicker.open}
+            />
+            {showsServiceChips && (
+              <ServiceChips preferredStaffId={preferredStaffId} onSelect={addItem} />
+            )}
+          </View>
         )}
         {items.length > 0 && items.length < maxItemCount && (
           <AddRow label={t('appointment.form.addService')} onPress={itemPicker.open} />
@@ -97,7 +111,7 @@ export function ClientItemsCard({
       <ItemPickerSheet
         isOpen={itemPicker.isOpen}
         preferredStaffId={items.at(-1)?.staffId ?? preferredStaffId}
-        onSelect={(item) => onChange({ items: [...items, item] })}
+        onSelect={addItem}
         onClose={itemPicker.close}
       />
       {editedIndex !== null && editedIndex < items.length && (

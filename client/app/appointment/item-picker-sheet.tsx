@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServicePickerSheet } from '@/app/services/service-picker-sheet';
-import { useHasPermission, useMembership, useToast } from '@/hooks';
+import { useHasPermission, useMembership, useStaff, useToast } from '@/hooks';
 import type { Service } from '@/services/api/generated/api';
 
 import type { ItemDraft } from './form-values';
@@ -18,14 +18,16 @@ interface ItemPickerSheetProps {
 
 /** Picks a service and assigns it a staff member. */
 export function ItemPickerSheet({
+  isOpen,
   preferredStaffId,
   onSelect,
-  ...sheetProps
+  onClose,
 }: ItemPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showError } = useToast();
   const { createItem } = useItemDrafts();
   const { staffId } = useMembership();
+  const isStaffLoading = useStaff().isLoading;
   const canBookAllStaff = useHasPermission('calendar.all');
 
   function selectService(service: Service): void {
@@ -36,9 +38,11 @@ export function ItemPickerSheet({
 
   return (
     <ServicePickerSheet
-      {...sheetProps}
+      // A selection before the staff has loaded would find nobody to assign.
+      isOpen={isOpen && !isStaffLoading}
       staffId={canBookAllStaff ? undefined : staffId}
       onSelect={selectService}
+      onClose={onClose}
     />
   );
 }

@@ -43,7 +43,7 @@ function NewForm({ initialValues, ...formProps }: NewFormProps): ReactNode {
     onSaved: finishBooking,
   });
   const hasInitialItems = initialValues.items.length > 0;
-  useUsualItems(
+  const { hasNoUsualItems } = useUsualItems(
     form,
     hasInitialItems ? undefined : form.values.client?.id,
     formProps.preferredStaffId,
@@ -57,7 +57,7 @@ function NewForm({ initialValues, ...formProps }: NewFormProps): ReactNode {
 
   return (
     <>
-      <AppointmentForm {...formProps} form={form} />
+      <AppointmentForm {...formProps} form={form} showsServiceChips={hasNoUsualItems} />
       {booked && (
         <DepositSheet {...booked} appointmentId={booked.id} onClose={() => navigation.goBack()} />
       )}

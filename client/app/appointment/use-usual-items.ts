@@ -6,22 +6,27 @@ import { useListUsualItemsQuery } from '@/services/api/generated/api';
 import type { FormSectionProps } from './form-values';
 import { useItemDrafts } from './use-item-drafts';
 
-/** Preselects the usual services of `clientId`, once, unless the user has chosen services already. */
+/**
+ * Preselects the usual services of `clientId`, once, unless the user has chosen services already.
+ * `hasNoUsualItems` is false until they have loaded.
+ */
 export function useUsualItems(
   { values, onChange }: FormSectionProps,
   clientId: string | undefined,
   preferredStaffId: string | undefined,
-): void {
+): { hasNoUsualItems: boolean } {
   const { repeatItems, isLoading } = useItemDrafts();
   const usualItems = useListUsualItemsQuery(clientId ? { id: clientId } : skipToken).currentData;
-  const isLoaded = usualItems !== undefined && !isLoading;
+  const items = usualItems && !isLoading ? repeatItems(usualItems, preferredStaffId) : undefined;
+  const isLoaded = items !== undefined;
 
   const applyUsualItems = useEffectEvent(() => {
-    if (!usualItems || values.items.some((item) => !item.isUsual)) return;
-    onChange({ items: repeatItems(usualItems, preferredStaffId) });
+    if (values.items.every((item) => item.isUsual)) onChange({ items });
   });
 
   useEffect(() => {
     if (isLoaded) applyUsualItems();
   }, [clientId, isLoaded]);
+
+  return { hasNoUsualItems: items?.length === 0 };
 }

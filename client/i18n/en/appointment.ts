@@ -9,7 +9,7 @@ export const appointment = {
     no_show: 'No-show',
   },
   scope: {
-    title: 'Change a repeating appointment',
+    title: 'Change a recurring appointment',
     single: 'Only this one',
     singleHint: 'The other dates stay as they are',
     following: 'This and following',
@@ -17,7 +17,7 @@ export const appointment = {
   },
   outsideHours: {
     title: 'Outside working hours',
-    message: '{{time}} runs into closed hours, a break or time off.',
+    message: 'The appointment ({{time}}) runs into closed hours, a break or time off.',
     confirm: 'Book anyway',
     decline: 'Go back',
   },

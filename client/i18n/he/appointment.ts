@@ -102,7 +102,7 @@ export const appointment: Translation<typeof en> = {
     countLabel: 'מספר פעמים',
     untilLabel: 'תאריך אחרון',
     none: {
-      hint: 'תור חד־פעמי',
+      hint: 'אפשר לקבוע סדרת תורים',
       action: 'חד־פעמי',
     },
     unchanged: {

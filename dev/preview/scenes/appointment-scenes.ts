@@ -3,6 +3,7 @@ import type { Appointment, Calendar, Session } from '@/services/api/generated/ap
 import type { StartRoute } from '../../app-launch';
 import { createTestAppointment, createTestClient, createTestService } from '../../test-api';
 import type { Scene, SceneContext } from '../screenshots/scene';
+import { fillCalendar } from './calendar-scene-data';
 
 type Predicate = (appointment: Appointment) => boolean;
 type RouteFactory = (context: SceneContext) => Promise<StartRoute>;
@@ -82,6 +83,39 @@ const formScenes: Scene[] = [
   { name: 'new-invalid', route: { name: 'NewAppointment' }, steps: submitForm },
   { name: 'new-filled', route: routeToFilledForm },
   {
+    name: 'new-first-visit',
+    login: 'emptyBusiness',
+    prepare: (context) => fillCalendar(context, 1, []),
+    route: { name: 'NewAppointment', params: { startMinute: 720 } },
+    steps: async ({ tap, t, language }) => {
+      await tap(t('appointment.form.chooseClient'));
+      await tap(language === 'he' ? 'אבי פרץ' : 'Avi Peretz');
+    },
+  },
+  {
+    name: 'new-loading',
+    route: routeToFilledForm,
+    prepare: ({ hangRequests }) => hangRequests(/^\/clients\/./),
+  },
+  {
+    name: 'new-error-times',
+    route: routeToFilledForm,
+    prepare: ({ failRequests }) => failRequests('/slots'),
+  },
+  {
+    name: 'new-no-times',
+    route: routeToFilledForm,
+    steps: ({ tap }) => tap(/, .*\b23\b/),
+  },
+  {
+    name: 'new-discard',
+    route: routeToFilledForm,
+    steps: async ({ tap, t }) => {
+      await tap(anyTime);
+      await tap(t('common.close'));
+    },
+  },
+  {
     name: 'new-loading-times',
     route: routeToFilledForm,
     prepare: ({ hangRequests }) => hangRequests('/slots'),
@@ -150,6 +184,16 @@ const sheetRoute = routeToAppointment('AppointmentSheet', hasHealthAlert);
 
 const sheetScenes: Scene[] = [
   { name: 'sheet', route: sheetRoute },
+  {
+    name: 'sheet-loading',
+    route: sheetRoute,
+    prepare: ({ hangRequests }) => hangRequests(/^\/(appointments\/|calendar$)/),
+  },
+  {
+    name: 'sheet-error',
+    route: sheetRoute,
+    prepare: ({ failRequests }) => failRequests(/^\/appointments\//),
+  },
   { name: 'sheet-offline', route: sheetRoute, steps: ({ goOffline }) => goOffline() },
   {
     name: 'sheet-several-services',
