@@ -65,6 +65,16 @@ test('rejects an end before the start', async () => {
   expect(await screen.findByText('The end must be after the start')).toBeOnTheScreen();
 });
 
+test('makes a receptionist without a calendar choose whose time off it is', async () => {
+  const { owner } = await createCalendarFixture(server);
+  const user = await createTestMember(server, owner, 'receptionist', { isBookable: false });
+  await renderApp({ server, user, route: { name: 'NewTimeOff' } });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose who is away')).toBeOnTheScreen();
+});
+
 test('lists an overlapped appointment until it is cancelled', async () => {
   const { owner, bookAppointment } = await createCalendarFixture(server);
   const { id } = await bookAppointment('12:00');
@@ -106,12 +116,19 @@ test('sets hours for a date that end at midnight', async () => {
   ]);
 });
 
-test('lets a member without permissions add only their own time off', async () => {
+test('hides setting hours from a member without permissions', async () => {
+  const { owner } = await createCalendarFixture(server);
+
+  await renderApp({ server, user: await createTestMember(server, owner, 'staff'), route });
+
+  await screen.findByText('Every date has the usual hours');
+  expect(screen.queryByText('Set hours for a date')).not.toBeOnTheScreen();
+});
+
+test('adds their own time off for a member without permissions', async () => {
   const { owner } = await createCalendarFixture(server);
   const member = await createTestMember(server, owner, 'staff');
   await renderApp({ server, user: member, route });
-  await screen.findByText('Every date has the usual hours');
-  expect(screen.queryByText('Set hours for a date')).not.toBeOnTheScreen();
 
   await pressButton('Add time off');
   await pressButton('Save');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen } from '@/components';
+import { Button, ListSkeleton, Screen } from '@/components';
 import {
   useBusiness,
   useHasPermission,
@@ -29,10 +29,22 @@ function useDefaultStaffId(): string | undefined {
 
 export function NewTimeOffScreen({ route }: ScreenProps<'NewTimeOff'>): ReactNode {
   const { t } = useTranslation();
+  // The form reads its default staff member once, on mount.
+  if (!useStaff().isLoading) return <TimeOffForm {...route.params} />;
+
+  return (
+    <Screen header="close" title={t('timeOff.add')}>
+      <ListSkeleton />
+    </Screen>
+  );
+}
+
+function TimeOffForm(initialValues: { date?: string; staffId?: string }): ReactNode {
+  const { t } = useTranslation();
   const { timeZone } = useBusiness().profile;
   const today = useToday();
   const defaultStaffId = useDefaultStaffId();
-  const { date = today, staffId = defaultStaffId } = route.params ?? {};
+  const { date = today, staffId = defaultStaffId } = initialValues;
   const startDate = date < today ? today : date;
   const form = useZodForm(createTimeOffSchema(t), {
     staffId,

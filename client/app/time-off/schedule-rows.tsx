@@ -1,11 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@kavua/common/join-details';
 import { shiftDate } from '@kavua/common/local-date';
 import { IconButton, ListRow } from '@/components';
 import {
-  useConfirm,
   useFormatters,
   useHasPermission,
   useMembership,
@@ -34,21 +33,18 @@ interface ScheduleRowProps {
 function ScheduleRow(props: ScheduleRowProps): ReactNode {
   const { kind, staffId, period, reason, canDelete, onDelete } = props;
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const member = useStaff().staffById.get(staffId ?? '');
-  const { submit, isSubmitting } = useSubmit(onDelete, { successMessage: t('timeOff.removed') });
   const name = staffId ? member?.name : t('timeOff.wholeBusiness');
   const title = joinDetails(name, reason);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  const { submit, isSubmitting } = useSubmit(onDelete, {
+    confirmation: {
       title: t(`timeOff.removal.${kind}.title`),
       message: `${title}\n${period}\n\n${t(`timeOff.removal.${kind}.message`)}`,
       confirmLabel: t('common.remove'),
       isDestructive: true,
-    });
-    if (isConfirmed) await submit();
-  }
+    },
+    successMessage: t('timeOff.removed'),
+  });
 
   return (
     <ListRow
@@ -62,7 +58,7 @@ function ScheduleRow(props: ScheduleRowProps): ReactNode {
             icon="trash-2"
             label={`${t('common.remove')}: ${title}, ${period}`}
             isDisabled={isSubmitting}
-            onPress={confirmDeletion}
+            onPress={submit}
           />
         )
       }
@@ -91,16 +87,12 @@ export function TimeOffRow({ timeOff }: { timeOff: TimeOff }): ReactNode {
   const isOwn = useMembership().staffId === timeOff.staffId;
   const canManageAll = useHasPermission('calendar.all');
   const [deleteTimeOff] = useDeleteTimeOffMutation();
-  const period = useMemo(
-    () => formatPeriod(timeOff, formatters, t('timeOff.allDay')),
-    [formatters, t, timeOff],
-  );
 
   return (
     <ScheduleRow
       kind="timeOff"
       staffId={timeOff.staffId}
-      period={period}
+      period={formatPeriod(timeOff, formatters, t('timeOff.allDay'))}
       reason={timeOff.reason}
       canDelete={isOwn || canManageAll}
       onDelete={() => deleteTimeOff({ id: timeOff.id }).unwrap()}

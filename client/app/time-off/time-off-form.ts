@@ -42,6 +42,7 @@ function resolveStaffId(staffId: string): string | undefined {
 export function createTimeOffSchema(t: TFunction): typeof timeOffFields {
   const error = t('timeOff.endBeforeStart');
   return timeOffFields
+    .extend({ staffId: z.string(t('timeOff.staffRequired')) })
     .refine(({ startDate, endDate }) => endDate >= startDate, { error, path: ['endDate'] })
     .refine(
       ({ isAllDay, startDate, endDate, startMinute, endMinute }) =>

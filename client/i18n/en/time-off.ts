@@ -6,6 +6,7 @@ export const timeOff = {
   emptyHint: "Block a vacation or an errand, and clients won't be able to book it.",
   wholeBusiness: 'Whole business',
   staff: 'Who',
+  staffRequired: 'Choose who is away',
   allDay: 'All day',
   startDate: 'First day',
   endDate: 'Last day',

@@ -9,6 +9,7 @@ export const timeOff: Translation<typeof en> = {
   emptyHint: 'חסמו זמן לחופשה או לסידורים, ולקוחות לא יוכלו לקבוע בו תור.',
   wholeBusiness: 'כל העסק',
   staff: 'למי',
+  staffRequired: 'צריך לבחור למי החופשה',
   allDay: 'כל היום',
   startDate: 'מתאריך',
   endDate: 'עד תאריך',

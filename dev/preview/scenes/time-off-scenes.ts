@@ -7,8 +7,15 @@ export const timeOffScenes: Scene[] = [
   { name: 'list', route },
   { name: 'empty', route, login: 'emptyBusiness' },
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests(/time-off|date-hours/) },
+  { name: 'error', route, prepare: ({ failRequests }) => failRequests(/time-off|date-hours/) },
   { name: 'remove', route, steps: ({ tap, t }) => tap(t('common.remove')) },
   { name: 'new', route: { name: 'NewTimeOff' }, steps: ({ tap, t }) => tap(t('timeOff.allDay')) },
+  {
+    name: 'new-invalid',
+    login: 'reception',
+    route: { name: 'NewTimeOff' },
+    steps: ({ tap, t }) => tap(t('common.save')),
+  },
   {
     name: 'overlap',
     login: 'emptyBusiness',
