@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '@kavua/common/format-money';
 import { ActionButton, Banner, Button, ListRow } from '@/components';
-import { useDisclosure, useFormatters, useHasPermission } from '@/hooks';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
+import { useAppNavigation, useDisclosure, useFormatters, useHasPermission } from '@/hooks';
 import {
   useGetAppointmentBillingQuery,
   type Appointment,

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Button, EmptyState, QueryView, type SheetAction } from '@/components';
-import { useDisclosure, useFormatters, useHasPermission } from '@/hooks';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
+import { useAppNavigation, useDisclosure, useFormatters, useHasPermission } from '@/hooks';
 import { useListPunchCardsQuery, type PunchCard } from '@/services/api/generated/api';
 
 import { PunchCardView } from './punch-card-view';

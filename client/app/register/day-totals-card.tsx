@@ -11,6 +11,7 @@ import {
   MonthPicker,
   Row,
   Sheet,
+  Skeleton,
   Text,
 } from '@/components';
 import { useDisclosure, useFormatters, useToday } from '@/hooks';
@@ -23,11 +24,17 @@ interface DayTotalsCardProps {
   date: LocalDate;
   /** Undefined until the day has loaded. */
   page?: PaymentPage;
+  hasError: boolean;
   onChangeDate: (date: LocalDate) => void;
 }
 
 /** A day's money by method, with the controls that choose the day. */
-export function DayTotalsCard({ date, page, onChangeDate }: DayTotalsCardProps): ReactNode {
+export function DayTotalsCard({
+  date,
+  page,
+  hasError,
+  onChangeDate,
+}: DayTotalsCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatRelativeDate } = useFormatters();
   const today = useToday();
@@ -54,9 +61,13 @@ export function DayTotalsCard({ date, page, onChangeDate }: DayTotalsCardProps):
             label={formatRelativeDate(date)}
             onPress={picker.open}
           />
-          <Text preset="display" numberOfLines={1} adjustsFontSizeToFit>
-            {page ? formatMoney(page.receivedAgorot) : '–'}
-          </Text>
+          {page || hasError ? (
+            <Text preset="display" numberOfLines={1} adjustsFontSizeToFit>
+              {page ? formatMoney(page.receivedAgorot) : '–'}
+            </Text>
+          ) : (
+            <Skeleton width={112} height={40} />
+          )}
         </Column>
         <IconButton
           icon="chevron-right"

@@ -80,6 +80,7 @@ export function PaymentHistory({
         <DayTotalsCard
           date={date}
           page={query.currentData?.pages[0]}
+          hasError={query.error !== undefined}
           onChangeDate={(newDate) => setPastDate(newDate === today ? undefined : newDate)}
         />
       )}

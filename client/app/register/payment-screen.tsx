@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@kavua/common/join-details';
 import { Avatar, Badge, Column, ListCard, ListRow, QueryView, Screen, Text } from '@/components';
-import { useFormatters, useStaff } from '@/hooks';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
+import { useAppNavigation, useFormatters, useStaff } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useGetPaymentQuery, type Payment } from '@/services/api/generated/api';
 import { spacing } from '@/theme';

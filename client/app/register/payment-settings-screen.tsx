@@ -93,7 +93,7 @@ function PaymentSettingsForm({ settings }: { settings: PaymentSettings }): React
         onChange={setDealerType}
       />
       <Text preset="caption">{t(`register.settings.dealerHints.${dealerType}`)}</Text>
-      <Row>
+      <Row align="flex-start">
         <FormTextField
           control={control}
           name="taxId"

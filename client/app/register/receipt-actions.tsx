@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components';
-import { useSubmit } from '@/hooks';
+import { useAppNavigation, useSubmit } from '@/hooks';
 import { useShareRemoteFile } from '@/hooks/use-share-remote-file';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
 import {
   useIssueReceiptFileMutation,
   useSendReceiptMutation,

@@ -2,31 +2,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components';
-import { useConfirm, useIdempotencyKey, useSubmit } from '@/hooks';
+import { useIdempotencyKey, useSubmit } from '@/hooks';
 import { useVoidPaymentMutation, type Payment } from '@/services/api/generated/api';
 
 import { describeVoid } from './payment-text';
 
 export function VoidButton({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { idempotencyKey } = useIdempotencyKey();
   const [voidPayment] = useVoidPaymentMutation();
   const { submit, isSubmitting } = useSubmit(
     () => voidPayment({ id: payment.id, 'Idempotency-Key': idempotencyKey }).unwrap(),
-    { successMessage: t('register.payment.voidDone') },
+    {
+      confirmation: {
+        title: t('register.payment.voidTitle'),
+        message: describeVoid(t, payment),
+        confirmLabel: t('register.payment.void'),
+        cancelLabel: t('register.payment.keep'),
+        isDestructive: true,
+      },
+      successMessage: t('register.payment.voidDone'),
+    },
   );
-
-  async function confirmVoid(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('register.payment.voidTitle'),
-      message: describeVoid(t, payment),
-      confirmLabel: t('register.payment.void'),
-      cancelLabel: t('register.payment.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await submit();
-  }
 
   return (
     <Button
@@ -35,7 +32,7 @@ export function VoidButton({ payment }: { payment: Payment }): ReactNode {
       label={t('register.payment.void')}
       requiresConnection
       isLoading={isSubmitting}
-      onPress={confirmVoid}
+      onPress={submit}
     />
   );
 }

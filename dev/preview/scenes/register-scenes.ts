@@ -1,4 +1,5 @@
-import type { Payment, PaymentPage } from '../../../client/services/api/generated/api';
+import type { Client, Payment, PaymentPage } from '@/services/api/generated/api';
+
 import type { StartRoute } from '../../app-launch';
 import { createTestClient, createTestService } from '../../test-api';
 import type { Scene, SceneContext } from '../screenshots/scene';
@@ -10,7 +11,9 @@ async function findRecentPayment(
   isMatch: (payment: Payment) => boolean,
 ): Promise<Payment> {
   const { payments } = await api.get<PaymentPage>('/payments?from=2027-01-11&to=2027-01-12');
-  return payments.filter(isMatch)[0];
+  const payment = payments.find(isMatch);
+  if (!payment) throw new Error(`no recent payment matches ${String(isMatch)}`);
+  return payment;
 }
 
 /** Returns the deposit of Noa Cohen's visit today. */
@@ -23,6 +26,10 @@ async function getChargeRoute(context: SceneContext): Promise<StartRoute> {
   return { name: 'Charge', params: { appointmentId } };
 }
 
+function createClient({ api, language }: SceneContext): Promise<Client> {
+  return createTestClient(api, { name: language === 'he' ? 'נועה כהן' : 'Noa Cohen' });
+}
+
 function createPaymentScene(name: string, isMatch: (payment: Payment) => boolean): Scene {
   return {
     name,
@@ -30,6 +37,18 @@ function createPaymentScene(name: string, isMatch: (payment: Payment) => boolean
       name: 'Payment',
       params: { paymentId: (await findRecentPayment(context, isMatch)).id },
     }),
+  };
+}
+
+function createSearchScene(name: string, searchText: string): Scene {
+  return {
+    name,
+    route,
+    steps: ({ page, fill, t }) =>
+      Promise.all([
+        page.waitForResponse(/search=/),
+        fill(t('register.history.search'), searchText),
+      ]),
   };
 }
 
@@ -48,6 +67,9 @@ export const registerScenes: Scene[] = [
   { name: 'empty', login: 'emptyBusiness', route },
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/payments') },
   { name: 'error', route, prepare: ({ failRequests }) => failRequests('/payments') },
+  { name: 'offline', route, steps: ({ goOffline }) => goOffline() },
+  createSearchScene('search', '48213'),
+  createSearchScene('no-results', '000000'),
   { name: 'deposit-claim', route, steps: ({ tap, t }) => tap(t('register.deposit.taskReview')) },
   { name: 'deposit-refund', route, steps: ({ tap, t }) => tap(t('register.deposit.taskRefund')) },
   { name: 'new-sale', route: { name: 'Charge' } },
@@ -65,6 +87,11 @@ export const registerScenes: Scene[] = [
     name: 'charge-add-item',
     route: getChargeRoute,
     steps: ({ tap, t }) => tap(t('register.charge.addItem')),
+  },
+  {
+    name: 'charge-error',
+    route: getChargeRoute,
+    prepare: ({ failRequests }) => failRequests('/sale-preview'),
   },
   { name: 'charge-line', route: getChargeRoute, steps: ({ tap }) => tap('₪280') },
   {
@@ -89,13 +116,12 @@ export const registerScenes: Scene[] = [
   {
     name: 'charge-success',
     login: 'emptyBusiness',
-    route: async ({ api, language }) => {
-      await createTestService(api, { name: language === 'he' ? 'תספורת' : 'Haircut' });
-      const client = await createTestClient(api, {
-        name: language === 'he' ? 'נועה כהן' : 'Noa Cohen',
-      });
-      return { name: 'Charge', params: { clientId: client.id } };
-    },
+    prepare: ({ api, language }) =>
+      createTestService(api, { name: language === 'he' ? 'תספורת' : 'Haircut' }),
+    route: async (context) => ({
+      name: 'Charge',
+      params: { clientId: (await createClient(context)).id },
+    }),
     steps: async ({ tap, t }) => {
       await tap('₪200');
       await tap('10%');
@@ -112,6 +138,7 @@ export const registerScenes: Scene[] = [
     steps: ({ tap, language }) => tap(language === 'he' ? /^פן/ : 'Blow-dry'),
   },
   saleScene,
+  { ...saleScene, name: 'receipt', steps: ({ tap, t }) => tap(t('register.receipt.view')) },
   { ...saleScene, name: 'void', steps: ({ tap, t }) => tap(t('register.payment.void')) },
   createPaymentScene('payment-voided', ({ isVoided }) => isVoided),
   createPaymentScene('payment-refund', ({ kind }) => kind === 'refund'),
@@ -120,6 +147,14 @@ export const registerScenes: Scene[] = [
     route: async (context) => ({
       name: 'ClientFile',
       params: { clientId: (await findPaidDeposit(context)).clientId, tab: 'punchCards' },
+    }),
+  },
+  {
+    name: 'punch-cards-empty',
+    login: 'emptyBusiness',
+    route: async (context) => ({
+      name: 'ClientFile',
+      params: { clientId: (await createClient(context)).id, tab: 'punchCards' },
     }),
   },
   { name: 'settings', route: { name: 'PaymentSettings' } },

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, type QueryState } from '@/components';
 import type { ScreenProps } from '@/navigation/param-lists';
@@ -10,6 +11,7 @@ import { ChargeSuccess, type ChargeResult } from './charge-success';
 
 /** Charges an appointment, a client or a walk-in, then shows the result. */
 export function ChargeScreen({ route }: ScreenProps<'Charge'>): ReactNode {
+  const { t } = useTranslation();
   const { appointmentId, clientId, sellPunchCard } = route.params ?? {};
   const [result, setResult] = useState<ChargeResult>();
   const appointmentQuery = useGetAppointmentQuery(
@@ -27,7 +29,7 @@ export function ChargeScreen({ route }: ScreenProps<'Charge'>): ReactNode {
   if (!buyer && (appointmentId || clientId)) {
     const query: QueryState<unknown> = appointmentId ? appointmentQuery : clientQuery;
     return (
-      <Screen header="close">
+      <Screen header="close" title={t('register.charge.button')}>
         <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );

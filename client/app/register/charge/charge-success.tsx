@@ -3,8 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, IconCircle, Screen, Text } from '@/components';
-import { useFormatters } from '@/hooks';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
+import { useAppNavigation, useFormatters } from '@/hooks';
 import type { Payment } from '@/services/api/generated/api';
 import { spacing } from '@/theme';
 

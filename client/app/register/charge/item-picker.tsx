@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@kavua/common/format-money';
 import {
   EmptyState,
+  ListCard,
   ListRow,
   QueryView,
-  ListCard,
+  RowList,
   SearchField,
   SegmentedControl,
 } from '@/components';
@@ -22,10 +23,17 @@ interface ItemPickerProps {
   initialKind: SaleLineKind;
   /** Who is credited with the new line. */
   staffId: string;
+  /** Omits the card around the rows. */
+  isInSheet?: boolean;
   onSelect: (line: DraftLine) => void;
 }
 
-export function ItemPicker({ initialKind, staffId, onSelect }: ItemPickerProps): ReactNode {
+export function ItemPicker({
+  initialKind,
+  staffId,
+  isInSheet,
+  onSelect,
+}: ItemPickerProps): ReactNode {
   const { t } = useTranslation();
   const [kind, setKind] = useState(initialKind);
   const [searchText, setSearchText] = useState('');
@@ -60,19 +68,21 @@ export function ItemPicker({ initialKind, staffId, onSelect }: ItemPickerProps):
         <EmptyState isCompact icon="search" tone="neutral" title={t('register.picker.noResults')} />
       );
 
+    const List = isInSheet ? RowList : ListCard;
     return (
-      <ListCard>
+      <List>
         {matches.map((item) => (
           <ListRow
             key={item.id}
-            {...lineIcons[kind]}
+            icon={lineIcons[kind].icon}
+            tone={item.tone ?? lineIcons[kind].tone}
             title={item.name}
             subtitle={item.description}
             value={formatMoney(item.priceAgorot)}
             onPress={() => selectItem(item)}
           />
         ))}
-      </ListCard>
+      </List>
     );
   }
 

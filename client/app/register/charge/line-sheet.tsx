@@ -50,13 +50,7 @@ export function LineSheet({
       onClose={onClose}
       footer={
         <Row>
-          <Button
-            isFlexible
-            variant="secondary"
-            icon="trash-2"
-            label={t('common.remove')}
-            onPress={onRemove}
-          />
+          <Button isFlexible variant="secondary" label={t('common.remove')} onPress={onRemove} />
           <Button isFlexible label={t('common.done')} onPress={onClose} />
         </Row>
       }

@@ -44,6 +44,7 @@ export function SaleLines({ lines, pricedLines, onChange }: SaleLinesProps): Rea
         onClose={picker.close}
       >
         <ItemPicker
+          isInSheet
           initialKind="product"
           staffId={lines[0].staffId}
           onSelect={(line) => {

@@ -9,6 +9,7 @@ import {
   type SaleLineKind,
   type Service,
 } from '@/services/api/generated/api';
+import type { ToneName } from '@/theme';
 
 export interface CatalogItem {
   id: string;
@@ -17,6 +18,8 @@ export interface CatalogItem {
   priceAgorot: number;
   /** Who performs a service. */
   staffId?: string;
+  /** That member's color. */
+  tone?: ToneName;
 }
 
 type SaleCatalog = Record<SaleLineKind, { query: QueryState<unknown>; items: CatalogItem[] }>;
@@ -39,6 +42,7 @@ export function useSaleCatalog(preferredStaffId: string): SaleCatalog {
       name: service.name,
       description: performer?.name,
       staffId: performer?.id,
+      tone: performer?.color,
       priceAgorot,
     };
   }
