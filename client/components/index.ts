@@ -34,6 +34,7 @@ export { Column, Row } from './layout';
 export { ListRow } from './list-row';
 export { MonthPicker } from './month-picker';
 export { ProgressBar } from './progress-bar';
+export { EditorPane, type EditorPaneProps } from './screen/editor-pane';
 export { Screen } from './screen/screen';
 export { ScreenIntro } from './screen/screen-intro';
 export { SplitView } from './screen/split-view';

@@ -6,6 +6,7 @@ export { useNow, useToday } from './use-clock';
 export { useDebouncedValue } from './use-debounced-value';
 export { useDevice } from './use-device';
 export { useDisclosure } from './use-disclosure';
+export { useEditorSelection, type Editor } from './use-editor-selection';
 export { useFormatters, type Formatters } from './use-formatters';
 export { useGuardedClose } from './use-guarded-close';
 export { useIdempotencyKey } from './use-idempotency-key';

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  confirmDialog,
   createTestBusiness,
   pickTime,
   pressButton,
   renderApp,
+  selectTab,
   setUpTestServer,
   toggleSwitch,
   typeText,
@@ -12,10 +14,11 @@ import {
 
 const server = setUpTestServer();
 
-async function openReminderTemplate(): Promise<void> {
+async function openReminderTemplate({ isTablet = false } = {}): Promise<void> {
   await renderApp({
     server,
     user: await createTestBusiness(server),
+    isTablet,
     route: { name: 'MessageTemplates' },
   });
   await pressButton('Reminder');
@@ -85,4 +88,24 @@ test('resets a template to its default', async () => {
   await pressButton('Reset to default');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(/^Hi \{name\}, a reminder from/);
+});
+
+test('keeps a saved template open beside the list on a tablet', async () => {
+  await openReminderTemplate({ isTablet: true });
+
+  await typeText('Message', 'See you soon: {link}');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Edited')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you soon: {link}');
+});
+
+test('asks before a change of language discards a template on a tablet', async () => {
+  await openReminderTemplate({ isTablet: true });
+  await typeText('Message', 'See you soon: {link}');
+
+  await selectTab('עברית');
+  await confirmDialog('Discard');
+
+  expect(await screen.findByText('Templates open here')).toBeOnTheScreen();
 });

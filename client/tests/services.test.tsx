@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Service } from '@/services/api/generated/api';
-
+import type { Service, StaffMember } from '@/services/api/generated/api';
 import {
   confirmDialog,
   createTestAppointment,
@@ -15,11 +14,15 @@ import {
   toggleSwitch,
   typeText,
   type TestOwner,
-} from './support';
+} from '@/tests/support';
 
 const server = setUpTestServer();
 
-async function renderHaircutEditor() {
+async function renderHaircutEditor(): Promise<{
+  owner: TestOwner;
+  service: Service;
+  colleague: StaffMember;
+}> {
   const owner = await createTestBusiness(server);
   const service = await createTestService(owner);
   const colleague = await createTestStaff(owner);
@@ -28,14 +31,14 @@ async function renderHaircutEditor() {
   return { owner, service, colleague };
 }
 
-async function saveService(owner: TestOwner) {
+async function saveService(owner: TestOwner): Promise<Service> {
   await pressButton('Save');
   await screen.findByText('Service saved');
   const [service] = await owner.get<Service[]>('/services');
   return service;
 }
 
-async function removeService() {
+async function removeService(): Promise<void> {
   await pressButton('Remove service');
   await confirmDialog('Remove');
 }
@@ -94,6 +97,15 @@ test('rejects processing time that outlasts the service', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     'Processing must end before the service does',
   );
+});
+
+test('requires a staff member for a service that not everyone performs', async () => {
+  await renderHaircutEditor();
+  await toggleSwitch('Everyone');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose at least one staff member')).toBeOnTheScreen();
 });
 
 test('limits a service to the chosen staff', async () => {

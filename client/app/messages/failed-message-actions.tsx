@@ -34,7 +34,10 @@ export function FailedMessageActions({
     successMessage: t('messages.retrying'),
     onSuccess: onResolved,
   });
-  const dismissal = useSubmit(() => dismissMessage({ id }).unwrap(), { onSuccess: onResolved });
+  const dismissal = useSubmit(() => dismissMessage({ id }).unwrap(), {
+    successMessage: t('messages.dismissed'),
+    onSuccess: onResolved,
+  });
 
   return (
     <>

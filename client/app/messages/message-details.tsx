@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Banner, IconButton, ListRow, Row, Text } from '@/components';
-import { useFormatters, usePhoneLinks } from '@/hooks';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
+import { useAppNavigation, useFormatters, usePhoneLinks } from '@/hooks';
 import type { Message } from '@/services/api/generated/api';
 
 import { FailedMessageActions } from './failed-message-actions';

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsFormScreen } from '@/app/business/settings-form-screen';
 import { QueryScreen } from '@/app/staff/query-screen';
 import { Card, FormSelectField, FormSwitchRow, ListCard, ListRow } from '@/components';
-import { useBusiness } from '@/hooks';
-import { useAppNavigation } from '@/navigation/navigation-hooks';
+import { useAppNavigation, useBusiness } from '@/hooks';
 import {
   useGetMessageSettingsQuery,
   useUpdateMessageSettingsMutation,

@@ -10,7 +10,7 @@ export type MessagesParamList = {
   Messages: { status?: 'failed' } | undefined;
   MessageSettings: undefined;
   MessageTemplates: undefined;
-  EditMessageTemplate: Pick<MessageTemplate, 'type' | 'language'>;
+  EditMessageTemplate: { template: MessageTemplate };
 };
 
 export const messagesRoutes: FlowRoutes = {

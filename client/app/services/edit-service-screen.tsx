@@ -2,61 +2,23 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSwitchRow, ListCard, QueryView, Screen } from '@/components';
-import { useServices, useSubmit, useUnsavedChangesGuard } from '@/hooks';
+import { Button, Screen } from '@/components';
+import { useSubmit, useUnsavedChangesGuard } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
-import {
-  useCreateServiceMutation,
-  useDeleteServiceMutation,
-  useListServicesQuery,
-  useUpdateServiceMutation,
-  type Service,
-  type ServiceInput,
-} from '@/services/api/generated/api';
 
-import { ProcessingTimeFields } from './processing-time-fields';
-import { ServiceBasicFields } from './service-basic-fields';
-import { listCategories } from './service-catalog';
+import { RemoveServiceButton } from './remove-service-button';
+import { ServiceFields } from './service-fields';
 import { useServiceForm } from './service-form';
-import { ServiceStaffFields } from './service-staff-fields';
+import { useSaveService } from './use-save-service';
 
 export function EditServiceScreen({ route }: ScreenProps<'EditService'>): ReactNode {
-  const query = useListServicesQuery();
-  if (query.data)
-    return <ServiceEditor service={query.data.find(({ id }) => id === route.params?.serviceId)} />;
-
-  return (
-    <Screen header="close">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
-}
-
-function ServiceEditor({ service }: { service?: Service }): ReactNode {
   const { t } = useTranslation();
-  const { activeServices } = useServices();
+  const service = route.params?.service;
   const form = useServiceForm(service);
   const { exitScreen } = useUnsavedChangesGuard(form.formState.isDirty);
-  const [createService] = useCreateServiceMutation();
-  const [updateService] = useUpdateServiceMutation();
-  const [deleteService] = useDeleteServiceMutation();
-
-  const saving = useSubmit(
-    (serviceInput: ServiceInput) =>
-      (service
-        ? updateService({ id: service.id, serviceInput })
-        : createService({ serviceInput })
-      ).unwrap(),
-    { form, successMessage: t('services.saved'), onSuccess: exitScreen },
-  );
-  const removal = useSubmit((id: string) => deleteService({ id }).unwrap(), {
-    confirmation: service && {
-      title: t('services.removeTitle', { name: service.name }),
-      message: t('services.removeMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    },
-    successMessage: t('services.removed'),
+  const { submit, isSubmitting } = useSubmit(useSaveService(service?.id), {
+    form,
+    successMessage: t('services.saved'),
     onSuccess: exitScreen,
   });
 
@@ -68,36 +30,15 @@ function ServiceEditor({ service }: { service?: Service }): ReactNode {
         <Button
           label={t('common.save')}
           requiresConnection
-          isLoading={saving.isSubmitting}
-          onPress={form.handleSubmit(saving.submit)}
+          isLoading={isSubmitting}
+          onPress={form.handleSubmit(submit)}
         />
       }
     >
       <FormProvider {...form}>
-        <ServiceBasicFields categories={listCategories(activeServices)} />
-        <ListCard>
-          <FormSwitchRow
-            control={form.control}
-            name="requiresHealthForm"
-            icon="clipboard"
-            tone="blue"
-            title={t('services.form.healthForm')}
-            subtitle={t('services.form.healthFormHint')}
-          />
-          <ProcessingTimeFields />
-        </ListCard>
-        <ServiceStaffFields />
+        <ServiceFields />
       </FormProvider>
-      {service && (
-        <Button
-          variant="dangerLink"
-          icon="trash-2"
-          label={t('services.remove')}
-          requiresConnection
-          isLoading={removal.isSubmitting}
-          onPress={() => removal.submit(service.id)}
-        />
-      )}
+      {service && <RemoveServiceButton service={service} onRemoved={exitScreen} />}
     </Screen>
   );
 }

@@ -32,7 +32,10 @@ export function ServicePickerSheet({
   const offeredServices = activeServices.filter(
     (service) => !staffId || isPerformedBy(service, staffId),
   );
-  const groups = groupByCategory(searchServices(offeredServices, searchText));
+  // Grouping before the search keeps each category's tone while the user types.
+  const groups = groupByCategory(offeredServices)
+    .map((group) => ({ ...group, services: searchServices(group.services, searchText) }))
+    .filter((group) => group.services.length > 0);
   const isSearchable = offeredServices.length >= minSearchableCount;
 
   function closeSheet(): void {

@@ -6,7 +6,7 @@ import { ServicesScreen } from './services-screen';
 
 export type ServicesParamList = {
   Services: undefined;
-  EditService: { serviceId?: Service['id'] } | undefined;
+  EditService: { service?: Service } | undefined;
 };
 
 export const servicesRoutes: FlowRoutes = {

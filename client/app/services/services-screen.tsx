@@ -1,23 +1,41 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, ListCard, QueryView, Screen, SectionHeader } from '@/components';
+import {
+  EmptyState,
+  IconButton,
+  ListCard,
+  QueryView,
+  Screen,
+  SectionHeader,
+  SplitView,
+} from '@/components';
+import { useEditorSelection } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useListServicesQuery, type Service } from '@/services/api/generated/api';
+import { useIsTablet } from '@/theme';
 
 import { ArchivedServices } from './archived-services';
 import { DepositDetailsBanner } from './deposit-details-banner';
 import { groupByCategory } from './service-catalog';
+import { ServicePane } from './service-pane';
 import { ServiceRow } from './service-row';
 
 export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactNode {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const query = useListServicesQuery();
+  const { editor, openEditor } = useEditorSelection<Service>(({ id }) => id);
   const addAction = {
     label: t('services.add'),
     requiresConnection: true,
-    onPress: () => navigation.navigate('EditService'),
+    onPress: () => openService(),
   };
+
+  function openService(service?: Service): void {
+    if (isTablet) void openEditor(service);
+    else navigation.navigate('EditService', { service });
+  }
 
   function renderCatalog(allServices: Service[]): ReactNode {
     const activeServices = allServices.filter((service) => !service.isArchived);
@@ -43,8 +61,9 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactNo
                   icon="scissors"
                   tone={tone}
                   service={service}
-                  hasChevron
-                  onPress={() => navigation.navigate('EditService', { serviceId: service.id })}
+                  hasChevron={!isTablet}
+                  isSelected={service.id === editor?.item?.id}
+                  onPress={() => openService(service)}
                 />
               ))}
             </ListCard>
@@ -55,7 +74,7 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactNo
     );
   }
 
-  return (
+  const list = (
     <Screen
       title={t('services.title')}
       actions={<IconButton icon="plus" tone="primary" {...addAction} />}
@@ -63,4 +82,11 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactNo
       <QueryView query={query}>{renderCatalog}</QueryView>
     </Screen>
   );
+  const detail = editor ? (
+    <ServicePane key={editor.key} editor={editor} />
+  ) : (
+    <EmptyState isCompact icon="scissors" tone="neutral" title={t('services.noSelection')} />
+  );
+
+  return <SplitView list={list} detail={detail} />;
 }

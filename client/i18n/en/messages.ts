@@ -3,11 +3,10 @@ export const messages = {
   all: 'All',
   needsAttention: 'Needs you',
   empty: 'No messages yet',
-  emptyHint:
-    'Confirmations and reminders go out by themselves, and you see here whether they arrived.',
+  emptyHint: 'Confirmations and reminders go out by themselves. See here whether they arrived.',
   bookAppointment: 'Book an appointment',
   noFailures: 'Nothing needs you',
-  noFailuresHint: "A message that doesn't arrive waits for you here.",
+  noFailuresHint: "Messages that don't arrive wait here.",
   noSelection: 'Messages open here',
   types: {
     confirmation: 'Confirmation',
@@ -39,6 +38,7 @@ export const messages = {
   sendFromWhatsApp: 'Send from my WhatsApp',
   retrying: 'Sending it again',
   dismiss: 'Dismiss',
+  dismissed: 'Message dismissed',
   call: 'Call',
   callClient: 'Call {{name}}',
   settings: {
@@ -57,6 +57,7 @@ export const messages = {
     title: 'Message templates',
     hint: 'Say it in your own words',
     languageHint: 'Each client gets the message in their own language.',
+    noSelection: 'Templates open here',
     edited: 'Edited',
     text: 'Message',
     placeholderHint: 'Tap a detail to add it. We fill it in for each client.',

@@ -6,7 +6,8 @@ export const services = {
   search: 'Search services',
   noResults: 'No service matches that',
   empty: 'No services yet, add one.',
-  emptyHint: 'Clients choose from this list on your booking page.',
+  emptyHint: 'Your booking page offers what you list here.',
+  noSelection: 'Services open here',
   uncategorized: 'Other',
   depositOf: '{{amount}} deposit',
   depositDetails: {

@@ -41,6 +41,7 @@ export const messages: Translation<typeof en> = {
   sendFromWhatsApp: 'שליחה מהוואטסאפ שלי',
   retrying: 'שולחים שוב',
   dismiss: 'אין צורך',
+  dismissed: 'ההודעה נסגרה',
   call: 'חיוג',
   callClient: 'חיוג אל {{name}}',
   settings: {
@@ -60,6 +61,7 @@ export const messages: Translation<typeof en> = {
     title: 'נוסח ההודעות',
     hint: 'אפשר לכתוב במילים שלכם',
     languageHint: 'הלקוחות מקבלים את ההודעה בשפה שלהם.',
+    noSelection: 'נוסח ההודעה יופיע כאן',
     edited: 'נערך',
     text: 'נוסח ההודעה',
     placeholderHint: 'לחצו על פרט כדי להוסיף אותו. נמלא אותו בכל הודעה.',

@@ -10,6 +10,7 @@ export const services: Translation<typeof en> = {
   noResults: 'לא נמצא טיפול כזה',
   empty: 'עוד אין טיפולים',
   emptyHint: 'מהרשימה הזאת הלקוחות בוחרים בדף קביעת התור.',
+  noSelection: 'פרטי הטיפול יופיעו כאן',
   uncategorized: 'כללי',
   depositOf: 'מקדמה {{amount}}',
   depositDetails: {

@@ -1,11 +1,11 @@
-import type { StartRoute } from '../../app-launch';
 import type { Scene, SceneContext } from '../screenshots/scene';
 
 const route = { name: 'Messages' } as const;
 const failedRoute = { name: 'Messages', params: { status: 'failed' } } as const;
+const templatesRoute = { name: 'MessageTemplates' } as const;
 
-async function getEditorRoute({ language }: SceneContext): Promise<StartRoute> {
-  return { name: 'EditMessageTemplate', params: { type: 'reminder', language } };
+function openReminderTemplate({ tap, t }: SceneContext): Promise<void> {
+  return tap(t('messages.types.reminder'));
 }
 
 export const messagesScenes: Scene[] = [
@@ -16,21 +16,28 @@ export const messagesScenes: Scene[] = [
   { name: 'no-failures', route: failedRoute, login: 'emptyBusiness' },
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/messages') },
   { name: 'error', route, prepare: ({ failRequests }) => failRequests('/messages') },
+  { name: 'offline', route, steps: ({ goOffline }) => goOffline() },
   {
     name: 'settings',
     route: { name: 'MessageSettings' },
     steps: ({ tap, t }) => tap(t('messages.settings.quietHours')),
   },
-  { name: 'templates', route: { name: 'MessageTemplates' } },
-  { name: 'template-editor', route: getEditorRoute },
+  { name: 'templates', route: templatesRoute },
+  { name: 'template-editor', route: templatesRoute, steps: openReminderTemplate },
   {
     name: 'template-marketing',
-    route: { name: 'EditMessageTemplate', params: { type: 'birthday', language: 'he' } },
+    route: templatesRoute,
+    steps: async ({ tap, t }) => {
+      await tap(t('common.languages.he'));
+      await tap(t('messages.types.birthday'));
+    },
   },
   {
     name: 'template-invalid',
-    route: getEditorRoute,
-    steps: async ({ fill, page, t, language }) => {
+    route: templatesRoute,
+    steps: async (context) => {
+      const { fill, page, t, language } = context;
+      await openReminderTemplate(context);
       await fill(t('messages.templates.text'), language === 'he' ? 'היי {כינוי}' : 'Hi {nickname}');
       await page.getByText(t('messages.templates.previewUnavailable')).waitFor();
     },

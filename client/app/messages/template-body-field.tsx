@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGrid, Text, TextField } from '@/components';
 import type { MessageTemplate } from '@/services/api/generated/api';
 
-interface TemplateFieldProps {
+interface TemplateBodyFieldProps {
   template: MessageTemplate;
   value: string;
   onChange: (body: string) => void;
@@ -12,7 +12,12 @@ interface TemplateFieldProps {
 }
 
 /** A template's text, and chips that insert a placeholder at the cursor. */
-export function TemplateField({ template, value, onChange, error }: TemplateFieldProps): ReactNode {
+export function TemplateBodyField({
+  template,
+  value,
+  onChange,
+  error,
+}: TemplateBodyFieldProps): ReactNode {
   const { t, i18n } = useTranslation();
   const selection = useRef({ start: Infinity, end: Infinity });
 
@@ -42,6 +47,7 @@ export function TemplateField({ template, value, onChange, error }: TemplateFiel
         {template.placeholders.map((placeholder) => (
           <Chip
             key={placeholder}
+            icon="plus"
             label={placeholder.slice(1, -1)}
             accessibilityLabel={t('messages.templates.insert', { name: placeholder.slice(1, -1) })}
             onPress={() => insertPlaceholder(placeholder)}

@@ -11,24 +11,26 @@ import {
   type Product,
 } from '@/services/api/generated/api';
 
-import { CatalogItemSheet, type EditorProps } from './catalog-item-sheet';
+import { CatalogItemEditor, type ItemEditorProps } from './catalog-item-editor';
 
 export const productSchema = z.object({
   name: z.string().trim().min(1).max(100),
   priceAgorot: z.number().nullable().pipe(z.number()),
 });
 
-export function ProductSheet({ item, onClose }: EditorProps<Product>): ReactNode {
+export function ProductEditor({ editor, isPane }: ItemEditorProps<Product>): ReactNode {
   const { t } = useTranslation();
+  const { item } = editor;
   const form = useZodForm(productSchema, item ?? { name: '', priceAgorot: null });
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const [deleteProduct] = useDeleteProductMutation();
 
   return (
-    <CatalogItemSheet
+    <CatalogItemEditor
       kind="product"
-      item={item}
+      editor={editor}
+      isPane={isPane}
       form={form}
       onSave={(productInput) =>
         (item
@@ -37,10 +39,9 @@ export function ProductSheet({ item, onClose }: EditorProps<Product>): ReactNode
         ).unwrap()
       }
       onDelete={(id) => deleteProduct({ id }).unwrap()}
-      onClose={onClose}
     >
       <FormTextField control={form.control} name="name" label={t('products.name')} />
       <FormMoneyField control={form.control} name="priceAgorot" label={t('products.price')} />
-    </CatalogItemSheet>
+    </CatalogItemEditor>
   );
 }

@@ -13,8 +13,8 @@ import {
   type PunchCardPackage,
 } from '@/services/api/generated/api';
 
-import { CatalogItemSheet, type EditorProps } from './catalog-item-sheet';
-import { productSchema } from './product-sheet';
+import { CatalogItemEditor, type ItemEditorProps } from './catalog-item-editor';
+import { productSchema } from './product-editor';
 import { describeValidity } from './use-package-description';
 
 /** In months. 0 is no expiry. */
@@ -34,9 +34,10 @@ const newPackage = {
   validityMonths: 12,
 };
 
-export function PackageSheet({ item, onClose }: EditorProps<PunchCardPackage>): ReactNode {
+export function PackageEditor({ editor, isPane }: ItemEditorProps<PunchCardPackage>): ReactNode {
   const { t } = useTranslation();
-  const { activeServices, servicesById } = useServices();
+  const { item } = editor;
+  const { servicesById } = useServices();
   const form = useZodForm(packageSchema, item ? { validityMonths: 0, ...item } : newPackage);
   const { control } = form;
   const { value: visitCount, onChange: setVisitCount } = useController({
@@ -48,6 +49,11 @@ export function PackageSheet({ item, onClose }: EditorProps<PunchCardPackage>): 
   const [updatePackage] = useUpdatePunchCardPackageMutation();
   const [deletePackage] = useDeletePunchCardPackageMutation();
 
+  // An existing package can name a service that has since been archived.
+  const serviceOptions = [...servicesById.values()]
+    .filter(({ id, isArchived }) => !isArchived || id === item?.serviceId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+
   function describeVisitPrice(): string | undefined {
     const service = servicesById.get(serviceId);
     if (!service || !priceAgorot) return undefined;
@@ -58,9 +64,10 @@ export function PackageSheet({ item, onClose }: EditorProps<PunchCardPackage>): 
   }
 
   return (
-    <CatalogItemSheet
+    <CatalogItemEditor
       kind="package"
-      item={item}
+      editor={editor}
+      isPane={isPane}
       form={form}
       onSave={(punchCardPackageInput) =>
         (item
@@ -69,14 +76,13 @@ export function PackageSheet({ item, onClose }: EditorProps<PunchCardPackage>): 
         ).unwrap()
       }
       onDelete={(id) => deletePackage({ id }).unwrap()}
-      onClose={onClose}
     >
       <FormTextField control={control} name="name" label={t('products.name')} />
       <FormSelectField
         control={control}
         name="serviceId"
         label={t('products.package.service')}
-        options={activeServices.map(({ id, name }) => ({ value: id, label: name }))}
+        options={serviceOptions}
       />
       <ListRow
         title={t('products.package.visitCount')}
@@ -102,6 +108,6 @@ export function PackageSheet({ item, onClose }: EditorProps<PunchCardPackage>): 
         label={t('products.package.validity')}
         options={validityChoices.map((value) => ({ value, label: describeValidity(t, value) }))}
       />
-    </CatalogItemSheet>
+    </CatalogItemEditor>
   );
 }
