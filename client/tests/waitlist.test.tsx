@@ -64,6 +64,32 @@ test('lists a new entry under its date and service', async () => {
   expect(screen.getByText('Any staff · Jan 14')).toBeOnTheScreen();
 });
 
+test.each([
+  ['2027-01-15', /^Any staff · Jan .13–15.$/],
+  ['2027-02-02', 'Any staff · Jan 13 – Feb 2'],
+])('shows the dates of an entry that lasts until %s', async (dateTo, expectedText) => {
+  const owner = await createTestBusiness(server);
+  const [service, client] = await Promise.all([createTestService(owner), createTestClient(owner)]);
+  await owner.post('/waitlist', {
+    clientId: client.id,
+    request: { serviceId: service.id, dateFrom: '2027-01-13', dateTo },
+  });
+
+  await renderApp({ server, user: owner, route });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('asks for the client and the service of a new entry', async () => {
+  const owner = await createTestBusiness(server);
+  await renderApp({ server, user: owner, route: { name: 'NewWaitlistEntry' } });
+
+  await pressButton('Add to waitlist');
+
+  expect(await screen.findByText('Choose a client')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a service')).toBeOnTheScreen();
+});
+
 test('explains that a client without a phone cannot get offers', async () => {
   const owner = await createTestBusiness(server);
   await Promise.all([createTestService(owner), createTestClient(owner, { phone: undefined })]);
@@ -90,6 +116,7 @@ test('passes the offer to the next client when its entry is removed', async () =
   const { owner, cancelAppointment } = await createWaitlist();
   await cancelAppointment();
   await renderApp({ server, user: owner, route });
+  await screen.findByText('Offered 15:00 with Dana');
 
   await pressButton(/Gili Shani/);
   await pressButton('Remove from waitlist');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@kavua/common/join-details';
 import { Banner, Button, ListRow, RowList, SectionHeader } from '@/components';
-import { useConfirm, useFormatters, useSubmit, useToday } from '@/hooks';
-import { useOpenRoute } from '@/navigation/navigation-hooks';
+import { useFormatters, useOpenRoute, useSubmit, useToday } from '@/hooks';
 import {
   useRemoveWaitlistEntryMutation,
   type WaitlistEntry,
@@ -25,9 +25,14 @@ export function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
   const { staffText, datesText } = useEntryTexts(entry);
   const [firstDate] = getListedRange(entry, useToday());
   const openRoute = useOpenRoute();
-  const confirm = useConfirm();
   const [removeEntry] = useRemoveWaitlistEntryMutation();
   const removal = useSubmit(() => removeEntry({ id: entry.id }).unwrap(), {
+    confirmation: {
+      title: t('waitlist.removeTitle', { name: entry.clientName }),
+      message: t(entry.status === 'offered' ? 'waitlist.removeOfferedHint' : 'waitlist.removeHint'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    },
     successMessage: t('waitlist.removed'),
     onSuccess: onClose,
   });
@@ -38,23 +43,22 @@ export function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
     openRoute(name, params);
   };
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('waitlist.removeTitle', { name: entry.clientName }),
-      message: t(entry.status === 'offered' ? 'waitlist.removeOfferedHint' : 'waitlist.removeHint'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.submit();
-  }
-
   function renderOffer(offer: WaitlistOffer): ReactNode {
     const { appointmentId } = offer;
     return (
       <ListRow
         key={offer.id}
-        title={`${formatDate(offer.date, 'weekdayMonthDay')} · ${formatTime(offer.startMinute)} · ${offer.staffName}`}
-        subtitle={t('waitlist.offerSent', { time: formatInstant(offer.createdAt) })}
+        isLeadingOptional
+        icon="zap"
+        tone="warning"
+        title={joinDetails(
+          formatDate(offer.date, 'weekdayMonthDay'),
+          formatTime(offer.startMinute),
+        )}
+        subtitle={t('waitlist.offerSent', {
+          staff: offer.staffName,
+          time: formatInstant(offer.createdAt),
+        })}
         trailing={<OfferBadge offer={offer} />}
         hasChevron={Boolean(appointmentId)}
         onPress={
@@ -71,7 +75,7 @@ export function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
           icon="scissors"
           tone="violet"
           title={entry.serviceName}
-          subtitle={`${staffText} · ${datesText}`}
+          subtitle={joinDetails(staffText, datesText)}
         />
         <ListRow
           icon="user"
@@ -108,10 +112,11 @@ export function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
       )}
       <Button
         variant="dangerLink"
+        icon="trash-2"
         label={t('waitlist.remove')}
         requiresConnection
         isLoading={removal.isSubmitting}
-        onPress={confirmRemoval}
+        onPress={removal.submit}
       />
     </>
   );

@@ -2,22 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Screen } from '@/components';
-import { useSubmit, useToday, useUnsavedChangesGuard, useZodForm } from '@/hooks';
+import { useSubmit, useUnsavedChangesGuard } from '@/hooks';
 import { useCreateWaitlistEntryMutation } from '@/services/api/generated/api';
 
 import { EntryFields } from './entry-fields';
-import { anyStaffId, entrySchema, type EntryValues } from './entry-form';
+import { anyStaffId, useEntryForm, type EntryValues } from './entry-form';
 
 export function NewWaitlistEntryScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const form = useZodForm(entrySchema, {
-    clientId: '',
-    serviceId: '',
-    staffId: anyStaffId,
-    dateFrom: today,
-    dateTo: today,
-  });
+  const form = useEntryForm();
   const { exitScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const [createEntry] = useCreateWaitlistEntryMutation();
 

@@ -1,14 +1,14 @@
 export const waitlist = {
   title: 'Waitlist',
   empty: 'Nobody is waiting',
-  emptyHint:
-    'When a day is full, clients join here or on your booking page. A time that opens up is offered to them one by one.',
+  emptyHint: 'Clients join when a day is full, and get an offer when a time opens up.',
   noSelection: 'Requests and offers open here',
   add: 'Add to waitlist',
   added: 'Added to the waitlist',
   howItWorks: 'When a time opens up, each client in turn gets a message and an hour to take it.',
   stillWaitingHint: 'Still in line for other times on these dates.',
   anyStaff: 'Any staff',
+  dayRange: '{{month}} {{days}}',
   minutesLeft: '{{minutes}} min left',
   entryStatuses: {
     waiting: 'Waiting',
@@ -30,7 +30,7 @@ export const waitlist = {
     withdrawn: '{{time}} is no longer available',
   },
   offers: 'Offers',
-  offerSent: 'Sent: {{time}}',
+  offerSent: 'With {{staff}}\nSent: {{time}}',
   clientFile: 'Client file',
   book: 'Book an appointment',
   remove: 'Remove from waitlist',
@@ -38,5 +38,13 @@ export const waitlist = {
   removeHint: "They won't get offers for this request.",
   removeOfferedHint: 'Their open offer ends, and the time goes to the next client in line.',
   removed: 'Removed from the waitlist',
-  form: { client: 'Client', service: 'Service', staff: 'With', dateFrom: 'From', dateTo: 'Until' },
+  form: {
+    client: 'Client',
+    service: 'Service',
+    staff: 'With',
+    dateFrom: 'From',
+    dateTo: 'Until',
+    clientRequired: 'Choose a client',
+    serviceRequired: 'Choose a service',
+  },
 } as const;

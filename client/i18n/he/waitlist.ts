@@ -4,13 +4,14 @@ import type { Translation } from '../translation';
 export const waitlist: Translation<typeof en> = {
   title: 'רשימת המתנה',
   empty: 'אין ממתינים כרגע',
-  emptyHint: 'כשהיום מלא, לקוחות נרשמים כאן או בדף קביעת התור. תור שמתפנה מוצע להם לפי הסדר.',
+  emptyHint: 'כשהיום מלא לקוחות נרשמים לרשימה, ומקבלים הצעה כשמתפנה תור.',
   noSelection: 'הבקשה וההצעות יופיעו כאן',
   add: 'הוספה לרשימת ההמתנה',
   added: 'נוסף לרשימת ההמתנה',
   howItWorks: 'כשמתפנה תור מתאים, הממתינים מקבלים הודעה לפי הסדר ויש להם שעה לתפוס אותו.',
   stillWaitingHint: 'המקום ברשימה נשמר לשעות אחרות בתאריכים האלה.',
   anyStaff: 'ללא העדפה',
+  dayRange: '{{days}} ב{{month}}',
   minutesLeft: 'עוד {{minutes}} דק׳',
   entryStatuses: {
     waiting: 'בהמתנה',
@@ -27,7 +28,7 @@ export const waitlist: Translation<typeof en> = {
     withdrawn: 'התור של {{time}} כבר לא זמין',
   },
   offers: 'הצעות',
-  offerSent: 'נשלחה: {{time}}',
+  offerSent: 'אצל {{staff}}\nנשלחה: {{time}}',
   clientFile: 'תיק לקוח',
   book: 'קביעת תור',
   remove: 'הסרה מרשימת ההמתנה',
@@ -41,5 +42,7 @@ export const waitlist: Translation<typeof en> = {
     staff: 'אצל',
     dateFrom: 'מתאריך',
     dateTo: 'עד תאריך',
+    clientRequired: 'בחרו לקוח',
+    serviceRequired: 'בחרו טיפול',
   },
 };
