@@ -73,7 +73,7 @@ export const appointmentArticles: Article[] = [
       steps: [
         'Start a new appointment and tap [appointment.recurrence.title].',
         'Choose the weeks between visits and when to end.',
-        'Check any skipped dates and tap [appointment.form.book].',
+        'Check any skipped dates, then tap [common.done] and [appointment.form.book].',
       ],
     },
     he: {
@@ -81,7 +81,7 @@ export const appointmentArticles: Article[] = [
       steps: [
         'פתחו תור חדש ולחצו על [appointment.recurrence.title].',
         'בחרו כל כמה שבועות ומתי לסיים.',
-        'בדקו אם יש תאריכים תפוסים ולחצו על [appointment.form.book].',
+        'בדקו אם יש תאריכים תפוסים, לחצו על [common.done] ואז על [appointment.form.book].',
       ],
     },
   },
@@ -154,14 +154,16 @@ export const appointmentArticles: Article[] = [
       title: 'Mark a no-show',
       steps: [
         'Tap the appointment, then [appointment.statuses.no_show]. A paid deposit stays with you.',
-        'To fit in a walk-in, tap [appointment.noShow.release].',
+        'To fit in a walk-in, turn on [appointment.noShow.release].',
+        'Tap [appointment.noShow.confirm].',
       ],
     },
     he: {
       title: 'לקוח שלא הגיע',
       steps: [
         'לחצו על התור ואז על [appointment.statuses.no_show]. מקדמה ששולמה נשארת אצלכם.',
-        'כדי לקבל לקוח אחר, לחצו על [appointment.noShow.release].',
+        'כדי לקבל לקוח אחר, הפעילו את [appointment.noShow.release].',
+        'לחצו על [appointment.noShow.confirm].',
       ],
     },
   },

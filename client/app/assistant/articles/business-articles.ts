@@ -92,7 +92,7 @@ export const businessArticles: Article[] = [
       steps: [
         'In [common.tabs.More], open [more.items.Settings.title], then [more.items.BusinessHours.title].',
         'Tap a day to change its hours. For a break, tap [business.hours.addBreak] there.',
-        'Save.',
+        'Tap [common.done], then [common.save].',
       ],
     },
     he: {
@@ -100,7 +100,7 @@ export const businessArticles: Article[] = [
       steps: [
         'בלשונית [common.tabs.More], פתחו את [more.items.Settings.title] ואז [more.items.BusinessHours.title].',
         'לחצו על יום כדי לשנות את השעות. להפסקה, לחצו שם על [business.hours.addBreak].',
-        'שמרו.',
+        'לחצו על [common.done] ואז על [common.save].',
       ],
     },
   },

@@ -10,7 +10,7 @@ export const clientArticles: Article[] = [
       steps: [
         'Open [common.tabs.Clients] and tap +.',
         'Enter a name and, for reminders, a phone.',
-        'Save the client.',
+        'Tap [clients.addClient].',
       ],
     },
     he: {
@@ -18,7 +18,7 @@ export const clientArticles: Article[] = [
       steps: [
         'פתחו את [common.tabs.Clients] ולחצו על +.',
         'הזינו שם, ולתזכורות גם טלפון.',
-        'שמרו את הלקוח.',
+        'לחצו על [clients.addClient].',
       ],
     },
   },
@@ -90,7 +90,7 @@ export const clientArticles: Article[] = [
       steps: [
         "In the client's file, tap [clients.file.photo].",
         'Take a photo, or choose one from the gallery.',
-        'Under [clients.tabs.photos], add the second photo and tap the pair to compare.',
+        'Under [clients.tabs.photos], tap [photos.addKind.after] for the second one. Tap either photo to compare.',
       ],
     },
     he: {
@@ -98,7 +98,7 @@ export const clientArticles: Article[] = [
       steps: [
         'בתיק הלקוח, לחצו על [clients.file.photo].',
         'צלמו, או בחרו תמונה מהגלריה.',
-        'תחת [clients.tabs.photos], הוסיפו את התמונה השנייה ולחצו על הזוג כדי להשוות.',
+        'תחת [clients.tabs.photos], לחצו על [photos.addKind.after] לתמונה השנייה. להשוואה, לחצו על אחת התמונות.',
       ],
     },
   },

@@ -49,7 +49,7 @@ export const depositArticles: Article[] = [
       title: 'Mark a deposit as paid',
       steps: [
         'Check that the money arrived.',
-        'Open it under [register.history.tasks], or tap the deposit on the appointment.',
+        'In [common.tabs.Register], open it under [register.history.tasks], or tap the deposit on the appointment.',
         "Choose the method and tap [register.deposit.actions.record]. It's credited when you charge.",
       ],
     },
@@ -57,7 +57,7 @@ export const depositArticles: Article[] = [
       title: 'סימון מקדמה ששולמה',
       steps: [
         'ודאו שהכסף הגיע.',
-        'פתחו אותה תחת [register.history.tasks], או לחצו על המקדמה בתור.',
+        'ב[common.tabs.Register], פתחו אותה תחת [register.history.tasks], או לחצו על המקדמה בתור.',
         'בחרו אמצעי תשלום ולחצו על [register.deposit.actions.record]. היא תקוזז בחיוב.',
       ],
     },
@@ -69,17 +69,17 @@ export const depositArticles: Article[] = [
     en: {
       title: 'Refund a deposit',
       steps: [
-        'After a timely cancellation, the refund appears under [register.history.tasks].',
+        'After a timely cancellation, the refund appears in [common.tabs.Register], under [register.history.tasks].',
         'Send the money back to the client.',
-        'Tap [register.deposit.actions.refund].',
+        'Open the refund and tap [register.deposit.actions.refund].',
       ],
     },
     he: {
       title: 'החזר מקדמה',
       steps: [
-        'אחרי ביטול בזמן, ההחזר מופיע תחת [register.history.tasks].',
+        'אחרי ביטול בזמן, ההחזר מופיע ב[common.tabs.Register], תחת [register.history.tasks].',
         'העבירו את הכסף ללקוח.',
-        'לחצו על [register.deposit.actions.refund].',
+        'פתחו את ההחזר ולחצו על [register.deposit.actions.refund].',
       ],
     },
   },

@@ -8,7 +8,7 @@ export const productArticles: Article[] = [
     en: {
       title: 'Create a punch card to sell',
       steps: [
-        'Open [more.items.Products.title], then [products.package.tab], and tap [products.package.add].',
+        'Open [more.items.Products.title], then [products.package.tab], and tap +.',
         "Choose the service, the visits, the price and how long it's valid.",
         'Save it.',
       ],
@@ -16,7 +16,7 @@ export const productArticles: Article[] = [
     he: {
       title: 'יצירת כרטיסייה למכירה',
       steps: [
-        'פתחו את [more.items.Products.title], אחר כך [products.package.tab], ולחצו על [products.package.add].',
+        'פתחו את [more.items.Products.title], אחר כך [products.package.tab], ולחצו על +.',
         'בחרו טיפול, מספר ביקורים, מחיר ותוקף.',
         'שמרו.',
       ],
@@ -69,14 +69,14 @@ export const productArticles: Article[] = [
     en: {
       title: 'Add a product',
       steps: [
-        'Open [common.tabs.More], then [more.items.Products.title], and tap [products.product.add].',
+        'Open [common.tabs.More], then [more.items.Products.title], and tap +.',
         'Enter its name and price, and save.',
       ],
     },
     he: {
       title: 'הוספת מוצר',
       steps: [
-        'פתחו את [common.tabs.More], אחר כך [more.items.Products.title], ולחצו על [products.product.add].',
+        'פתחו את [common.tabs.More], אחר כך [more.items.Products.title], ולחצו על +.',
         'הזינו שם ומחיר ושמרו.',
       ],
     },
@@ -88,7 +88,7 @@ export const productArticles: Article[] = [
     en: {
       title: 'Sell a product',
       steps: [
-        'Start a new sale in [common.tabs.Register], or charge an appointment.',
+        'Tap + in [common.tabs.Register], or charge an appointment.',
         'Tap [register.charge.addItem] and choose from [register.picker.kinds.product].',
         'Choose how they paid and record it.',
       ],
@@ -96,7 +96,7 @@ export const productArticles: Article[] = [
     he: {
       title: 'מכירת מוצר',
       steps: [
-        'פתחו מכירה חדשה ב[common.tabs.Register], או חייבו תור.',
+        'לחצו על + ב[common.tabs.Register], או חייבו תור.',
         'לחצו על [register.charge.addItem] ובחרו מתוך [register.picker.kinds.product].',
         'בחרו אמצעי תשלום ורשמו.',
       ],

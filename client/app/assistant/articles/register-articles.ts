@@ -8,7 +8,7 @@ export const registerArticles: Article[] = [
     en: {
       title: 'Charge a client',
       steps: [
-        'Tap the appointment, then [register.charge.button]. For a walk-in, start a new sale in [common.tabs.Register].',
+        'Tap the appointment, then [register.charge.button]. For a walk-in, tap + in [common.tabs.Register].',
         'Choose how they paid.',
         'Record the payment. The receipt is issued at once.',
       ],
@@ -16,7 +16,7 @@ export const registerArticles: Article[] = [
     he: {
       title: 'גביית תשלום',
       steps: [
-        'לחצו על התור ואז על [register.charge.button]. ללקוח מזדמן, פתחו מכירה חדשה ב[common.tabs.Register].',
+        'לחצו על התור ואז על [register.charge.button]. ללקוח מזדמן, לחצו על + ב[common.tabs.Register].',
         'בחרו אמצעי תשלום.',
         'רשמו את התשלום. הקבלה מופקת מיד.',
       ],

@@ -72,7 +72,7 @@ export const staffArticles: Article[] = [
       title: 'Choose who performs a service, and at what price',
       steps: [
         'Open [more.items.Services.title] and tap the service.',
-        'Under [services.form.staff], choose the people.',
+        'Under [services.form.staff], turn off [services.form.allStaff] and tick the people.',
         'Tap a person to give them their own price or duration, and save.',
       ],
     },
@@ -80,7 +80,7 @@ export const staffArticles: Article[] = [
       title: 'מי עושה כל טיפול ובאיזה מחיר',
       steps: [
         'פתחו את [more.items.Services.title] ולחצו על הטיפול.',
-        'תחת [services.form.staff], בחרו את אנשי הצוות.',
+        'תחת [services.form.staff], כבו את [services.form.allStaff] וסמנו את אנשי הצוות.',
         'לחצו על איש צוות כדי לקבוע לו מחיר או משך משלו, ושמרו.',
       ],
     },
