@@ -7,12 +7,13 @@ import {
   renderApp,
   setUpTestServer,
   typeText,
+  type FakeDevice,
   type TestUser,
 } from '@/tests/support';
 
 const server = setUpTestServer();
 
-async function openAssistant(user?: TestUser) {
+async function openAssistant(user?: TestUser): Promise<FakeDevice> {
   const { device } = await renderApp({
     server,
     user: user ?? (await createTestBusiness(server)),
@@ -21,12 +22,12 @@ async function openAssistant(user?: TestUser) {
   return device;
 }
 
-async function askQuestion(question: string) {
+async function askQuestion(question: string): Promise<void> {
   await typeText('Your question', question);
   await pressButton('Send');
 }
 
-async function holdMicrophone() {
+async function holdMicrophone(): Promise<void> {
   fireEvent(await screen.findByRole('button', { name: 'Hold to talk' }), 'pressIn');
 }
 
@@ -50,6 +51,14 @@ test('opens the screen of an answer', async () => {
   await pressButton('Open Import clients');
 
   expect(await screen.findByText('Choose a file')).toBeOnTheScreen();
+});
+
+test('answers a popular topic', async () => {
+  await openAssistant();
+
+  await pressButton('Charge a client');
+
+  expect(await screen.findByText('Choose how they paid.')).toBeOnTheScreen();
 });
 
 test('says that the role lacks access', async () => {
@@ -100,6 +109,17 @@ test('links to the system settings when the microphone is denied', async () => {
   await pressButton('Open settings');
 
   expect(system.openSettings).toHaveBeenCalled();
+});
+
+test('listens again after a permission request fails', async () => {
+  const { speechInput } = await openAssistant();
+  speechInput.requestPermission.mockRejectedValueOnce(new Error('permission request failed'));
+  await holdMicrophone();
+  await screen.findByText(/needs the microphone/);
+
+  await holdMicrophone();
+
+  expect(await screen.findByPlaceholderText('Listening…')).toBeOnTheScreen();
 });
 
 test("starts listening on a screen reader's double tap", async () => {

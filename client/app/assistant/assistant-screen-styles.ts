@@ -1,6 +1,4 @@
-import { radii, sizes, spacing } from '@kavua/common/design-tokens';
-
-import { createStyles } from '@/theme';
+import { createStyles, radii, sizes, spacing } from '@/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   conversation: {
@@ -27,7 +25,9 @@ export const useStyles = createStyles(({ colors }) => ({
   topic: {
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.small,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.pill,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.surface,
   },
 }));

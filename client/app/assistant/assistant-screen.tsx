@@ -2,26 +2,19 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
-import { Card, Column, EmptyState, Icon, Screen, Text } from '@/components';
+import { Card, Column, Icon, Screen, Text } from '@/components';
 import { useLanguage } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 
 import { ArticleCard } from './article-card';
 import type { Article } from './articles/article';
 import { useStyles } from './assistant-screen-styles';
+import { AssistantWelcome } from './assistant-welcome';
 import { QuestionComposer } from './question-composer';
 import { findArticle } from './search/find-article';
 import { getSearchIndex } from './search/search-index';
+import { suggestedIds } from './suggested-topics';
 import { TopicChips } from './topic-chips';
-
-const suggestedIds = [
-  'bookAppointment',
-  'shareBookingLink',
-  'chargeClient',
-  'addTimeOff',
-  'addStaff',
-  'importClients',
-];
 
 interface Exchange {
   question: string;
@@ -67,26 +60,12 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
         contentContainerStyle={styles.conversation}
         keyboardShouldPersistTaps="handled"
       >
-        {exchanges.length === 0 && (
-          <Column>
-            <EmptyState
-              isCompact
-              icon="message-circle"
-              title={t('assistant.welcome')}
-              message={t('assistant.welcomeHint')}
-            />
-            <TopicChips
-              title={t('assistant.suggestions')}
-              articleIds={suggestedIds}
-              onSelect={selectArticle}
-            />
-          </Column>
-        )}
+        {exchanges.length === 0 && <AssistantWelcome onSelect={selectArticle} />}
         {exchanges.map(({ question, isSpoken, article }, index) => (
           <Column key={index} onLayout={index === lastIndex ? scrollToExchange : undefined}>
             <View style={styles.question}>
-              {isSpoken && <Icon name="mic" size={16} color="onPrimary" />}
-              <Text color="onPrimary" style={styles.questionText}>
+              {isSpoken && <Icon name="mic" size={18} color="onPrimary" />}
+              <Text preset="control" color="onPrimary" style={styles.questionText}>
                 {question}
               </Text>
             </View>

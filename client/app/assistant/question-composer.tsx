@@ -1,10 +1,10 @@
-import { sizes } from '@kavua/common/design-tokens';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Banner, IconCircle, Row, TextField, Touchable } from '@/components';
 import { useDevice } from '@/hooks';
+import { sizes } from '@/theme';
 
 import { useVoiceInput } from './use-voice-input';
 

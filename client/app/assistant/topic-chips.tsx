@@ -24,7 +24,7 @@ export function TopicChips({ title, articleIds, onSelect }: TopicChipsProps): Re
         {listArticles(articleIds).map((article) => (
           <Touchable key={article.id} style={styles.topicTarget} onPress={() => onSelect(article)}>
             <View style={styles.topic}>
-              <Text preset="caption" weight="medium" color="textOnMuted">
+              <Text preset="caption" weight="medium" color="text">
                 {article[language].title}
               </Text>
             </View>

@@ -65,7 +65,8 @@ export function useVoiceInput({ onResult, onUnsupported }: VoiceCallbacks): Voic
     phase.current = 'starting';
     const locale = await speechInput.findLocale(language).catch(() => undefined);
     if (!locale) return abortStart('unsupported');
-    if (!(await speechInput.requestPermission())) return abortStart('denied');
+    const isGranted = await speechInput.requestPermission().catch(() => false);
+    if (!isGranted) return abortStart('denied');
     // The button was released in the meantime, as it is under the permission prompt.
     if (phase.current !== 'starting') return abortStart('noSpeech');
     startRecognizer(locale);

@@ -1,7 +1,7 @@
 export const assistant = {
   title: 'Assistant',
   welcome: 'How can I help?',
-  welcomeHint: 'Ask how to do anything in Kavua, in your own words.',
+  welcomeHint: 'Ask about Kavua in your own words.',
   suggestions: 'Popular topics',
   related: 'Related',
   noMatch: "I don't have an answer for that. Try other words, or pick a topic.",

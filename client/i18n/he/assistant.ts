@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const assistant: Translation<typeof en> = {
   title: 'עוזר',
   welcome: 'במה אפשר לעזור?',
-  welcomeHint: 'שאלו במילים שלכם איך עושים כל דבר באפליקציה.',
+  welcomeHint: 'שאלו על האפליקציה במילים שלכם.',
   suggestions: 'נושאים נפוצים',
   related: 'עוד בנושא',
   noMatch: 'אין לי תשובה לזה. נסו לנסח אחרת, או בחרו נושא.',

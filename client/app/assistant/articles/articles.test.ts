@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 import { resources } from '@/i18n/resources';
 
 import { articles, listArticles } from '.';
+import { suggestedIds } from '../suggested-topics';
 import { splitStep } from './article';
 
 test.each(languages)('every label that a step names is a complete text in %s', async (language) => {
@@ -20,4 +21,8 @@ test('every related article exists', () => {
   const relatedIds = articles.flatMap((article) => article.relatedIds);
 
   expect(listArticles(relatedIds).map((article) => article.id)).toEqual(relatedIds);
+});
+
+test('every suggested article exists', () => {
+  expect(listArticles(suggestedIds).map((article) => article.id)).toEqual(suggestedIds);
 });
