@@ -10,9 +10,10 @@ test('frees the slot of a booking left unpaid for 30 minutes', async ({
   await expect(bookingPage.getHeading()).toHaveText('Pay the ₪50 deposit');
 
   await server.setClock('2027-01-12T11:26:00+02:00');
-  await page.clock.fastForward('31:00');
 
-  await expect(bookingPage.getHeading()).toHaveText('Your hold has ended');
+  await bookingPage.expectVisibleAfterPolling(
+    page.getByRole('heading', { name: 'Your hold has ended' }),
+  );
   await bookingPage.goToTimes('highlights');
   await bookingPage.getRadio('Dana').check();
   await bookingPage.getRadio('Thu, Jan 14').check();
@@ -74,13 +75,26 @@ test.describe('with a requested deposit', () => {
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('050-234-5678');
   });
 
+  test('selects the phone when the browser denies clipboard access', async ({
+    page,
+    bookingPage,
+  }) => {
+    await page.evaluate(() => {
+      navigator.clipboard.writeText = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+    });
+
+    await bookingPage.clickButton('Copy: PayBox');
+
+    await expect.poll(() => page.evaluate(() => String(getSelection()))).toBe('050-234-5678');
+  });
+
   test('holds the slot past 30 minutes after "I’ve paid"', async ({
     page,
     bookingPage,
     server,
   }) => {
     await bookingPage.clickButton('I’ve paid');
-    await bookingPage.waitUntilLoaded();
+    await page.getByRole('heading', { name: 'We’re checking your payment' }).waitFor();
 
     await server.setClock('2027-01-12T11:26:00+02:00');
     await page.reload();
@@ -88,13 +102,22 @@ test.describe('with a requested deposit', () => {
     await expect(bookingPage.getHeading()).toHaveText('We’re checking your payment');
   });
 
-  test('shows the deposit as paid without a reload', async ({ page, business }) => {
+  test('shows the deposit as paid without a reload', async ({ page, bookingPage, business }) => {
     const [appointment] = await business.listAppointments();
 
     await business.recordDeposit(appointment!);
-    await page.clock.fastForward('00:10');
 
-    await expect(page.getByText('Paid, and comes off the price')).toBeVisible();
+    await bookingPage.expectVisibleAfterPolling(page.getByText('Paid, and comes off the price'));
+  });
+
+  test('resumes polling after a failed request', async ({ page, bookingPage, business }) => {
+    const [appointment] = await business.listAppointments();
+    await page.route('**/appointment', (route) => route.abort(), { times: 1 });
+    await Promise.all([page.waitForEvent('requestfailed'), page.clock.fastForward('00:10')]);
+
+    await business.recordDeposit(appointment!);
+
+    await bookingPage.expectVisibleAfterPolling(page.getByText('Paid, and comes off the price'));
   });
 });
 

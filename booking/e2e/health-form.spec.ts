@@ -77,6 +77,18 @@ test.describe('by link', () => {
     await expect(bookingPage.getHeading()).toHaveText('Your declaration is signed');
   });
 
+  test('keeps the questions on screen while another language loads', async ({
+    page,
+    bookingPage,
+  }) => {
+    await bookingPage.waitUntilLoaded();
+    await page.route('**/form', () => {});
+
+    await bookingPage.clickButton('עברית');
+
+    await expect(bookingPage.getHeading()).toHaveText('הצהרת בריאות');
+  });
+
   test('leaves no answer in the browser once it is sent', async ({ page, bookingPage }) => {
     await bookingPage.fillHealthForm();
 

@@ -104,6 +104,14 @@ test('disables sending while offline', async ({ page, context, bookingPage }) =>
   await expect(bookingPage.getButton('Send code')).toBeDisabled();
 });
 
+test('stays usable when a prefetched chunk fails to download', async ({ page, bookingPage }) => {
+  await page.route('**/link-flow-*.js', (route) => route.abort());
+
+  await Promise.all([page.waitForEvent('requestfailed'), bookingPage.goToDetails()]);
+
+  await expect(bookingPage.getHeading()).toHaveText('Your details');
+});
+
 test('returns to the services when the chosen one was archived', async ({
   page,
   bookingPage,

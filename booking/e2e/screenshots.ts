@@ -11,9 +11,10 @@ const viewports = {
   desktop: { width: 1280, height: 800 },
 };
 
-/** Grows the viewport to the page's height, so that the pinned action bar covers nothing. */
+/** Grows the viewport to the page's height, so that the action bar covers nothing, except for a dialog. */
 async function fitViewport(page: Page, viewport: ViewportSize): Promise<void> {
   await page.setViewportSize(viewport);
+  if (await page.getByRole('dialog').isVisible()) return;
   const height = await page.evaluate(() => document.documentElement.scrollHeight);
   await page.setViewportSize({ ...viewport, height });
 }

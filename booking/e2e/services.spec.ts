@@ -67,13 +67,21 @@ test('totals services from different categories', async ({ page, bookingPage }) 
   );
 });
 
+test('marks the business’s current day in the opening hours', async ({ page, bookingPage }) => {
+  await bookingPage.openServices();
+
+  await page.getByText('Opening hours').click();
+
+  await expect(page.locator('[aria-current=date]')).toHaveText(/^Tuesday.09:00–19:00/);
+});
+
 test('remembers a switch to Hebrew after a reload', async ({ page, bookingPage }) => {
   await bookingPage.openServices();
 
   await bookingPage.clickButton('עברית');
   await page.reload();
 
-  await expect(bookingPage.getButton('לבחירת מועד')).toBeVisible();
+  await expect(bookingPage.getButton('בחירת מועד')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
 });
 

@@ -1,5 +1,6 @@
 import type { Slot } from '@/api/generated/schema';
 
+import { createTestStaff } from '../../dev/test-api';
 import { expect, test } from './support/fixtures';
 import { thursday } from './support/test-business';
 
@@ -68,6 +69,21 @@ test('names the free staff member and their price for "Anyone"', async ({
   await bookingPage.chooseSlot();
 
   await expect(page.getByRole('status')).toContainText('₪190 · with Yossi');
+});
+
+test('scrolls the chosen staff member into view after a reload', async ({
+  page,
+  bookingPage,
+  business,
+}) => {
+  for (const name of ['Shira Levi', 'Maya Katz']) await createTestStaff(business.owner, { name });
+  await bookingPage.goToTimes('haircut');
+  const lastRadio = page.getByRole('radiogroup', { name: 'Cut & style' }).getByRole('radio').last();
+  await lastRadio.check();
+
+  await page.reload();
+
+  await expect(lastRadio).toBeInViewport();
 });
 
 test('retries after the server was unreachable', async ({ page, bookingPage }) => {

@@ -72,8 +72,12 @@ test.describe('with an offer', () => {
     expect(await business.listWaitlistEntries()).toMatchObject([{ status: 'waiting' }]);
   });
 
-  test('reports that another client booked the slot', async ({ bookingPage, business }) => {
-    await business.bookOtherClient();
+  test('reports that another client booked the slot', async ({ page, bookingPage, business }) => {
+    // Books after the click, because a poll before it would remove the button.
+    await page.route('**/acceptance', async (route) => {
+      await business.bookOtherClient();
+      await route.continue();
+    });
 
     await bookingPage.clickButton('Book this time');
 

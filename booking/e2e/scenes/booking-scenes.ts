@@ -33,6 +33,19 @@ export const bookingScenes: Scenes = {
     await bookingPage.verifyBeforeChoosing();
     await page.getByText(bookingPage.texts.services.rebooking.action).waitFor();
   },
+  async 'services-limit'({ page, bookingPage, business: { owner } }) {
+    const { hair, manicure, blowDry } = bookingPage.names;
+    for (const name of [manicure, `${blowDry} XL`])
+      await createTestService(owner, { name, category: hair });
+    await bookingPage.openServices();
+    for (let index = 0; index < 5; index++) await page.getByRole('checkbox').nth(index).check();
+  },
+  async 'services-removed'({ page, bookingPage, business }) {
+    await bookingPage.goToTimes('haircut');
+    await business.owner.delete(`/services/${business.serviceIds.haircut}`);
+    await page.reload();
+    await page.getByRole('alert').waitFor();
+  },
   async 'services-empty'({ page, bookingPage: { names }, business: { server, language } }) {
     const owner = await createTestBusiness(server, {
       name: names.business,
@@ -87,6 +100,22 @@ export const bookingScenes: Scenes = {
     await page.context().setOffline(true);
     await page.getByRole('alert').waitFor();
   },
+  async 'details-rebooking'({ bookingPage }) {
+    await bookingPage.openServices();
+    await bookingPage.clickButton(bookingPage.texts.services.rebooking.prompt);
+  },
+  async 'details-verification-expired'({ page, bookingPage, business }) {
+    await bookingPage.goToReview();
+    await business.server.setClock('2027-01-12T13:00:00+02:00');
+    await bookingPage.clickButton(bookingPage.texts.review.booking.action);
+    await page.waitForURL(/\/details$/);
+  },
+  async code({ page, bookingPage }) {
+    await bookingPage.goToDetails();
+    await bookingPage.fillDetails();
+    await bookingPage.requestCode();
+    await page.waitForURL(/\/code$/);
+  },
   async 'code-wrong'({ page, bookingPage }) {
     await bookingPage.goToDetails();
     await bookingPage.fillDetails();
@@ -98,6 +127,17 @@ export const bookingScenes: Scenes = {
     await business.createClient();
     await business.createClient({ name: bookingPage.names.relative });
     await bookingPage.goToReview();
+  },
+  async 'review-loading'({ page, bookingPage }) {
+    await bookingPage.goToReview();
+    await page.route('**/public/bookings', () => {});
+    await bookingPage.clickButton(bookingPage.texts.review.booking.action);
+  },
+  async 'review-unreachable'({ page, bookingPage }) {
+    await bookingPage.goToReview();
+    await page.route('**/public/bookings', (route) => route.abort());
+    await bookingPage.clickButton(bookingPage.texts.review.booking.action);
+    await page.getByRole('alert').waitFor();
   },
   async blocked({ page, bookingPage, business }) {
     await business.blockClient(await business.createClient());
@@ -111,6 +151,10 @@ export const bookingScenes: Scenes = {
   },
   booked: ({ bookingPage }) => bookingPage.bookService(),
   waitlist: ({ bookingPage }) => bookingPage.goToWaitlist(),
+  async 'waitlist-review'({ bookingPage }) {
+    await bookingPage.goToWaitlist();
+    await bookingPage.goToWaitlistReview();
+  },
   async 'waitlist-joined'({ bookingPage }) {
     await bookingPage.goToWaitlist();
     await bookingPage.joinWaitlist();

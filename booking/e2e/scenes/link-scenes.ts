@@ -26,6 +26,21 @@ export const linkScenes: Scenes = {
     await context.business.server.setClock('2027-01-12T12:00:00+02:00');
     await context.page.reload();
   },
+  async 'offer-accepted'(context) {
+    await openOffer(context);
+    await context.bookingPage.clickButton(context.bookingPage.texts.offer.accept);
+    await context.page.waitForURL(/\/booked$/);
+    await context.bookingPage.openLink('waitlist_offer');
+  },
+  async 'offer-withdrawn'(context) {
+    await openOffer(context);
+    await context.business.bookOtherClient();
+    await context.page.reload();
+  },
+  async 'form-link-privacy-dialog'(context) {
+    await openForm(context);
+    await context.bookingPage.clickButton(context.bookingPage.texts.form.privacyAction);
+  },
   async 'form-link-invalid'(context) {
     await openForm(context);
     await context.bookingPage.clickButton(context.bookingPage.texts.form.typeInstead);
@@ -44,5 +59,11 @@ export const linkScenes: Scenes = {
   async receipt({ bookingPage, business }) {
     await business.createSale();
     await bookingPage.openLink('receipt');
+  },
+  async 'receipt-voided'({ page, business }) {
+    const sale = await business.createSale();
+    const linkPath = await business.waitForLink('receipt');
+    await business.owner.post(`/payments/${sale.id}/void`);
+    await page.goto(linkPath);
   },
 };

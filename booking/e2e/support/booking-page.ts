@@ -172,10 +172,14 @@ export class BookingPage {
     await this.clickButton(this.texts.waitlist.join);
   }
 
-  async joinWaitlist(): Promise<void> {
+  async goToWaitlistReview(): Promise<void> {
     await this.page.getByRole('link', { name: this.texts.common.continue }).click();
     await this.fillDetails();
     await this.verifyPhone();
+  }
+
+  async joinWaitlist(): Promise<void> {
+    await this.goToWaitlistReview();
     await this.clickButton(this.texts.review.waitlist.action);
     await this.page.waitForURL(/\/joined$/);
   }
@@ -185,6 +189,14 @@ export class BookingPage {
     await this.clickButton(this.texts.services.rebooking.prompt);
     await this.fillPhone();
     await this.verifyPhone();
+  }
+
+  /** Advances the installed `page.clock` repeatedly, because a poll in flight can return stale data. */
+  async expectVisibleAfterPolling(locator: Locator): Promise<void> {
+    await expect(async () => {
+      await this.page.clock.fastForward('00:10');
+      await expect(locator).toBeVisible({ timeout: 3000 });
+    }).toPass({ timeout: 30_000 });
   }
 
   async waitUntilLoaded(): Promise<void> {

@@ -26,7 +26,7 @@ export const test = baseTest.extend<TestFixtures, { server: DevServer }>({
       await provide(server);
       await server.stop();
     },
-    { scope: 'worker' },
+    { scope: 'worker', timeout: 120_000 },
   ],
 
   locale: ({ language }, provide) => provide(language),

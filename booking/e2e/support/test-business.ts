@@ -1,5 +1,4 @@
 import type { Language } from '@kavua/common/language';
-import { randomInt } from 'node:crypto';
 
 import type {
   Appointment,
@@ -39,8 +38,11 @@ export const thursday = '2027-01-14';
 
 type AppointmentOptions = Partial<Omit<NewAppointmentInput, 'items'>> & { service?: ServiceKey };
 
+let nextPhoneSuffix = 456_700;
+
+/** Returns a phone that no earlier message in the worker's outbox was sent to. */
 export function createPhone(): string {
-  return `+972523${randomInt(100_000, 1_000_000)}`;
+  return `+972523${nextPhoneSuffix++}`;
 }
 
 /** A business with the sample services, and API helpers that act as its owner. */

@@ -1,4 +1,4 @@
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import type { ReactElement } from 'react';
 import { Calendar } from 'react-feather';
 import { useTranslation } from 'react-i18next';

@@ -1,9 +1,10 @@
-import { lazy, useEffect, type ReactElement } from 'react';
+import { lazy, type ComponentType, type ReactElement } from 'react';
 import useSWR from 'swr';
 import useSessionStorageState from 'use-session-storage-state';
 import { Route, Switch } from 'wouter';
 
 import { loadBookingApi } from '@/api/load-booking-api';
+import { usePrefetch } from '@/hooks/use-prefetch';
 import { ProfileContext } from '@/hooks/use-profile';
 import { QueryFallback } from '@/layout/query-fallback';
 
@@ -12,23 +13,18 @@ import { isSlotForSelection, resolveSelection, toServiceChoices } from './select
 import { ServicesStep } from './services/services-step';
 import { BookingContext, type Booking } from './use-booking';
 
-const LaterSteps = lazy(() => import('./later-steps'));
+const loadLaterSteps = (): Promise<{ default: ComponentType }> => import('./later-steps');
+const LaterSteps = lazy(loadLaterSteps);
 
 /** The routes under `/book/{slug}`. */
 export function BookingFlow({ slug }: { slug: string }): ReactElement {
   const businessQuery = useSWR(
     `business:${slug}`,
     async () => (await loadBookingApi()).getPublicBusiness(slug),
-    {
-      revalidateIfStale: false,
-    },
+    { revalidateIfStale: false },
   );
   const [draft, setDraft] = useSessionStorageState(`draft:${slug}`, { defaultValue: createDraft });
-
-  useEffect(() => {
-    // Downloads the next steps while the visitor reads the services.
-    void import('./later-steps');
-  }, []);
+  usePrefetch(loadLaterSteps);
 
   const business = businessQuery.data;
   if (!business) return <QueryFallback query={businessQuery} />;

@@ -26,5 +26,12 @@ export function DraftSummary(): ReactNode {
       />
     );
   }
-  return slot && <AppointmentCard appointment={summarizeSlot(business, selection, slot)} />;
+  if (!slot) return null;
+  const { name, address } = business.profile;
+  return (
+    <AppointmentCard
+      appointment={summarizeSlot(business, selection, slot)}
+      subtitle={<bdi>{address || name}</bdi>}
+    />
+  );
 }

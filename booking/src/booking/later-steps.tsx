@@ -1,7 +1,9 @@
 import '@/i18n/add-deferred-texts';
 
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Redirect, useLocation } from 'wouter';
+
+import { usePrefetch } from '@/hooks/use-prefetch';
 
 import { getRedirectPath } from './get-redirect-path';
 import { BlockedStep } from './review/blocked-step';
@@ -13,6 +15,8 @@ import { CodeStep } from './verification/code-step';
 import { DetailsStep } from './verification/details-step';
 import { JoinedStep } from './waitlist/joined-step';
 import { WaitlistStep } from './waitlist/waitlist-step';
+
+const loadConfirmationPage = (): Promise<unknown> => import('@/links/link-flow');
 
 const stepsByPath: Record<string, ComponentType> = {
   '/time': TimeStep,
@@ -29,11 +33,7 @@ const stepsByPath: Record<string, ComponentType> = {
 export default function LaterSteps(): ReactElement {
   const { draft, hasRemovedService } = useBooking();
   const [path] = useLocation();
-
-  useEffect(() => {
-    // Downloads the confirmation page before the booking is made.
-    void import('@/links/link-flow');
-  }, []);
+  usePrefetch(loadConfirmationPage);
 
   const Step = stepsByPath[path];
   const redirectPath = hasRemovedService ? '/' : getRedirectPath(path, draft);

@@ -1,10 +1,10 @@
+import { joinDetails } from '@kavua/common/join-details';
 import type { ReactElement } from 'react';
 import { Scissors, type Icon } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@kavua/common/join-details';
 import { Card, CardRow } from '@/components/card';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatDuration } from '@/hooks/use-format-duration';
 
 import { formatQuotePrice } from './format-quote-price';
 import { getQuote, getServiceQuote, getStaffName, type SelectedService } from './selection';
@@ -25,7 +25,7 @@ export function SelectionCard({
   subtitle,
 }: SelectionCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const formatDuration = useFormatDuration();
   const { business } = useBooking();
   return (
     <Card>

@@ -1,9 +1,11 @@
 import { formatMoney } from '@kavua/common/format-money';
+import { joinDetails } from '@kavua/common/join-details';
 import type { ReactElement, ReactNode } from 'react';
 import { Calendar } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
 import type { ManagedAppointment, ManagedItem } from '@/api/generated/schema';
+import { useFormatDuration } from '@/hooks/use-format-duration';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { PageTone } from '@/theme/tones';
 import { sumBy } from '@/utils/sum-by';
@@ -14,7 +16,7 @@ export type AppointmentSummary = Pick<ManagedAppointment, 'startsAt' | 'endsAt' 
 
 interface AppointmentCardProps {
   appointment: AppointmentSummary;
-  subtitle?: string;
+  subtitle?: ReactNode;
   tone?: PageTone;
   /** Further `CardRow`s. */
   children?: ReactNode;
@@ -31,7 +33,8 @@ export function AppointmentCard({
   children,
 }: AppointmentCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatInterval, formatDuration } = useFormatters();
+  const { formatInterval } = useFormatters();
+  const formatDuration = useFormatDuration();
   return (
     <Card>
       <CardRow
@@ -44,7 +47,10 @@ export function AppointmentCard({
         <CardRow
           key={index}
           title={item.serviceName}
-          subtitle={`${formatDuration(item.durationMinutes)} · ${t('common.withStaff', { name: item.staffName })}`}
+          subtitle={joinDetails(
+            formatDuration(item.durationMinutes),
+            t('common.withStaff', { name: item.staffName }),
+          )}
         >
           {formatMoney(item.priceAgorot)}
         </CardRow>

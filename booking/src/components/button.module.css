@@ -57,11 +57,16 @@
 }
 
 .tinted {
-  min-width: 4.75rem;
+  min-width: 4rem;
   padding-inline: var(--space-gap);
   border-color: var(--color-primary-border);
   border-radius: var(--radius-chip);
   background: var(--color-primary-tint);
+
+  /* The buttons of adjacent rows have one width where there is room. */
+  @media (width >= 22.5rem) {
+    min-width: 6rem;
+  }
 }
 
 .text {

@@ -24,10 +24,17 @@
   border: 1px solid var(--color-border);
   border-radius: var(--radius-chip);
   background: var(--color-surface);
+  font-variant-numeric: tabular-nums;
   font-weight: 500;
 
-  &:hover {
-    border-color: var(--color-accent);
+  @media (hover: hover) {
+    &:hover {
+      border-color: var(--color-accent);
+    }
+  }
+
+  [aria-invalid='true'] > & {
+    border-color: var(--tone-accent);
   }
 
   &:has(:checked) {

@@ -1,8 +1,10 @@
 .dialog {
   width: 100%;
   max-width: none;
+  max-height: 88dvh;
   margin-top: auto;
-  padding: 24px var(--space-screen);
+  padding: 0;
+  overscroll-behavior: contain;
   border: 0;
   border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
   background: var(--color-surface);
@@ -19,10 +21,23 @@
   }
 
   @media (width >= 600px) {
-    max-width: 420px;
+    max-width: 480px;
     margin: auto;
     border-radius: var(--radius-sheet);
   }
+}
+
+.body {
+  composes: stack from global;
+  padding: 24px var(--space-screen) 0;
+}
+
+.footer {
+  position: sticky;
+  bottom: 0;
+  display: grid;
+  padding: var(--space-gap) var(--space-screen) var(--space-screen);
+  background: var(--color-surface);
 }
 
 @keyframes rise {

@@ -20,13 +20,21 @@ export function Dialog({ title, dismissLabel, onClose, children }: DialogProps):
   }, []);
 
   return (
-    <dialog ref={dialogRef} className={styles.dialog} aria-labelledby={titleId} onClose={onClose}>
-      <div className="stack">
+    <dialog
+      ref={dialogRef}
+      className={styles.dialog}
+      aria-labelledby={titleId}
+      closedby="any"
+      onClose={onClose}
+    >
+      <div className={styles.body}>
         {/* The first focusable element gets the focus, and must not be a destructive button. */}
         <h2 id={titleId} tabIndex={-1}>
           {title}
         </h2>
         {children}
+      </div>
+      <div className={styles.footer}>
         <Button variant="secondary" onClick={() => dialogRef.current?.close()}>
           {dismissLabel}
         </Button>

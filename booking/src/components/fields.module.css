@@ -13,7 +13,7 @@
   width: 100%;
   min-height: var(--size-control);
   padding-inline: 14px;
-  border: 1px solid color-mix(in srgb, var(--color-text-secondary) 45%, transparent);
+  border: 1px solid var(--color-control-border);
   border-radius: var(--radius-card);
   background: var(--color-surface);
   font-size: var(--input-font-size, var(--font-control));
@@ -36,6 +36,11 @@
   text-align: var(--input-text-align, right);
 }
 
+select.input {
+  padding-inline-end: 32px;
+  text-overflow: ellipsis;
+}
+
 .chevron {
   position: absolute;
   inset-inline-end: 14px;
@@ -44,7 +49,7 @@
 }
 
 .error {
-  color: var(--tone-text);
+  color: color-mix(in srgb, var(--tone-text) 70%, var(--tone-accent));
   font-size: var(--font-caption);
   font-weight: 500;
 }

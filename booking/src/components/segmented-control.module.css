@@ -1,9 +1,14 @@
 .control {
   display: flex;
-  flex-wrap: wrap;
+  flex: 1 0 auto;
   padding: 3px;
   border-radius: var(--radius-card);
   background: var(--color-surface-muted);
+
+  @media (width >= 600px) {
+    flex-shrink: 1;
+    flex-wrap: wrap;
+  }
 }
 
 .segment {
@@ -13,7 +18,7 @@
   justify-content: center;
   gap: 6px;
   min-height: var(--size-touch-target);
-  padding-inline: 10px;
+  padding-inline: 14px;
   border-radius: 10px;
   color: var(--color-text-on-muted);
   font-weight: 500;

@@ -1,6 +1,7 @@
 import { useId, type ReactElement } from 'react';
 
 import { Choice } from './choice';
+import { RadioRow } from './radio-row';
 import styles from './segmented-control.module.css';
 
 interface SegmentedControlProps<Value> {
@@ -10,7 +11,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | undefined>({
+export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
@@ -18,23 +19,25 @@ export function SegmentedControl<Value extends string | undefined>({
 }: SegmentedControlProps<Value>): ReactElement {
   const groupName = useId();
   return (
-    <div className={styles.control} role="radiogroup" aria-label={label}>
-      {options.map((option) => (
-        <Choice
-          key={String(option.value)}
-          className={styles.segment}
-          name={groupName}
-          checked={option.value === value}
-          onChange={() => onChange(option.value)}
-        >
-          {option.label}
-          {!!option.badgeCount && (
-            <span className={styles.badge} aria-hidden>
-              {option.badgeCount}
-            </span>
-          )}
-        </Choice>
-      ))}
-    </div>
+    <RadioRow label={label}>
+      <div className={styles.control}>
+        {options.map((option) => (
+          <Choice
+            key={String(option.value)}
+            className={styles.segment}
+            name={groupName}
+            checked={option.value === value}
+            onChange={() => onChange(option.value)}
+          >
+            {option.label}
+            {!!option.badgeCount && (
+              <span className={styles.badge} aria-hidden>
+                {option.badgeCount}
+              </span>
+            )}
+          </Choice>
+        ))}
+      </div>
+    </RadioRow>
   );
 }

@@ -15,7 +15,9 @@ type BookingFormPageProps = Omit<HealthFormPageProps, 'form' | 'submitLabel' | '
 export function BookingFormPage(props: BookingFormPageProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { slug } = useProfile();
-  const formQuery = useSWR(['form', slug, i18n.language], () => getPublicForm(slug));
+  const formQuery = useSWR(['form', slug, i18n.language], () => getPublicForm(slug), {
+    keepPreviousData: true,
+  });
 
   if (!formQuery.data) {
     return (

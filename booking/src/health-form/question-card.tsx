@@ -30,6 +30,7 @@ export function QuestionCard({
       <strong id={labelId}>{question.text}</strong>
       <div
         className={styles.answers}
+        data-tone="danger"
         role="radiogroup"
         aria-labelledby={labelId}
         aria-describedby={isAnswerMissing ? errorId : undefined}

@@ -1,10 +1,5 @@
-import {
-  formatDate,
-  formatDuration,
-  formatTime,
-  formatTimeRange,
-  type DateStyle,
-} from '@kavua/common/format-date';
+import { formatDate, type DateStyle } from '@kavua/common/format-date';
+import { formatTime, formatTimeRange } from '@kavua/common/format-time';
 import { toLocalDateTime } from '@kavua/common/local-date';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +12,6 @@ import { useProfile } from './use-profile';
 interface Formatters {
   formatDate: (date: LocalDate, style?: DateStyle) => string;
   formatDateRange: (range: DateRange) => string;
-  formatDuration: (minutes: number) => string;
   /** `Thu, Jan 14 at 10:00` */
   formatInstant: (instant: Instant) => string;
   /** `Thu, Jan 14 · 10:00–12:00` */
@@ -38,7 +32,6 @@ export function useFormatters(): Formatters {
     formatDate: formatLocalDate,
     formatDateRange: ({ from, to }) =>
       from === to ? formatLocalDate(from) : `${formatLocalDate(from)} – ${formatLocalDate(to)}`,
-    formatDuration: (minutes) => formatDuration(minutes, language),
     formatInstant(instant) {
       const { date, minute } = toLocalDateTime(instant, timeZone);
       return t('common.dateAtTime', { date: formatLocalDate(date), time: formatTime(minute) });

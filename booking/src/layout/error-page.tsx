@@ -4,26 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, LoadError, type LoadErrorProps } from '@/components/empty-state';
 
-import { LanguageSwitch } from './language-switch';
-import { BarePage } from './page';
+import { Page } from './page';
 
 /** Explains why a page did not load, and offers a retry if one could help. */
 export function ErrorPage({ error, onRetry }: LoadErrorProps): ReactElement {
   const { t } = useTranslation();
   const { code } = error;
   return (
-    <BarePage>
+    <Page>
       {code === 'not_found' || code === 'link_expired' ? (
         <EmptyState
           icon={code === 'not_found' ? Compass : Clock}
           heading={<h1>{t(`common.${code}.title`)}</h1>}
           message={t(`common.${code}.message`)}
-        >
-          <LanguageSwitch />
-        </EmptyState>
+        />
       ) : (
         <LoadError error={error} onRetry={onRetry} headingTag="h1" />
       )}
-    </BarePage>
+    </Page>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Skeleton } from '@/components/skeleton';
 
-import { BarePage } from './page';
+import { Page } from './page';
 
 export function LoadingPage(): ReactElement {
   return (
-    <BarePage>
+    <Page>
       <Skeleton />
-    </BarePage>
+    </Page>
   );
 }

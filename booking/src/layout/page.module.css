@@ -17,6 +17,15 @@
   align-content: start;
   gap: var(--space-gap);
   padding: var(--space-card) var(--page-gutter);
+
+  /* A sentence below the title belongs to the title, not to the form that follows. */
+  & > h1 + p {
+    margin-block: -6px var(--space-small);
+  }
+
+  & > form {
+    margin-bottom: var(--space-tiny);
+  }
 }
 
 .side {
@@ -68,12 +77,6 @@
     text-overflow: ellipsis;
     white-space: nowrap;
   }
-}
-
-.bare {
-  width: min(100%, var(--width-narrow));
-  margin-inline: auto;
-  padding: 18vh var(--space-screen) var(--space-screen);
 }
 
 @media (width >= 900px) {

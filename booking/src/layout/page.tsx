@@ -32,11 +32,6 @@ export function Page({ header = <TopBar />, aside, actions, children }: PageProp
   );
 }
 
-/** A page that belongs to no known business. */
-export function BarePage({ children }: { children: ReactNode }): ReactElement {
-  return <main className={styles.bare}>{children}</main>;
-}
-
 interface ActionRowProps {
   title?: string;
   subtitle: string;

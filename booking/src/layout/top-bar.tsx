@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocation } from 'wouter';
 
 import { ArrowButton } from '@/components/button';
-import { useProfile } from '@/hooks/use-profile';
+import { useOptionalProfile } from '@/hooks/use-profile';
 
 import { LanguageSwitch } from './language-switch';
 import styles from './top-bar.module.css';
@@ -17,7 +17,7 @@ interface TopBarProps {
 
 export function TopBar({ backPath, progress }: TopBarProps): ReactElement {
   const { t } = useTranslation();
-  const { name } = useProfile();
+  const profile = useOptionalProfile();
   const [, navigate] = useLocation();
   return (
     <header className={styles.bar}>
@@ -31,7 +31,7 @@ export function TopBar({ backPath, progress }: TopBarProps): ReactElement {
         )}
       </div>
       <span className={styles.name} dir="auto">
-        {name}
+        {profile?.name}
       </span>
       <div className={styles.language}>
         <LanguageSwitch />

@@ -14,7 +14,9 @@ import type { LinkProps } from './link-props';
 
 export function FormLink({ token }: LinkProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const query = useSWR(['link-form', token, i18n.language], () => getLinkForm(token));
+  const query = useSWR(['link-form', token, i18n.language], () => getLinkForm(token), {
+    keepPreviousData: true,
+  });
   const linkForm = query.data;
 
   if (!linkForm) return <QueryFallback query={query} />;

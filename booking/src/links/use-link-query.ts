@@ -13,5 +13,7 @@ export function useLinkQuery<Data>(
 ): SWRResponse<Data, ApiError> {
   return useSWR(['linked-object', token], () => getData(token), {
     refreshInterval: (data?: Data) => (data && shouldPoll(data) ? pollIntervalMs : 0),
+    // SWR suspends polling after a failed request, until a retry succeeds.
+    shouldRetryOnError: ({ code }: ApiError) => code !== 'not_found' && code !== 'link_expired',
   });
 }

@@ -1,11 +1,23 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 
-import type { Statement } from './statement-dialog';
+import { createClientError } from '@/api/api-error';
+import { ErrorNotice } from '@/components/notice';
+import { usePrefetch } from '@/hooks/use-prefetch';
 
-const StatementDialog = lazy(() => import('./statement-dialog'));
+import type * as statementDialog from './statement-dialog';
+
+const loadDialog = (): Promise<typeof statementDialog> => import('./statement-dialog');
+const StatementDialog = lazy<typeof statementDialog.default>(() =>
+  loadDialog().catch(() => ({ default: DownloadError })),
+);
+
+/** Replaces a dialog whose chunk failed to download, so that the page around it stays. */
+function DownloadError(): ReactElement {
+  return <ErrorNotice error={createClientError('offline')} />;
+}
 
 interface StatementButtonProps {
-  statement: Statement;
+  statement: statementDialog.Statement;
   className?: string;
   children: string;
 }
@@ -17,6 +29,7 @@ export function StatementButton({
   children,
 }: StatementButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  usePrefetch(loadDialog);
   return (
     <>
       <button

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/dialog';
-import { useProfile } from '@/hooks/use-profile';
+import { useOptionalProfile } from '@/hooks/use-profile';
 
 const sectionsByStatement = {
   privacy: ['controller', 'data', 'health', 'messages', 'device', 'rights'],
@@ -24,16 +24,27 @@ export default function StatementDialog({
   onClose,
 }: StatementDialogProps): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
-  const values = { business: profile.name, phone: formatPhone(profile.phone) };
+  const profile = useOptionalProfile();
+  const business = profile?.name ?? t('statements.unknownBusiness');
+  const contact = profile
+    ? t('statements.businessPhone', {
+        business,
+        phone: preventLineBreaks(formatPhone(profile.phone)),
+      })
+    : business;
   return (
     <Dialog title={t(`statements.${statement}`)} dismissLabel={t('common.close')} onClose={onClose}>
       {sectionsByStatement[statement].map((section) => (
         <section key={section}>
           <h3>{t(`statements.${section}.title`)}</h3>
-          <p className="secondary">{t(`statements.${section}.body`, values)}</p>
+          <p className="secondary">{t(`statements.${section}.body`, { business, contact })}</p>
         </section>
       ))}
     </Dialog>
   );
+}
+
+/** Adds a word joiner after each hyphen, where a browser could otherwise wrap `phone`. */
+function preventLineBreaks(phone: string): string {
+  return phone.replaceAll('-', '-\u2060');
 }

@@ -1,6 +1,8 @@
 :root {
   --width-narrow: 560px;
   --width-wide: 1040px;
+  /* WCAG requires a contrast of 3:1 for the outline that identifies a field. */
+  --color-control-border: color-mix(in srgb, var(--color-text-secondary) 80%, transparent);
   font-family: 'Inter Variable', 'Heebo Variable', system-ui, sans-serif;
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
@@ -52,12 +54,10 @@ strong {
   font-weight: 600;
 }
 
-ul,
 fieldset,
 legend {
   padding: 0;
   border: 0;
-  list-style: none;
 }
 
 a {

@@ -1,6 +1,3 @@
-export function sumBy<Item>(
-  items: Item[],
-  getValue: (item: Item, index: number) => number,
-): number {
-  return items.reduce((total, item, index) => total + getValue(item, index), 0);
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
 }

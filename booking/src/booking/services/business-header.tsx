@@ -1,5 +1,5 @@
 import { getInitials } from '@kavua/common/format-contact';
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import type { ReactElement } from 'react';
 import { Clock, MapPin } from 'react-feather';
 import { useTranslation } from 'react-i18next';

@@ -1,20 +1,19 @@
-import { formatTimeRange } from '@kavua/common/format-date';
-import { listWeekDates } from '@kavua/common/local-date';
+import { formatTimeRange } from '@kavua/common/format-time';
 import type { ReactElement } from 'react';
 import { ChevronDown, Clock } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardRow } from '@/components/card';
 import { ContactRows } from '@/components/contact-rows';
-import { useFormatters } from '@/hooks/use-formatters';
 
 import { useBooking } from '../use-booking';
 import styles from './business-info.module.css';
 
 export function BusinessInfo(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { profile, weeklyHours } = useBooking().business;
+  // A date without a time parses as midnight UTC.
+  const currentWeekday = new Date(profile.today).getUTCDay();
   return (
     <>
       <h2 className={styles.heading}>{t('services.visitUs')}</h2>
@@ -27,11 +26,11 @@ export function BusinessInfo(): ReactElement {
             </CardRow>
           </summary>
           <dl>
-            {listWeekDates(profile.today).map((date, weekday) => {
+            {t('services.weekdays', { returnObjects: true }).map((weekdayName, weekday) => {
               const day = weeklyHours.days.find((candidate) => candidate.weekday === weekday);
               return (
-                <div key={date} aria-current={date === profile.today ? 'date' : undefined}>
-                  <dt>{formatDate(date, 'longWeekday')}</dt>
+                <div key={weekday} aria-current={weekday === currentWeekday ? 'date' : undefined}>
+                  <dt>{weekdayName}</dt>
                   <dd>
                     {day ? formatTimeRange(day.startMinute, day.endMinute) : t('services.closed')}
                   </dd>

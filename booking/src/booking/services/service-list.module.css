@@ -1,13 +1,18 @@
 .service {
-  display: flex;
+  display: grid;
+  grid-template: 'text price mark' / 1fr auto auto;
   align-items: center;
-  gap: var(--space-gap);
+  gap: 2px var(--space-gap);
   padding: var(--space-gap) 14px;
   border: 2px solid transparent;
   border-radius: var(--radius-card);
   background: var(--color-surface);
   box-shadow: var(--shadow-card);
   font-size: var(--font-control);
+
+  @media (width < 22.5rem) {
+    grid-template: 'text mark' 'price mark' / 1fr auto;
+  }
 
   @media (hover: hover) {
     &:hover {
@@ -36,7 +41,7 @@
 
 .text {
   display: grid;
-  flex: 1;
+  grid-area: text;
 }
 
 .terms {
@@ -45,12 +50,12 @@
 }
 
 .price {
-  flex: none;
+  grid-area: price;
 }
 
 .mark {
   display: grid;
-  flex: none;
+  grid-area: mark;
   place-items: center;
   width: 32px;
   height: 32px;

@@ -1,4 +1,5 @@
 import { formatMoney } from '@kavua/common/format-money';
+import { joinDetails } from '@kavua/common/join-details';
 import { useState, type ReactElement } from 'react';
 import { Check, Plus } from 'react-feather';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import type { PublicService } from '@/api/generated/schema';
 import { Choice } from '@/components/choice';
 import { Notice } from '@/components/notice';
 import { SegmentedControl } from '@/components/segmented-control';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatDuration } from '@/hooks/use-format-duration';
 
 import { formatQuotePrice } from '../format-quote-price';
 import { getServiceQuote, maxServiceCount } from '../selection';
@@ -20,7 +21,7 @@ export function ServiceList(): ReactElement {
   const categories = [...new Set(business.services.map((service) => service.category))];
   const [chosenCategory, setChosenCategory] = useState(selection[0]?.service.category);
   const activeCategory =
-    categories.find((category) => category === chosenCategory) ?? categories[0];
+    categories.find((category) => category === chosenCategory) ?? categories[0] ?? '';
 
   return (
     <>
@@ -54,7 +55,7 @@ export function ServiceList(): ReactElement {
 
 function ServiceOption({ service }: { service: PublicService }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const formatDuration = useFormatDuration();
   const { draft, updateDraft } = useBooking();
   const otherItems = draft.items.filter((item) => item.serviceId !== service.id);
   const isSelected = otherItems.length < draft.items.length;
@@ -83,9 +84,11 @@ function ServiceOption({ service }: { service: PublicService }): ReactElement {
       <span className={styles.text}>
         <strong>{service.name}</strong>
         <span className={styles.terms}>
-          {formatDuration(quote.durationMinutes)}
-          {quote.depositAgorot > 0 &&
-            ` · ${t('services.deposit', { amount: formatMoney(quote.depositAgorot) })}`}
+          {joinDetails(
+            formatDuration(quote.durationMinutes),
+            quote.depositAgorot > 0 &&
+              t('services.deposit', { amount: formatMoney(quote.depositAgorot) }),
+          )}
         </span>
       </span>
       <strong className={styles.price}>{formatQuotePrice(quote)}</strong>

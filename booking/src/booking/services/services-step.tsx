@@ -1,3 +1,4 @@
+import { joinDetails } from '@kavua/common/join-details';
 import type { ReactElement } from 'react';
 import { Scissors } from 'react-feather';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatDuration } from '@/hooks/use-format-duration';
 import { ActionRow, Page } from '@/layout/page';
 
 import { formatQuotePrice } from '../format-quote-price';
@@ -57,12 +58,15 @@ export function ServicesStep(): ReactElement {
 
 function SelectionActions(): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const formatDuration = useFormatDuration();
   const { selection, draft, updateDraft } = useBooking();
   const [, navigate] = useLocation();
   const quote = getQuote(selection);
   const isEmpty = selection.length === 0;
-  const subtitle = `${formatDuration(quote.durationMinutes)} · ${formatServiceNames(selection)}`;
+  const subtitle = joinDetails(
+    formatDuration(quote.durationMinutes),
+    formatServiceNames(selection),
+  );
 
   function confirmServices(): void {
     // Stores the items without any service that was removed.

@@ -1,38 +1,32 @@
+import { getInitials } from '@kavua/common/format-contact';
 import { formatMoney } from '@kavua/common/format-money';
-import type { ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { Users } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/segmented-control';
+import type { PublicServiceStaff } from '@/api/generated/schema';
+import { Choice } from '@/components/choice';
+import { RadioRow } from '@/components/radio-row';
 
-import { getServiceQuote, getStaffName } from '../selection';
+import { getServiceQuote, getStaffName, type SelectedService } from '../selection';
 import { useBooking } from '../use-booking';
 import styles from './staff-picker.module.css';
 
 /** A choice of staff member for each selected service that more than one performs. */
 export function StaffPicker(): ReactNode {
-  const { t } = useTranslation();
-  const { business, selection, draft, updateDraft } = useBooking();
+  const { selection, draft, updateDraft } = useBooking();
 
-  return selection.map(({ service, staffId }, index) => {
+  return selection.map((selected, index) => {
+    const { service } = selected;
     if (service.staff.length === 1) return null;
-    const { hasPriceRange } = getServiceQuote({ service });
-    const staffOptions = service.staff.map((offering) => {
-      const name = getStaffName(business, offering.staffId);
-      return {
-        value: offering.staffId,
-        label: hasPriceRange ? `${name} · ${formatMoney(offering.priceAgorot)}` : name,
-      };
-    });
     return (
       <div key={index} className={styles.picker}>
         {selection.length > 1 && <strong>{service.name}</strong>}
-        <SegmentedControl
-          label={t('time.staffFor', { service: service.name })}
-          options={[{ value: undefined, label: t('time.anyone') }, ...staffOptions]}
-          value={staffId}
-          onChange={(newStaffId) =>
+        <StaffOptions
+          {...selected}
+          onChange={(staffId) =>
             updateDraft({
-              items: draft.items.with(index, { serviceId: service.id, staffId: newStaffId }),
+              items: draft.items.with(index, { serviceId: service.id, staffId }),
               slot: undefined,
             })
           }
@@ -40,4 +34,45 @@ export function StaffPicker(): ReactNode {
       </div>
     );
   });
+}
+
+interface StaffOptionsProps extends SelectedService {
+  onChange: (staffId?: string) => void;
+}
+
+function StaffOptions({ service, staffId, onChange }: StaffOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { business } = useBooking();
+  const groupName = useId();
+  const { hasPriceRange } = getServiceQuote({ service });
+
+  function renderOption(offering?: PublicServiceStaff): ReactElement {
+    const name = offering ? getStaffName(business, offering.staffId) : t('time.anyone');
+    return (
+      <Choice
+        key={offering?.staffId}
+        className={styles.option}
+        name={groupName}
+        checked={offering?.staffId === staffId}
+        onChange={() => onChange(offering?.staffId)}
+      >
+        <span className={styles.avatar} aria-hidden>
+          {offering ? getInitials(name) : <Users size={16} />}
+        </span>
+        <span className={styles.text}>
+          <span className={styles.name}>{name}</span>
+          {offering && hasPriceRange && (
+            <span className={styles.price}>{formatMoney(offering.priceAgorot)}</span>
+          )}
+        </span>
+      </Choice>
+    );
+  }
+
+  return (
+    <RadioRow label={t('time.staffFor', { service: service.name })}>
+      {renderOption()}
+      {service.staff.map(renderOption)}
+    </RadioRow>
+  );
 }

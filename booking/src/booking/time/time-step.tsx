@@ -1,5 +1,6 @@
-import { formatTime } from '@kavua/common/format-date';
+import { formatTime } from '@kavua/common/format-time';
 import { formatMoney } from '@kavua/common/format-money';
+import { joinDetails } from '@kavua/common/join-details';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'wouter';
@@ -64,10 +65,13 @@ export function TimeStep(): ReactElement {
       }
       actions={
         <ActionRow
-          title={slot && `${formatDate(date)} · ${formatTime(slot.startMinute)}`}
+          title={slot && joinDetails(formatDate(date), formatTime(slot.startMinute))}
           subtitle={
             slot
-              ? `${formatMoney(slot.priceAgorot)} · ${t('common.withStaff', { name: staffNames })}`
+              ? joinDetails(
+                  formatMoney(slot.priceAgorot),
+                  t('common.withStaff', { name: staffNames }),
+                )
               : t('time.chooseHint')
           }
         >

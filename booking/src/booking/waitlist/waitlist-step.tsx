@@ -13,6 +13,7 @@ import { TopBar } from '@/layout/top-bar';
 
 import { DraftSummary } from '../draft-summary';
 import { useBooking } from '../use-booking';
+import styles from './waitlist-step.module.css';
 
 export function WaitlistStep(): ReactNode {
   const { t } = useTranslation();
@@ -58,18 +59,20 @@ export function WaitlistStep(): ReactNode {
           }
         />
       )}
-      <SelectField
-        label={t('waitlist.from')}
-        options={listDateOptions(bookableRange.from)}
-        value={request.dateFrom}
-        onChange={(dateFrom) => updateRequest({ dateFrom })}
-      />
-      <SelectField
-        label={t('waitlist.to')}
-        options={listDateOptions(request.dateFrom)}
-        value={request.dateTo}
-        onChange={(dateTo) => updateRequest({ dateTo })}
-      />
+      <div className={styles.dates}>
+        <SelectField
+          label={t('waitlist.from')}
+          options={listDateOptions(bookableRange.from)}
+          value={request.dateFrom}
+          onChange={(dateFrom) => updateRequest({ dateFrom })}
+        />
+        <SelectField
+          label={t('waitlist.to')}
+          options={listDateOptions(request.dateFrom)}
+          value={request.dateTo}
+          onChange={(dateTo) => updateRequest({ dateTo })}
+        />
+      </div>
       <div className="narrow-only">
         <DraftSummary />
       </div>

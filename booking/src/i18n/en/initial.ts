@@ -51,6 +51,7 @@ export const services = {
   removed: 'A service that you chose is no longer available online.',
   services: 'Services',
   visitUs: 'Visit us',
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
   yourVisit: 'Your visit',
   empty: {
     title: 'Online booking isn’t open yet',

@@ -1,8 +1,10 @@
 export const statements = {
+  unknownBusiness: 'the business',
+  businessPhone: '{{business}} on {{phone}}',
   privacy: 'Privacy statement',
   controller: {
     title: 'Who keeps your details',
-    body: '{{business}} keeps them in Kavua, its booking system. Its staff see them as their roles allow; other businesses do not.',
+    body: 'They are kept by {{business}} in Kavua, its booking system. Its staff see them as their roles allow; other businesses do not.',
   },
   data: {
     title: 'What is kept, and why',
@@ -22,7 +24,7 @@ export const statements = {
   },
   rights: {
     title: 'Seeing, correcting or deleting your details',
-    body: 'Call {{business}} on {{phone}}. Receipts and payment records are kept for accounting.',
+    body: 'Call {{contact}}. Receipts and payment records are kept for accounting.',
   },
   accessibility: 'Accessibility statement',
   standard: {
@@ -39,6 +41,6 @@ export const statements = {
   },
   contact: {
     title: 'Help and feedback',
-    body: 'To book by phone, report a difficulty or ask about access to the premises, call {{business}} on {{phone}}.',
+    body: 'To book by phone, report a difficulty or ask about access to the premises, call {{contact}}.',
   },
 };

@@ -14,10 +14,10 @@ export const common: typeof en.common = {
   loadFailed: 'לא הצלחנו לטעון',
   loading: 'בטעינה',
   offline: 'אין חיבור לאינטרנט',
-  poweredBy: 'מופעל על ידי קבוע',
+  poweredBy: 'מערכת התורים ״קבוע״',
   privacy: 'פרטיות',
   progress: 'התקדמות בקביעת התור',
-  retry: 'לנסות שוב',
+  retry: 'ניסיון נוסף',
   total: 'סה״כ',
   withStaff: 'אצל {{name}}',
   errors: {
@@ -38,18 +38,19 @@ export const common: typeof en.common = {
 export const services: typeof en.services = {
   category: 'קטגוריה',
   chooseHint: 'בחרו טיפול אחד או יותר',
-  chooseTime: 'לבחירת מועד',
+  chooseTime: 'בחירת מועד',
   closed: 'סגור',
   closedNow: 'סגור עכשיו · אפשר לקבוע תור בכל שעה',
   deposit: 'מקדמה {{amount}}',
   fromPrice: 'החל מ־{{price}}',
   limit: 'אפשר לקבוע עד {{limit}} טיפולים בתור אחד.',
   openUntil: 'פתוח היום עד {{time}}',
-  openingHours: 'שעות פתיחה',
+  openingHours: 'שעות פעילות',
   otherCategory: 'עוד',
   removed: 'טיפול שבחרת כבר לא זמין לקביעה אונליין.',
   services: 'טיפולים',
   visitUs: 'איפה ומתי',
+  weekdays: ['ראשון', 'שני', 'שלישי', 'רביעי', 'חמישי', 'שישי', 'שבת'],
   yourVisit: 'התור שלך',
   empty: {
     title: 'עוד אי אפשר לקבוע תור אונליין',
@@ -58,7 +59,7 @@ export const services: typeof en.services = {
   rebooking: {
     prompt: 'כבר היית אצלנו? לטיפול הקבוע שלך',
     welcome: 'כיף שחזרת, {{name}}',
-    action: 'לקבוע שוב אותו דבר',
+    action: 'קביעת אותו טיפול',
     noHistory: 'המספר אומת. לא מצאנו ביקור קודם, אז בחרו טיפול מהרשימה.',
   },
 };

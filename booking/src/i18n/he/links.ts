@@ -56,7 +56,7 @@ export const deposit: typeof en.deposit = {
   open: 'פתיחה',
   copy: 'העתקה',
   copied: 'הועתק',
-  arrange: 'לתאם איתנו',
+  arrange: 'בתיאום איתנו',
   arrangeHint: 'במזומן או בדרך אחרת',
   claim: 'שילמתי',
   claimed: {
@@ -73,7 +73,7 @@ export const deposit: typeof en.deposit = {
 
 export const offer: typeof en.offer = {
   countdown: 'ההצעה בתוקף עוד',
-  accept: 'לקבוע את התור',
+  accept: 'קביעת התור',
   decline: 'לא, תודה',
   viewAppointment: 'לתור שלי',
   pending: { title: 'התפנה תור', message: 'הגיע תורך ברשימת ההמתנה. נשאר רק לאשר, והוא שלך.' },

@@ -1,6 +1,8 @@
 import type * as en from '../en/statements';
 
 export const statements: typeof en.statements = {
+  unknownBusiness: 'העסק',
+  businessPhone: '{{business}} בטלפון {{phone}}',
   privacy: 'הצהרת פרטיות',
   controller: {
     title: 'מי שומר את הפרטים',
@@ -24,7 +26,7 @@ export const statements: typeof en.statements = {
   },
   rights: {
     title: 'עיון, תיקון ומחיקה',
-    body: 'פנו אל {{business}} בטלפון {{phone}}. קבלות ורישומי תשלום נשמרים לצורכי הנהלת חשבונות.',
+    body: 'פנו אל {{contact}}. קבלות ורישומי תשלום נשמרים לצורכי הנהלת חשבונות.',
   },
   accessibility: 'הצהרת נגישות',
   standard: {
@@ -41,6 +43,6 @@ export const statements: typeof en.statements = {
   },
   contact: {
     title: 'עזרה ופניות',
-    body: 'לקביעת תור בטלפון, לדיווח על קושי או לבירור הסדרי הנגישות במקום, פנו אל {{business}} בטלפון {{phone}}.',
+    body: 'לקביעת תור בטלפון, לדיווח על קושי או לבירור הסדרי הנגישות במקום, פנו אל {{contact}}.',
   },
 };

@@ -94,7 +94,7 @@ export function DepositPage(props: AppointmentLinkProps): ReactElement {
         onExpire={onRefresh}
       />
       <div className="narrow-only">{summary}</div>
-      {options}{' '}
+      {options}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { formatPhone } from '@kavua/common/format-contact';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Box, Check, CreditCard, Smartphone, type Icon } from 'react-feather';
 import { useTranslation } from 'react-i18next';
 
@@ -50,16 +50,27 @@ interface PaymentMethodRowProps {
 function PaymentMethodRow({ icon, tone, name, recipient, url }: PaymentMethodRowProps): ReactNode {
   const { t } = useTranslation();
   const [isCopied, setIsCopied] = useState(false);
+  const recipientRef = useRef<HTMLElement>(null);
   if (!recipient && !url) return null;
   const copyLabel = t(isCopied ? 'deposit.copied' : 'deposit.copy');
 
   async function copyRecipient(): Promise<void> {
-    await navigator.clipboard.writeText(recipient);
-    setIsCopied(true);
+    try {
+      await navigator.clipboard.writeText(recipient);
+      setIsCopied(true);
+    } catch {
+      // An in-app browser can deny clipboard access, which leaves the system's Copy command.
+      if (recipientRef.current) getSelection()?.selectAllChildren(recipientRef.current);
+    }
   }
 
   return (
-    <CardRow icon={icon} tone={tone} title={name} subtitle={recipient && <bdi>{recipient}</bdi>}>
+    <CardRow
+      icon={icon}
+      tone={tone}
+      title={name}
+      subtitle={recipient && <bdi ref={recipientRef}>{recipient}</bdi>}
+    >
       {url ? (
         <AnchorButton
           variant="tinted"
