@@ -24,6 +24,7 @@ CREATE TABLE skipped_occurrences (
     series_id uuid NOT NULL,
     date date NOT NULL,
     reason text NOT NULL CHECK (reason IN ('conflict', 'time_off', 'unavailable')),
+    created_at timestamptz NOT NULL,
     FOREIGN KEY (business_id, series_id) REFERENCES recurrence_series (business_id, id)
 );
 CREATE INDEX ON skipped_occurrences (business_id, date);
@@ -50,6 +51,8 @@ CREATE TABLE appointments (
     confirmed_at timestamptz,
     cancelled_at timestamptz,
     cancellation_reason text CHECK (cancellation_reason IN ('client', 'business', 'hold_expired')),
+    -- A cancelled occurrence whose series was given a new recurrence. It is not counted as a cancellation.
+    is_replaced boolean NOT NULL DEFAULT false,
     -- When starts_at was last set.
     scheduled_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL,
@@ -60,6 +63,9 @@ CREATE TABLE appointments (
 );
 CREATE INDEX ON appointments (business_id, starts_at);
 CREATE INDEX ON appointments (client_id, starts_at, business_id) INCLUDE (status);
+-- For the subqueries that read a client's visits once per outer row, and do not filter by business_id.
+CREATE INDEX appointments_client_visits_idx ON appointments (client_id, starts_at)
+    WHERE status NOT IN ('cancelled', 'no_show');
 CREATE UNIQUE INDEX ON appointments (series_id, series_index) WHERE series_id IS NOT NULL;
 CREATE INDEX ON appointments (hold_expires_at) WHERE status = 'requested';
 CREATE INDEX ON appointments (business_id, created_at) WHERE source = 'online';
@@ -111,8 +117,9 @@ SELECT appointments.id, appointments.business_id, appointments.client_id, appoin
     appointments.deposit_agorot, appointments.hold_expires_at, appointments.cancellation_reason,
     clients.name AS client_name, clients.phone AS client_phone, clients.has_health_alert,
     clients.signed_form_version,
-    coalesce((SELECT interval_weeks FROM recurrence_series WHERE recurrence_series.id = appointments.series_id), 0)::int
-        AS interval_weeks,
+    (CASE WHEN appointments.series_id IS NULL THEN 0
+        ELSE (SELECT interval_weeks FROM recurrence_series WHERE recurrence_series.id = appointments.series_id)
+    END)::int AS interval_weeks,
     (NOT EXISTS (
         SELECT FROM appointments AS earlier
         WHERE earlier.client_id = appointments.client_id AND earlier.starts_at < appointments.starts_at

@@ -2,11 +2,10 @@ package booking
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
@@ -26,7 +25,7 @@ func (s *Service) CancelAppointment(ctx context.Context, actor auth.Actor, appoi
 		if !current.IsEditableBy(actor) {
 			return current, apperror.ErrForbidden
 		}
-		var following seriesResult
+		var following []appointment.Appointment
 		if input.Scope == api.SeriesScopeFollowing {
 			var err error
 			if following, err = cancelFollowingOccurrences(ctx, tx, actor, current, reason); err != nil {
@@ -37,44 +36,8 @@ func (s *Service) CancelAppointment(ctx context.Context, actor auth.Actor, appoi
 	})
 }
 
-// cancelClientAppointments ends a client's series and cancels their future appointments on the
-// business's behalf, without messages. It is a step of deleting the client.
-func cancelClientAppointments(ctx context.Context, tx *database.Tx, business store.Business, clientID uuid.UUID) error {
-	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
-		return err
-	}
-	if err := tx.EndClientSeries(ctx, store.EndClientSeriesParams{BusinessID: business.ID, ClientID: clientID}); err != nil {
-		return fmt.Errorf("end series of client %s: %w", clientID, err)
-	}
-	rows, err := tx.ListUpcomingClientAppointmentDetails(ctx, store.ListUpcomingClientAppointmentDetailsParams{BusinessID: business.ID, ClientID: clientID, Now: tx.Now})
-	if err != nil {
-		return fmt.Errorf("list upcoming appointments of client %s: %w", clientID, err)
-	}
-	freedItems, err := markAllCancelled(ctx, tx, business, appointment.GroupRows(business, rows), api.CancellationReasonBusiness)
-	if err != nil {
-		return err
-	}
-	return finishChange(ctx, tx, business, calendarChange{freedItems: freedItems})
-}
-
-// expireHolds releases the slots whose deposit was not paid in time.
-func (s *Service) expireHolds(ctx context.Context) error {
-	holds, err := s.db.ListExpiredHolds(ctx, s.db.Now())
-	for _, hold := range holds {
-		err = errors.Join(err, s.runForBusiness(ctx, hold.BusinessID, func(tx *database.Tx, business store.Business) error {
-			current, err := appointment.Get(ctx, tx.Queries, business, hold.ID)
-			if err != nil || current.HoldExpiresAt == nil || current.HoldExpiresAt.After(tx.Now) {
-				return err // Paid, extended or expired since it was listed.
-			}
-			_, err = cancelAndNotify(ctx, tx, business, current, api.CancellationReasonHoldExpired, seriesResult{})
-			return err
-		}))
-	}
-	return err
-}
-
 // cancelAndNotify cancels current, and finishes that change together with the cancellation of following.
-func cancelAndNotify(ctx context.Context, tx *database.Tx, business store.Business, current appointment.Appointment, reason api.CancellationReason, following seriesResult) (appointment.Appointment, error) {
+func cancelAndNotify(ctx context.Context, tx *database.Tx, business store.Business, current appointment.Appointment, reason api.CancellationReason, following []appointment.Appointment) (appointment.Appointment, error) {
 	cancelled, err := markCancelled(ctx, tx, business, current, reason)
 	if err != nil {
 		return current, err
@@ -82,19 +45,18 @@ func cancelAndNotify(ctx context.Context, tx *database.Tx, business store.Busine
 	return cancelled, finishChange(ctx, tx, business, calendarChange{
 		appointment: cancelled,
 		messageType: api.MessageTypeCancelled,
-		isForSeries: following.OccurrenceCount > 0,
-		freedItems:  slices.Concat(current.ScheduledItems, following.freedItems),
+		isForSeries: len(following) > 0,
+		freedItems:  slices.Concat(current.ScheduledItems, listScheduledItems(following)),
 	})
 }
 
-func markAllCancelled(ctx context.Context, tx *database.Tx, business store.Business, appointments []appointment.Appointment, reason api.CancellationReason) (freedItems []availability.Item, err error) {
+func markAllCancelled(ctx context.Context, tx *database.Tx, business store.Business, appointments []appointment.Appointment, reason api.CancellationReason) error {
 	for _, current := range appointments {
 		if _, err := markCancelled(ctx, tx, business, current, reason); err != nil {
-			return nil, err
+			return err
 		}
-		freedItems = append(freedItems, current.ScheduledItems...)
 	}
-	return freedItems, nil
+	return nil
 }
 
 // markCancelled forfeits a paid deposit if the client cancels late, and else makes its refund due.
@@ -110,4 +72,8 @@ func markCancelled(ctx context.Context, tx *database.Tx, business store.Business
 		}
 	}
 	return appointment.SetStatus(ctx, tx, business, current, change)
+}
+
+func listScheduledItems(appointments []appointment.Appointment) []availability.Item {
+	return lo.FlatMap(appointments, func(listed appointment.Appointment, _ int) []availability.Item { return listed.ScheduledItems })
 }

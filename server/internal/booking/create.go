@@ -36,54 +36,70 @@ func (s *Service) CreateAppointment(ctx context.Context, actor auth.Actor, idemp
 		return api.BookingResult{}, err
 	}
 	request := idempotency.Request{Caller: actor.StaffID.String(), Key: idempotencyKey, Payload: input}
-	stored, err := idempotency.RunOnce(ctx, s.db, request, func(tx *database.Tx) (storedBooking, error) {
-		return createStaffBooking(ctx, tx, actor.Business, input)
+	var created appointment.Appointment
+	stored, err := idempotency.RunOnce(ctx, s.db, request, func(tx *database.Tx) (stored storedBooking, err error) {
+		created, stored.Series, err = createStaffBooking(ctx, tx, actor.Business, input)
+		stored.AppointmentID = created.ID
+		return stored, err
 	})
 	if err != nil {
 		return api.BookingResult{}, err
 	}
-	created, err := appointment.Get(ctx, s.db.Queries, actor.Business, stored.AppointmentID)
-	return toBookingResult(created, stored.Series), err
+	booked, err := s.getBookedAppointment(ctx, actor.Business, stored.AppointmentID, created)
+	return toBookingResult(booked, stored.Series), err
 }
 
-func createStaffBooking(ctx context.Context, tx *database.Tx, business store.Business, input api.NewAppointmentInput) (storedBooking, error) {
+// getBookedAppointment returns created, which is zero if the request is a retry. A retry reads the
+// appointment, because it can have changed since the first request.
+func (s *Service) getBookedAppointment(ctx context.Context, business store.Business, appointmentID uuid.UUID, created appointment.Appointment) (appointment.Appointment, error) {
+	if created.ID == appointmentID {
+		return created, nil
+	}
+	return appointment.Get(ctx, s.db.Queries, business, appointmentID)
+}
+
+func createStaffBooking(ctx context.Context, tx *database.Tx, business store.Business, input api.NewAppointmentInput) (created appointment.Appointment, series seriesResult, err error) {
+	if created, err = createFirstAppointment(ctx, tx, business, input); err != nil {
+		return created, series, err
+	}
+	if input.Recurrence != nil {
+		if series, err = startSeries(ctx, tx, business, &created, *input.Recurrence); err != nil {
+			return created, series, err
+		}
+	}
+	change := calendarChange{appointment: created, messageType: getBookingMessageType(created), isForSeries: input.Recurrence != nil}
+	return created, series, finishChange(ctx, tx, business, change)
+}
+
+func createFirstAppointment(ctx context.Context, tx *database.Tx, business store.Business, input api.NewAppointmentInput) (appointment.Appointment, error) {
 	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
-		return storedBooking{}, err
+		return appointment.Appointment{}, err
 	}
 	if _, err := client.Get(ctx, tx.Queries, business.ID, input.ClientID); err != nil {
-		return storedBooking{}, err
+		return appointment.Appointment{}, err
 	}
 	catalog, err := servicecatalog.Load(ctx, tx.Queries, business.ID)
 	if err != nil {
-		return storedBooking{}, err
+		return appointment.Appointment{}, err
 	}
 	items, err := scheduleItems(catalog, appointment.Appointment{}, input.StartsAt, input.Items)
 	if err != nil {
-		return storedBooking{}, err
+		return appointment.Appointment{}, err
 	}
 	created, err := appointment.Create(ctx, tx, business, appointment.CreateParams{
 		ClientID: input.ClientID, Items: items, Source: api.AppointmentSourceStaff, Note: lo.FromPtr(input.Note),
 		DepositAgorot: catalog.GetDepositAgorot(items), RequestsDeposit: lo.FromPtr(input.RequestDeposit),
 	})
 	if err != nil {
-		return storedBooking{}, err
+		return appointment.Appointment{}, err
 	}
 	if created.Status == api.AppointmentStatusRequested && !created.CanSendDepositRequest(tx.Now) {
-		return storedBooking{}, ErrDepositNotRequestable
+		return appointment.Appointment{}, ErrDepositNotRequestable
 	}
-	if !lo.FromPtr(input.AllowOutsideHours) {
-		if err := validateWorkingHours(ctx, tx, business, catalog, created); err != nil {
-			return storedBooking{}, err
-		}
+	if lo.FromPtr(input.AllowOutsideHours) {
+		return created, nil
 	}
-	stored := storedBooking{AppointmentID: created.ID}
-	if input.Recurrence != nil {
-		if stored.Series, err = startSeries(ctx, tx, business, created, *input.Recurrence); err != nil {
-			return storedBooking{}, err
-		}
-	}
-	change := calendarChange{appointment: created, messageType: getBookingMessageType(created), isForSeries: input.Recurrence != nil}
-	return stored, finishChange(ctx, tx, business, change)
+	return created, validateWorkingHours(ctx, tx, business, catalog, created)
 }
 
 // validateWorkingHours runs after the write, so that an overlap, which no confirmation can allow, is

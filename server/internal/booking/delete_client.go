@@ -2,14 +2,17 @@ package booking
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
+	"kavua/server/api"
 	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/client"
 	"kavua/server/internal/database"
+	"kavua/server/internal/database/store"
 	"kavua/server/internal/messaging"
 )
 
@@ -39,6 +42,23 @@ func deleteClient(ctx context.Context, tx *database.Tx, actor auth.Actor, client
 		return err
 	}
 	return cancelClientAppointments(ctx, tx, actor.Business, clientID)
+}
+
+// cancelClientAppointments ends a client's series and cancels their future appointments on the
+// business's behalf, without messages. The caller holds the calendar lock.
+func cancelClientAppointments(ctx context.Context, tx *database.Tx, business store.Business, clientID uuid.UUID) error {
+	if err := tx.EndClientSeries(ctx, store.EndClientSeriesParams{BusinessID: business.ID, ClientID: clientID}); err != nil {
+		return fmt.Errorf("end series of client %s: %w", clientID, err)
+	}
+	rows, err := tx.ListUpcomingClientAppointmentDetails(ctx, store.ListUpcomingClientAppointmentDetailsParams{BusinessID: business.ID, ClientID: clientID, Now: tx.Now})
+	if err != nil {
+		return fmt.Errorf("list upcoming appointments of client %s: %w", clientID, err)
+	}
+	upcoming := appointment.GroupRows(business, rows)
+	if err := markAllCancelled(ctx, tx, business, upcoming, api.CancellationReasonBusiness); err != nil {
+		return err
+	}
+	return finishChange(ctx, tx, business, calendarChange{freedItems: listScheduledItems(upcoming)})
 }
 
 func (s *Service) purgeClientData(ctx context.Context, tx *database.Tx, businessID, clientID uuid.UUID) error {

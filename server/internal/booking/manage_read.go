@@ -20,7 +20,7 @@ import (
 	"kavua/server/internal/schedule"
 )
 
-// GetLink tells the page at /m/{token} what to show.
+// GetLink returns the kind, language and business of the page at /m/{token}.
 func (s *Service) GetLink(ctx context.Context, token string) (api.Link, error) {
 	resolved, err := link.ResolveAnyKind(ctx, s.db, token)
 	if err != nil {

@@ -41,7 +41,7 @@ func (s *Service) CancelManagedAppointment(ctx context.Context, token string) (a
 		if err := validateClientCancellation(business, current, isClaimed, tx.Now); err != nil {
 			return current, err
 		}
-		return cancelAndNotify(ctx, tx, business, current, api.CancellationReasonClient, seriesResult{})
+		return cancelAndNotify(ctx, tx, business, current, api.CancellationReasonClient, nil)
 	})
 }
 

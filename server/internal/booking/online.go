@@ -19,6 +19,7 @@ import (
 // CreateOnlineBooking books a listed slot for the visitor and returns a new manage link.
 func (s *Service) CreateOnlineBooking(ctx context.Context, visitor auth.VerifiedPhone, language api.Language, idempotencyKey string, input api.PublicBookingInput) (api.PublicBookingResult, error) {
 	request := idempotency.Request{Caller: visitor.GetCallerID(), Key: idempotencyKey, Payload: input}
+	var created appointment.Appointment
 	appointmentID, err := idempotency.RunOnce(ctx, s.db, request, func(tx *database.Tx) (uuid.UUID, error) {
 		if err := appointment.LockCalendar(ctx, tx, visitor.Business.ID); err != nil {
 			return uuid.Nil, err
@@ -27,7 +28,7 @@ func (s *Service) CreateOnlineBooking(ctx context.Context, visitor auth.Verified
 		if err != nil {
 			return uuid.Nil, err
 		}
-		created, err := s.bookOnline(ctx, tx, visitor.Business, onlineBooking{
+		created, err = s.bookOnline(ctx, tx, visitor.Business, onlineBooking{
 			client: client, choices: input.Items, start: input.StartsAt, form: input.Form, language: language,
 		})
 		return created.ID, err
@@ -35,7 +36,11 @@ func (s *Service) CreateOnlineBooking(ctx context.Context, visitor auth.Verified
 	if err != nil {
 		return api.PublicBookingResult{}, err
 	}
-	return s.issueManageLink(ctx, visitor.Business, appointmentID)
+	booked, err := s.getBookedAppointment(ctx, visitor.Business, appointmentID, created)
+	if err != nil {
+		return api.PublicBookingResult{}, err
+	}
+	return s.issueManageLink(ctx, visitor.Business, booked)
 }
 
 type onlineBooking struct {
@@ -79,12 +84,7 @@ func (s *Service) bookOnline(ctx context.Context, tx *database.Tx, business stor
 	return created, finishChange(ctx, tx, business, calendarChange{appointment: created, messageType: getBookingMessageType(created)})
 }
 
-// issueManageLink reads the appointment anew, because a retried booking can have moved or been merged.
-func (s *Service) issueManageLink(ctx context.Context, business store.Business, appointmentID uuid.UUID) (api.PublicBookingResult, error) {
-	booked, err := appointment.Get(ctx, s.db.Queries, business, appointmentID)
-	if err != nil {
-		return api.PublicBookingResult{}, err
-	}
+func (s *Service) issueManageLink(ctx context.Context, business store.Business, booked appointment.Appointment) (api.PublicBookingResult, error) {
 	token, err := link.Issue(ctx, s.db.Queries, link.Target{
 		BusinessID: business.ID, ClientID: booked.ClientID, Kind: api.LinkKindAppointment,
 		ObjectID: booked.ID, ExpiresAt: link.GetAppointmentExpiry(booked.EndsAt),

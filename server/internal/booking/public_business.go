@@ -34,16 +34,15 @@ func (s *Service) GetPublicBusiness(ctx context.Context, slug string) (api.Publi
 	if err != nil {
 		return api.PublicBusiness{}, err
 	}
-	weeklyHours, err := schedule.GetWeeklyHours(ctx, s.db.Queries, row.ID, nil)
 	return api.PublicBusiness{
 		Profile:         business.ToPublicProfile(row, now),
 		OpenUntilMinute: getClosingMinute(todaySchedule.GetDay(today), now),
-		WeeklyHours:     weeklyHours,
+		WeeklyHours:     todaySchedule.GetBusinessHours(),
 		Services:        listPublicServices(catalog),
 		Staff: database.MapRows(catalog.Staff, func(member store.StaffMember) api.PublicStaffMember {
 			return api.PublicStaffMember{ID: member.ID, Name: member.Name}
 		}),
-	}, err
+	}, nil
 }
 
 func (s *Service) ListPublicDates(ctx context.Context, slug string, input api.PublicDateQuery) ([]civil.Date, error) {

@@ -9,9 +9,7 @@ import (
 	"github.com/samber/lo"
 
 	"kavua/server/api"
-	"kavua/server/internal/apperror"
 	"kavua/server/internal/appointment"
-	"kavua/server/internal/auth"
 	"kavua/server/internal/availability"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
@@ -25,8 +23,9 @@ type seriesResult struct {
 	isAnyMoved      bool
 }
 
-// startSeries makes first the first occurrence of a new series, and books the others up to the horizon.
-func startSeries(ctx context.Context, tx *database.Tx, business store.Business, first appointment.Appointment, recurrence api.Recurrence) (seriesResult, error) {
+// startSeries makes first the first occurrence of a new series, in the database and in *first, and books
+// the others up to the horizon.
+func startSeries(ctx context.Context, tx *database.Tx, business store.Business, first *appointment.Appointment, recurrence api.Recurrence) (seriesResult, error) {
 	series, err := defineSeries(business, tx.Now, first.StartsAt, toItemInputs(first.ScheduledItems), recurrence)
 	if err != nil {
 		return seriesResult{}, err
@@ -41,6 +40,7 @@ func startSeries(ctx context.Context, tx *database.Tx, business store.Business, 
 	if err := tx.SetFirstOccurrence(ctx, store.SetFirstOccurrenceParams{BusinessID: business.ID, ID: first.ID, SeriesID: series.ID}); err != nil {
 		return seriesResult{}, fmt.Errorf("attach appointment %s to series %s: %w", first.ID, series.ID, err)
 	}
+	first.SeriesID, first.SeriesIndex, first.IntervalWeeks = &series.ID, new(0), &series.IntervalWeeks
 	return extendSeries(ctx, tx, business, series)
 }
 
@@ -89,33 +89,12 @@ func extendAndRecordSkips(ctx context.Context, tx *database.Tx, business store.B
 		return fmt.Errorf("extend series %s: %w", seriesID, err)
 	}
 	for _, skipped := range result.SkippedDates {
-		params := store.CreateSkippedOccurrenceParams{BusinessID: business.ID, SeriesID: seriesID, Date: skipped.Date, Reason: string(skipped.Reason)}
+		params := store.CreateSkippedOccurrenceParams{BusinessID: business.ID, SeriesID: seriesID, Date: skipped.Date, Reason: string(skipped.Reason), CreatedAt: tx.Now}
 		if err := tx.CreateSkippedOccurrence(ctx, params); err != nil {
 			return fmt.Errorf("record skipped occurrence of series %s: %w", seriesID, err)
 		}
 	}
 	return finishChange(ctx, tx, business, calendarChange{})
-}
-
-// ListSkippedOccurrences returns the future dates that the nightly extension could not book.
-func (s *Service) ListSkippedOccurrences(ctx context.Context, actor auth.Actor) ([]api.SkippedOccurrence, error) {
-	rows, err := s.db.ListSkippedOccurrences(ctx, store.ListSkippedOccurrencesParams{
-		BusinessID: actor.Business.ID, Today: actor.Business.GetDate(s.db.Now()), StaffID: actor.GetStaffFilter(),
-	})
-	return database.MapRows(rows, func(row store.ListSkippedOccurrencesRow) api.SkippedOccurrence {
-		return api.SkippedOccurrence{ID: row.ID, ClientID: row.ClientID, ClientName: row.ClientName, Date: row.Date, Reason: api.SkipReason(row.Reason)}
-	}), err
-}
-
-func (s *Service) DismissSkippedOccurrence(ctx context.Context, actor auth.Actor, occurrenceID uuid.UUID) error {
-	visible, err := s.ListSkippedOccurrences(ctx, actor)
-	if err != nil {
-		return err
-	}
-	if !lo.ContainsBy(visible, func(skipped api.SkippedOccurrence) bool { return skipped.ID == occurrenceID }) {
-		return apperror.ErrNotFound
-	}
-	return s.db.DeleteSkippedOccurrence(ctx, store.DeleteSkippedOccurrenceParams{BusinessID: actor.Business.ID, ID: occurrenceID})
 }
 
 func toItemInputs(items []availability.Item) []api.AppointmentItemInput {

@@ -36,20 +36,33 @@ func listFollowingOccurrences(ctx context.Context, queries *store.Queries, actor
 	return following, nil
 }
 
-// cancelFollowingOccurrences ends current's series, if it has one, and cancels the occurrences after it.
-func cancelFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, current appointment.Appointment, reason api.CancellationReason) (seriesResult, error) {
+// cancelFollowingOccurrences ends current's series, if it has one, and returns the occurrences after it
+// that it has cancelled.
+func cancelFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, current appointment.Appointment, reason api.CancellationReason) ([]appointment.Appointment, error) {
 	following, err := listFollowingOccurrences(ctx, tx.Queries, actor, current)
 	if err != nil || current.SeriesID == nil {
-		return seriesResult{}, err
+		return nil, err
 	}
 	err = tx.EndSeries(ctx, store.EndSeriesParams{
 		BusinessID: actor.Business.ID, ID: *current.SeriesID, OccurrenceCount: *current.SeriesIndex, FirstRemovedDate: current.Date,
 	})
 	if err != nil {
-		return seriesResult{}, fmt.Errorf("end series %s: %w", current.SeriesID, err)
+		return nil, fmt.Errorf("end series %s: %w", current.SeriesID, err)
 	}
-	freedItems, err := markAllCancelled(ctx, tx, actor.Business, following, reason)
-	return seriesResult{OccurrenceCount: len(following), freedItems: freedItems}, err
+	return following, markAllCancelled(ctx, tx, actor.Business, following, reason)
+}
+
+// replaceFollowingOccurrences frees the occurrences after current for a new recurrence. Their deposits
+// and links behave as after a cancellation by the business, but no list or report counts them as one.
+func replaceFollowingOccurrences(ctx context.Context, tx *database.Tx, actor auth.Actor, current appointment.Appointment) (seriesResult, error) {
+	replaced, err := cancelFollowingOccurrences(ctx, tx, actor, current, api.CancellationReasonBusiness)
+	if err != nil {
+		return seriesResult{}, err
+	}
+	if err := tx.MarkOccurrencesReplaced(ctx, store.MarkOccurrencesReplacedParams{BusinessID: actor.Business.ID, Ids: listIDs(replaced)}); err != nil {
+		return seriesResult{}, fmt.Errorf("mark occurrences after appointment %s as replaced: %w", current.ID, err)
+	}
+	return seriesResult{freedItems: listScheduledItems(replaced)}, nil
 }
 
 // moveFollowingOccurrences gives the rest of the series the weekday, time and items of edit. An

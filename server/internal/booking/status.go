@@ -46,7 +46,8 @@ func (s *Service) ReleaseRemainingTime(ctx context.Context, actor auth.Actor, ap
 			return current, appointment.ErrInvalidStatus
 		}
 		elapsedItems := availability.TruncateItems(current.ScheduledItems, availability.TruncateToStep(tx.Now))
-		shortened, err := appointment.Update(ctx, tx, actor.Business, current, appointment.UpdateParams{Items: elapsedItems, Note: current.Note})
+		edit := appointment.UpdateParams{Items: elapsedItems, Note: current.Note, DepositAgorot: current.DepositAgorot}
+		shortened, err := appointment.Update(ctx, tx, actor.Business, current, edit)
 		if err != nil {
 			return current, err
 		}

@@ -46,11 +46,7 @@ func (s *Service) UpdateAppointment(ctx context.Context, actor auth.Actor, appoi
 		} else if input.Recurrence != nil {
 			change.messageType = api.MessageTypeConfirmation
 		}
-		if err := finishChange(ctx, tx, business, change); err != nil {
-			return api.BookingResult{}, err
-		}
-		updated, err = appointment.Get(ctx, tx.Queries, business, appointmentID)
-		return toBookingResult(updated, series), err
+		return toBookingResult(updated, series), finishChange(ctx, tx, business, change)
 	})
 }
 
@@ -81,7 +77,7 @@ func applyUpdate(ctx context.Context, tx *database.Tx, actor auth.Actor, current
 	edit := appointment.UpdateParams{Items: items, Note: lo.FromPtrOr(input.Note, current.Note), DepositAgorot: catalog.GetDepositAgorot(items)}
 
 	if input.Recurrence != nil {
-		series, err = cancelFollowingOccurrences(ctx, tx, actor, current, api.CancellationReasonBusiness)
+		series, err = replaceFollowingOccurrences(ctx, tx, actor, current)
 	} else if input.Scope == api.SeriesScopeFollowing && current.SeriesID != nil {
 		series, err = moveFollowingOccurrences(ctx, tx, actor, catalog, current, edit)
 	}
@@ -99,7 +95,7 @@ func applyUpdate(ctx context.Context, tx *database.Tx, actor auth.Actor, current
 	if err != nil || input.Recurrence == nil {
 		return updated, series, err
 	}
-	started, err := startSeries(ctx, tx, business, updated, *input.Recurrence)
+	started, err := startSeries(ctx, tx, business, &updated, *input.Recurrence)
 	started.freedItems = series.freedItems
 	return updated, started, err
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"kavua/server/api"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/client"
 	"kavua/server/internal/database"
@@ -32,6 +33,7 @@ func (s *Service) AcceptOffer(ctx context.Context, token string, language api.La
 	if err != nil {
 		return api.PublicBookingResult{}, err
 	}
+	var created appointment.Appointment
 	appointmentID, err := database.QueryInTx(ctx, s.db, func(tx *database.Tx) (*uuid.UUID, error) {
 		offer, err := waitlist.GetOfferForUpdate(ctx, tx, resolved)
 		if err != nil || api.OfferStatus(offer.Status) != api.OfferStatusPending {
@@ -41,7 +43,7 @@ func (s *Service) AcceptOffer(ctx context.Context, token string, language api.La
 		if err != nil {
 			return nil, err
 		}
-		created, err := s.bookOnline(ctx, tx, resolved.Business, onlineBooking{
+		created, err = s.bookOnline(ctx, tx, resolved.Business, onlineBooking{
 			client: recipient, choices: []api.ServiceChoice{{ServiceID: offer.Service.ID, StaffID: &offer.StaffID}},
 			start: offer.StartsAt, form: input.Form, language: language,
 		})
@@ -53,5 +55,9 @@ func (s *Service) AcceptOffer(ctx context.Context, token string, language api.La
 	if appointmentID == nil {
 		return api.PublicBookingResult{}, waitlist.ErrOfferEnded
 	}
-	return s.issueManageLink(ctx, resolved.Business, *appointmentID)
+	booked, err := s.getBookedAppointment(ctx, resolved.Business, *appointmentID, created)
+	if err != nil {
+		return api.PublicBookingResult{}, err
+	}
+	return s.issueManageLink(ctx, resolved.Business, booked)
 }

@@ -43,7 +43,8 @@ func (s *Service) GetClientFile(ctx context.Context, actor auth.Actor, clientID 
 	return file, err
 }
 
-// ListHistory returns the client's appointments that actor can see, except for expired holds.
+// ListHistory returns the client's appointments that actor can see, except for expired holds and
+// replaced occurrences.
 func (s *Service) ListHistory(ctx context.Context, actor auth.Actor, clientID uuid.UUID, params api.ListClientHistoryParams) (api.HistoryPage, error) {
 	if _, err := GetAccessible(ctx, s.db.Queries, actor, clientID); err != nil {
 		return api.HistoryPage{}, err

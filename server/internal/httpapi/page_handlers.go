@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"path"
 	"strings"
+	"sync"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/samber/lo"
@@ -23,6 +24,13 @@ type pageHandlers struct {
 	files     fs.FS
 	booking   *booking.Service
 	publicURL string
+	// getTemplate parses index.html on first use, so that the API runs without a built booking page.
+	getTemplate func() (*template.Template, error)
+}
+
+func newPageHandlers(files fs.FS, bookingService *booking.Service, publicURL string) pageHandlers {
+	getTemplate := sync.OnceValues(func() (*template.Template, error) { return template.ParseFS(files, "index.html") })
+	return pageHandlers{files: files, booking: bookingService, publicURL: publicURL, getTemplate: getTemplate}
 }
 
 type pageData struct {
@@ -74,7 +82,7 @@ func (p pageHandlers) serveAsset(w http.ResponseWriter, r *http.Request) {
 
 // renderPage sends the page with the status of lookupError, which the page's script then explains.
 func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile api.PublicProfile, preloaded map[string]any, lookupError error) {
-	page, err := template.ParseFS(p.files, "index.html")
+	page, err := p.getTemplate()
 	if err != nil {
 		writeError(w, r, fmt.Errorf("parse the built booking page: %w", err))
 		return

@@ -129,7 +129,8 @@ func TestPublicResponsesOmitPrivateFields(t *testing.T) {
 	business.withClient(business.createClient(t, "marker", "+972523456789")).createAppointment(t, getTuesdayTime("12:00"))
 	business.createTimeOff(t, nil, getTuesdayTime("15:00"), getTuesdayTime("16:00"))
 	_, err := business.server.DB.Pool.Exec(t.Context(), `UPDATE appointments SET note = 'marker'; UPDATE time_off SET reason = 'marker';
-		UPDATE users SET address = 'marker'; UPDATE staff_members SET invited_address = 'marker'; UPDATE roles SET name = 'marker' || kind`)
+		UPDATE users SET address = 'marker'; UPDATE staff_members SET invited_address = 'marker', invitation_expires_at = now();
+		UPDATE roles SET name = 'marker' || kind`)
 	require.NoError(t, err)
 	visitor := business.verifyPhone(t, testClientPhone)
 

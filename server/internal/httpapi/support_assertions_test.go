@@ -8,7 +8,6 @@ import (
 
 	"cloud.google.com/go/civil"
 	"github.com/samber/lo"
-	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -67,15 +66,6 @@ func assertOmits(t *testing.T, response apiResponse, text string) {
 	t.Helper()
 	requireSuccess(t, response)
 	assert.NotContains(t, string(response.body), text)
-}
-
-// sendConcurrently calls send from requestCount goroutines at once.
-func sendConcurrently(requestCount int, send func(index int) apiResponse) []apiResponse {
-	return parallel.Times(requestCount, send)
-}
-
-func countStatuses(responses []apiResponse) map[int]int {
-	return lo.CountValuesBy(responses, func(response apiResponse) int { return response.status })
 }
 
 func parseTime(t *testing.T, text string) time.Time {

@@ -5,8 +5,14 @@ import (
 	"time"
 
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/require"
 )
+
+func waitUntil(t *testing.T, condition func() bool) {
+	t.Helper()
+	require.Eventually(t, condition, waitTimeout, 10*time.Millisecond)
+}
 
 // sendOverlapping suspends the first request where it reaches tableName, starts the second, and resumes
 // the first once the second has finished or waits for a lock.
@@ -21,9 +27,9 @@ func (s *testServer) sendOverlapping(t *testing.T, tableName string, sendFirst, 
 	require.NoError(t, err)
 
 	firstResult := lo.Async(sendFirst)
-	require.Eventually(t, func() bool { return s.countRows(t, blockedQueries) == 1 }, waitTimeout, 10*time.Millisecond)
+	waitUntil(t, func() bool { return s.countRows(t, blockedQueries) == 1 })
 	secondResult := lo.Async(sendSecond)
-	require.Eventually(t, func() bool { return len(secondResult) == 1 || s.countRows(t, blockedQueries) == 2 }, waitTimeout, 10*time.Millisecond)
+	waitUntil(t, func() bool { return len(secondResult) == 1 || s.countRows(t, blockedQueries) == 2 })
 	require.NoError(t, tx.Commit(t.Context()))
 	return <-firstResult, <-secondResult
 }
@@ -37,4 +43,13 @@ func (b testBusiness) sendDuringMerge(t *testing.T, send func() apiResponse) api
 	mergeResponse, response := b.server.sendOverlapping(t, "punch_cards", sendMerge, send)
 	requireSuccess(t, mergeResponse)
 	return response
+}
+
+// sendConcurrently calls send from requestCount goroutines at once.
+func sendConcurrently(requestCount int, send func(index int) apiResponse) []apiResponse {
+	return parallel.Times(requestCount, send)
+}
+
+func countStatuses(responses []apiResponse) map[int]int {
+	return lo.CountValuesBy(responses, func(response apiResponse) int { return response.status })
 }

@@ -17,10 +17,16 @@ func (m testMember) getReport(t *testing.T, query string) api.Report {
 	return decodeResponse[api.Report](t, m.get(t, "/reports"+query))
 }
 
-// listExportedPayments returns the rows of January's spreadsheet as it displays them, the header first.
+// listExportedPayments returns the rows of January's spreadsheet.
 func (m testMember) listExportedPayments(t *testing.T) [][]string {
 	t.Helper()
-	response := m.get(t, "/reports/payments"+januaryQuery)
+	return m.downloadRows(t, "/reports/payments"+januaryQuery)
+}
+
+// downloadRows returns the rows of the spreadsheet at path as it displays them, the header first.
+func (m testMember) downloadRows(t *testing.T, path string) [][]string {
+	t.Helper()
+	response := m.get(t, path)
 	requireSuccess(t, response)
 	workbook := lo.Must(excelize.OpenReader(bytes.NewReader(response.body)))
 	defer workbook.Close()

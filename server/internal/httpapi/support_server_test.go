@@ -43,7 +43,7 @@ type testServer struct {
 	httpClient *http.Client
 }
 
-// newTestServer starts a server whose clock stands at testStartTime. Scans run only when a test moves it.
+// newTestServer starts a server whose clock is fixed at testStartTime. Scans run only when a test moves it.
 func newTestServer(t *testing.T, options ...func(*app.Config)) *testServer {
 	t.Helper()
 	clock := fake.NewClock(parseTime(t, testStartTime))
@@ -84,7 +84,7 @@ func (s *testServer) startServing(t *testing.T) {
 	require.NoError(t, err)
 	s.App, err = app.New(t.Context(), s.config)
 	require.NoError(t, err)
-	s.url, s.httpClient = "http://"+listener.Addr().String(), &http.Client{Transport: &http.Transport{}}
+	s.url, s.httpClient = "http://"+listener.Addr().String(), &http.Client{Transport: &http.Transport{ExpectContinueTimeout: waitTimeout}}
 
 	ctx, stop := context.WithCancel(context.Background())
 	serveResult := make(chan error, 1)
@@ -132,7 +132,7 @@ func (s *testServer) readCode(t *testing.T, address string) string {
 func (s *testServer) waitForJobs(t *testing.T) {
 	t.Helper()
 	const pendingJobs = "river_job WHERE state = 'running' OR (state = 'available' AND scheduled_at <= now())"
-	require.Eventually(t, func() bool { return s.countRows(t, pendingJobs) == 0 }, waitTimeout, 10*time.Millisecond)
+	waitUntil(t, func() bool { return s.countRows(t, pendingJobs) == 0 })
 }
 
 // countRows returns the result of "SELECT count(*) FROM " + fromClause.

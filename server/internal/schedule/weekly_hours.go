@@ -19,7 +19,17 @@ func GetWeeklyHours(ctx context.Context, queries *store.Queries, businessID uuid
 	if err != nil {
 		return api.WeeklyHours{}, fmt.Errorf("list working hours: %w", err)
 	}
-	return api.WeeklyHours{Days: append([]api.WorkingDay{}, groupWorkingDays(rows)[lo.FromPtr(staffID)]...)}, nil
+	return toWeeklyHours(groupWorkingDays(rows)[lo.FromPtr(staffID)]), nil
+}
+
+// GetBusinessHours returns the business's weekly hours, whatever the loaded range.
+func (s Schedule) GetBusinessHours() api.WeeklyHours {
+	return toWeeklyHours(s.workingDays[uuid.Nil])
+}
+
+// toWeeklyHours never returns nil days, which JSON would encode as null.
+func toWeeklyHours(days []api.WorkingDay) api.WeeklyHours {
+	return api.WeeklyHours{Days: append([]api.WorkingDay{}, days...)}
 }
 
 // ReplaceWeeklyHours validates and stores the hours of staffID, or of the business if staffID is nil.

@@ -32,7 +32,7 @@ WHERE business_id = $1 AND paid_on >= @first_date AND paid_on <= @last_date;
 -- name: CountAppointmentsByStatus :many
 SELECT status, count(*) FROM appointments
 WHERE business_id = $1 AND starts_at >= @range_start AND starts_at < @range_end
-    AND cancellation_reason IS DISTINCT FROM 'hold_expired'
+    AND cancellation_reason IS DISTINCT FROM 'hold_expired' AND NOT is_replaced
 GROUP BY status
 ORDER BY count(*) DESC, status;
 
