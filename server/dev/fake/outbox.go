@@ -15,7 +15,7 @@ import (
 	"kavua/server/internal/messaging"
 )
 
-// DeliveryMode is how a channel answers. The zero value delivers.
+// DeliveryMode is how a channel responds. The zero value delivers.
 type DeliveryMode string
 
 const (

@@ -169,7 +169,7 @@ func mapConflictError(err error) error {
 	return err
 }
 
-// publishChange returns the appointment as it is now, and tells those who see it or saw it before.
+// publishChange returns the appointment as it is now, and notifies its current and previous viewers.
 func publishChange(ctx context.Context, tx *database.Tx, business store.Business, appointmentID uuid.UUID, previousStaffIDs []uuid.UUID) (Appointment, error) {
 	changed, err := Get(ctx, tx.Queries, business, appointmentID)
 	if err != nil {

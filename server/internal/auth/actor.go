@@ -41,7 +41,7 @@ func (a Actor) CanAccessCalendar(staffID uuid.UUID) bool {
 	return staffID == a.StaffID || a.HasPermission(api.PermissionCalendarAll)
 }
 
-// Requester is what every request says about its sender, signed in or not.
+// Requester describes the sender of a request, signed in or not.
 type Requester struct {
 	IPAddress string
 	Language  api.Language

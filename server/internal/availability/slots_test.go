@@ -30,7 +30,7 @@ func newDay(open availability.Interval, busy ...availability.Interval) availabil
 	return availability.Day{Date: localtime.GetDate(open.Start, jerusalem), Location: jerusalem, Staff: staff}
 }
 
-// newQuery asks for one service per timing. The staff member's shortest service takes 30 minutes.
+// newQuery returns a query with one service per timing. The staff member's shortest service takes 30 minutes.
 func newQuery(timings ...availability.Timing) availability.Query {
 	return availability.Query{
 		Candidates: lo.Map(timings, func(timing availability.Timing, _ int) []availability.Offering {

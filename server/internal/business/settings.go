@@ -48,7 +48,7 @@ func (s *Service) UpdateSetupStep(ctx context.Context, actor auth.Actor, step ap
 	})
 }
 
-// applyUpdate runs update in a transaction, tells open apps and returns the updated business.
+// applyUpdate runs update in a transaction, publishes the change and returns the updated business.
 func (s *Service) applyUpdate(ctx context.Context, update func(tx *database.Tx) (store.Business, error)) (api.Business, error) {
 	return database.QueryInTx(ctx, s.db, func(tx *database.Tx) (api.Business, error) {
 		row, err := update(tx)

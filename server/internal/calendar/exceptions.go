@@ -29,7 +29,7 @@ func isVisibleTo(actor auth.Actor, staffID *uuid.UUID) bool {
 }
 
 // changeHours runs change with the calendar locked, withdraws the waitlist offers that are no longer
-// bookable, and tells the open apps that see the calendar of staffID.
+// bookable, and notifies the open apps that see the calendar of staffID.
 func (s *Service) changeHours(ctx context.Context, business store.Business, change func(tx *database.Tx) (staffID *uuid.UUID, err error)) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
 		if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {

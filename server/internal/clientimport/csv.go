@@ -64,7 +64,7 @@ func splitCSV(text string, separator rune, rowLimit int) ([]tableRow, error) {
 	return rows, nil
 }
 
-// hasUnclosedQuote finds the quoted cell that LazyQuotes lets swallow the rows after it.
+// hasUnclosedQuote finds the quoted cell that LazyQuotes extends over the rows after it.
 func hasUnclosedQuote(rowText string, separator rune) bool {
 	reader := csv.NewReader(strings.NewReader(rowText))
 	reader.Comma, reader.TrimLeadingSpace = separator, separator != '\t'

@@ -48,7 +48,7 @@ func ParseAddress(fieldPath, text string) (string, error) {
 	return phone, nil
 }
 
-// IsEmail tells an email address from a phone number.
+// IsEmail distinguishes an email address from a phone number.
 func IsEmail(address string) bool {
 	return strings.Contains(address, "@")
 }

@@ -52,7 +52,3 @@ func (h handlers) ImportContacts(ctx context.Context, request apiserver.ImportCo
 func (h handlers) MergeClients(ctx context.Context, request apiserver.MergeClientsRequestObject) (apiserver.MergeClientsResponseObject, error) {
 	return apiserver.MergeClients204Response{}, h.ClientMerge.MergeClients(ctx, getActor(ctx), request.ID, request.Body.DuplicateID)
 }
-
-func (h handlers) UpdateClientBlock(ctx context.Context, request apiserver.UpdateClientBlockRequestObject) (apiserver.UpdateClientBlockResponseObject, error) {
-	return apiserver.UpdateClientBlock204Response{}, h.ClientMerge.UpdateBlock(ctx, getActor(ctx), request.ID, request.Body.IsBlocked)
-}

@@ -62,3 +62,7 @@ func (h handlers) UpdateTreatmentNote(ctx context.Context, request apiserver.Upd
 func (h handlers) DeleteTreatmentNote(ctx context.Context, request apiserver.DeleteTreatmentNoteRequestObject) (apiserver.DeleteTreatmentNoteResponseObject, error) {
 	return apiserver.DeleteTreatmentNote204Response{}, h.Client.DeleteNote(ctx, getActor(ctx), request.ID)
 }
+
+func (h handlers) UpdateClientBlock(ctx context.Context, request apiserver.UpdateClientBlockRequestObject) (apiserver.UpdateClientBlockResponseObject, error) {
+	return apiserver.UpdateClientBlock204Response{}, h.Client.UpdateBlock(ctx, getActor(ctx), request.ID, request.Body.IsBlocked)
+}

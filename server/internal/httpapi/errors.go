@@ -36,7 +36,7 @@ func writeDecodingError(w http.ResponseWriter, r *http.Request, _ error) {
 	writeError(w, r, apperror.ErrInvalidInput)
 }
 
-// reportError returns what the user is told about err, and logs err if it is the server's fault.
+// reportError returns the user-facing form of err, and logs err if it is the server's fault.
 func reportError(r *http.Request, err error) (appError *apperror.Error, statusCode int) {
 	appError = toAppError(err)
 	statusCode = statusCodesByKind[appError.Kind]

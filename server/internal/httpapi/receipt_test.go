@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"regexp"
 	"testing"
 	"time"
 
@@ -19,7 +18,7 @@ func (b testBusiness) sendReceipt(t *testing.T, paymentID uuid.UUID) string {
 	requireSuccess(t, b.post(t, getPaymentPath(paymentID)+"/receipt-messages", nil))
 	messages := b.server.listSentMessages(t, api.MessageTypeReceipt)
 	require.NotEmpty(t, messages)
-	return "/public/links/" + regexp.MustCompile(`/m/(\w+)`).FindStringSubmatch(messages[0].Body)[1]
+	return readMessageLinkPath(t, messages[0].Body)
 }
 
 func (b testBusiness) issueReceiptFile(t *testing.T, paymentID uuid.UUID) api.ReceiptFile {
@@ -68,7 +67,7 @@ func TestReceiptKeepsDetailsItWasIssuedWith(t *testing.T) {
 	expectedContent := business.downloadReceipt(t, path)
 
 	requireSuccess(t, business.putPaymentSettings(t))
-	requireSuccess(t, business.put(t, "/clients/"+business.client.ID.String(), api.ClientInput{Name: "נועה לוי", Language: api.LanguageHe}))
+	requireSuccess(t, business.put(t, business.getClientFilePath(), api.ClientInput{Name: "נועה לוי", Language: api.LanguageHe}))
 
 	assert.Equal(t, expectedContent, business.downloadReceipt(t, path))
 }

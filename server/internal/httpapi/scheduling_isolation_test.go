@@ -47,7 +47,7 @@ func init() {
 		},
 		"listUsualItems": func(t *testing.T, own, other testBusiness) {
 			other.createAppointment(t, getTuesdayTime("10:00"))
-			assertOmits(t, own.get(t, "/clients/"+other.client.ID.String()+"/usual-items"), other.service.ID.String())
+			assertOmits(t, own.get(t, other.getClientFilePath()+"/usual-items"), other.service.ID.String())
 		},
 		"listSkippedOccurrences": func(t *testing.T, own, other testBusiness) {
 			skipped := other.createSkippedOccurrence(t)

@@ -16,25 +16,6 @@ func (h handlers) CreateStaffMember(ctx context.Context, request apiserver.Creat
 	return apiserver.CreateStaffMember201JSONResponse(result), err
 }
 
-func (h handlers) ListRoles(ctx context.Context, _ apiserver.ListRolesRequestObject) (apiserver.ListRolesResponseObject, error) {
-	result, err := h.Staff.ListRoles(ctx, getActor(ctx))
-	return apiserver.ListRoles200JSONResponse(result), err
-}
-
-func (h handlers) CreateRole(ctx context.Context, request apiserver.CreateRoleRequestObject) (apiserver.CreateRoleResponseObject, error) {
-	result, err := h.Staff.CreateRole(ctx, getActor(ctx), *request.Body)
-	return apiserver.CreateRole201JSONResponse(result), err
-}
-
-func (h handlers) UpdateRole(ctx context.Context, request apiserver.UpdateRoleRequestObject) (apiserver.UpdateRoleResponseObject, error) {
-	result, err := h.Staff.UpdateRole(ctx, getActor(ctx), request.ID, *request.Body)
-	return apiserver.UpdateRole200JSONResponse(result), err
-}
-
-func (h handlers) DeleteRole(ctx context.Context, request apiserver.DeleteRoleRequestObject) (apiserver.DeleteRoleResponseObject, error) {
-	return apiserver.DeleteRole204Response{}, h.Staff.DeleteRole(ctx, getActor(ctx), request.ID)
-}
-
 func (h handlers) UpdateStaffMember(ctx context.Context, request apiserver.UpdateStaffMemberRequestObject) (apiserver.UpdateStaffMemberResponseObject, error) {
 	result, err := h.Staff.UpdateStaffMember(ctx, getActor(ctx), request.ID, *request.Body)
 	return apiserver.UpdateStaffMember200JSONResponse(result), err

@@ -161,7 +161,7 @@ func (b testBusiness) sellPunchCard(t *testing.T, visitCount, validityMonths int
 }
 
 func (b testBusiness) getPunchCardsPath() string {
-	return "/clients/" + b.client.ID.String() + "/punch-cards"
+	return b.getClientFilePath() + "/punch-cards"
 }
 
 // listPunchCards returns the cards of b.client, newest first.

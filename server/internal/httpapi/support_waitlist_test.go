@@ -15,7 +15,7 @@ const (
 	secondEntryPhone = "+972502345602"
 )
 
-// newWaitlistRequest asks for b.service on Tuesday with any staff member.
+// newWaitlistRequest requests b.service on Tuesday with any staff member.
 func (b testBusiness) newWaitlistRequest(t *testing.T) api.WaitlistRequest {
 	t.Helper()
 	return api.WaitlistRequest{ServiceID: b.service.ID, DateFrom: parseDate(t, "2027-01-12"), DateTo: parseDate(t, "2027-01-12")}

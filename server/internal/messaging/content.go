@@ -28,7 +28,7 @@ const (
 	parameterOptOutLink = "optOutLink"
 )
 
-// content is all that a message says except its secret: the one code or tokenized link that it carries.
+// content holds the data of a message except its secret: the one code or tokenized link that it carries.
 type content struct {
 	messageType api.MessageType
 	// address is a phone or an email address.

@@ -20,10 +20,10 @@ const (
 	receiptLinkLifetime = 2 * 365 * 24 * time.Hour
 )
 
-// ErrOutdated means that what a message says is no longer true, or that its recipient must not get it.
+// ErrOutdated means that the content of a message is no longer true, or that its recipient must not get it.
 var ErrOutdated = apperror.New(apperror.KindConflict, "message_outdated")
 
-// loadContent reads what message says now, or returns ErrOutdated.
+// loadContent builds the content of message from current data, or returns ErrOutdated.
 func (s *Service) loadContent(ctx context.Context, queries *store.Queries, message store.Message) (content, error) {
 	messageType := api.MessageType(message.Type)
 	if messageType == api.MessageTypeOtp {

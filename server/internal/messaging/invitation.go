@@ -26,7 +26,7 @@ type invitation struct {
 
 func (invitation) Kind() string { return "send_invitation_email" }
 
-// QueueInvitation tells an email address or phone that business has invited it as the member staffID.
+// QueueInvitation queues the message that invites an email address or phone as the member staffID.
 func QueueInvitation(ctx context.Context, tx *database.Tx, business store.Business, staffID uuid.UUID, address string) error {
 	if contact.IsEmail(address) {
 		args := invitation{BusinessID: business.ID, StaffID: staffID, AddressHash: auth.HashToken(address)}

@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"kavua/server/api"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/link"
@@ -37,8 +38,8 @@ func (s *Service) OptOutByLink(ctx context.Context, token string) (api.Marketing
 // OptPhoneOut clears the marketing opt-in of each of the business's clients who has phone.
 func OptPhoneOut(ctx context.Context, tx *database.Tx, businessID uuid.UUID, phone string) error {
 	// A merge also locks several clients of one phone, in no fixed order.
-	if err := tx.LockCalendar(ctx, businessID); err != nil {
-		return fmt.Errorf("lock calendar of business %s: %w", businessID, err)
+	if err := appointment.LockCalendar(ctx, tx, businessID); err != nil {
+		return err
 	}
 	if err := tx.OptPhoneOutOfMarketing(ctx, store.OptPhoneOutOfMarketingParams{BusinessID: businessID, Phone: phone}); err != nil {
 		return fmt.Errorf("opt phone out of marketing of business %s: %w", businessID, err)

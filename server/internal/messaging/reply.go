@@ -16,7 +16,7 @@ import (
 	"kavua/server/internal/database/store"
 )
 
-// ReplyIntent is what the text of a reply asks for.
+// ReplyIntent is the action that the text of a reply requests.
 type ReplyIntent int
 
 const (

@@ -9,6 +9,7 @@ import (
 
 	"kavua/server/api"
 	"kavua/server/internal/apperror"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/auth"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
@@ -57,8 +58,8 @@ func (s *Service) DismissMessage(ctx context.Context, actor auth.Actor, messageI
 func (s *Service) resolveMessage(ctx context.Context, actor auth.Actor, messageID uuid.UUID, resolution api.MessageResolution, action func(tx *database.Tx, message store.Message) error) error {
 	return s.db.RunInTx(ctx, func(tx *database.Tx) error {
 		// A merge locks the client before their messages, and action needs them in the opposite order.
-		if err := tx.LockCalendar(ctx, actor.Business.ID); err != nil {
-			return fmt.Errorf("lock calendar of business %s: %w", actor.Business.ID, err)
+		if err := appointment.LockCalendar(ctx, tx, actor.Business.ID); err != nil {
+			return err
 		}
 		message, err := tx.LockClientMessage(ctx, store.LockClientMessageParams{BusinessID: actor.Business.ID, ID: messageID})
 		if err != nil {

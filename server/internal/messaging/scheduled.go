@@ -8,6 +8,7 @@ import (
 	"cloud.google.com/go/civil"
 
 	"kavua/server/api"
+	"kavua/server/internal/appointment"
 	"kavua/server/internal/database"
 	"kavua/server/internal/database/store"
 	"kavua/server/internal/localtime"
@@ -39,17 +40,17 @@ func (s *Service) runOutsideQuietHours(ctx context.Context, businesses []store.B
 }
 
 func queueBusinessReminders(ctx context.Context, tx *database.Tx, business store.Business) error {
-	if err := tx.LockCalendar(ctx, business.ID); err != nil {
-		return fmt.Errorf("lock calendar of business %s: %w", business.ID, err)
+	if err := appointment.LockCalendar(ctx, tx, business.ID); err != nil {
+		return err
 	}
-	appointments, err := tx.ClaimDueReminders(ctx, store.ClaimDueRemindersParams{BusinessID: business.ID, ReminderHours: business.ReminderHours, Now: tx.Now})
+	dueRows, err := tx.ClaimDueReminders(ctx, store.ClaimDueRemindersParams{BusinessID: business.ID, ReminderHours: business.ReminderHours, Now: tx.Now})
 	if err != nil {
 		return fmt.Errorf("claim reminders of business %s: %w", business.ID, err)
 	}
-	for _, appointment := range appointments {
+	for _, due := range dueRows {
 		err := QueueClientMessage(ctx, tx, business, ClientMessage{
-			Type: api.MessageTypeReminder, ClientID: appointment.ClientID, ObjectID: appointment.ID,
-			DeduplicationKey: fmt.Sprintf("reminder:%s:%d", appointment.ID, appointment.ScheduledAt.UnixMicro()),
+			Type: api.MessageTypeReminder, ClientID: due.ClientID, ObjectID: due.ID,
+			DeduplicationKey: fmt.Sprintf("reminder:%s:%d", due.ID, due.ScheduledAt.UnixMicro()),
 		})
 		if err != nil {
 			return err

@@ -15,7 +15,7 @@ import (
 	"kavua/server/internal/link"
 )
 
-// sendArgs asks for one attempt on one channel.
+// sendArgs is the job of one attempt on one channel.
 type sendArgs struct {
 	MessageID uuid.UUID          `json:"messageId"`
 	Channel   api.MessageChannel `json:"channel"`

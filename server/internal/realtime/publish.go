@@ -1,4 +1,4 @@
-// Package realtime tells open apps what changed: PostgreSQL's NOTIFY carries an event to every
+// Package realtime notifies open apps of changes: PostgreSQL's NOTIFY carries an event to every
 // replica, and each replica's Hub to the WebSockets of the event's business.
 package realtime
 

@@ -14,7 +14,7 @@ import (
 	"kavua/server/internal/database/store"
 )
 
-// storedPayment is a ledger entry with what the API says about its client and receipt.
+// storedPayment is a ledger entry with the API fields of its client and receipt.
 type storedPayment struct {
 	ledgerEntry
 	clientName     *string

@@ -20,6 +20,8 @@ import (
 	"kavua/server/api"
 )
 
+const largeBodyBytes = 1 << 20
+
 // object is a JSON body that the generated types cannot, or need not, express.
 type object = map[string]any
 
@@ -89,6 +91,10 @@ func (c apiClient) sendRequest(t *testing.T, method, path string, body []byte) a
 	require.NoError(t, err)
 	request.Header.Set("Content-Type", "application/json")
 	request.Header.Set("Idempotency-Key", uuid.NewString())
+	if len(body) > largeBodyBytes {
+		// Without this, the server's rejection races with the reset of the connection that still sends the body.
+		request.Header.Set("Expect", "100-continue")
+	}
 	maps.Copy(request.Header, c.header)
 
 	httpResponse, err := c.server.httpClient.Do(request)
