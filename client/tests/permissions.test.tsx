@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Permission, Role } from '@/services/api/generated/api';
 import {
@@ -18,7 +18,7 @@ async function setReceptionistPermissions(
 ): Promise<void> {
   const roles = await owner.get<Role[]>('/roles');
   const roleId = roles.find((role) => role.kind === 'receptionist')?.id;
-  await act(() => owner.put(`/roles/${roleId}`, { name: 'Receptionist', permissions }));
+  await owner.put(`/roles/${roleId}`, { name: 'Receptionist', permissions });
 }
 
 test('a receptionist sees no Reports in the menu, and the server rejects the query', async () => {
@@ -73,7 +73,7 @@ test('a deactivated member is signed out of an open app', async () => {
   await renderApp({ server, user: member, route: { name: 'More' } });
   await screen.findByText('Settings');
 
-  await act(() => owner.put(`/staff/${member.staffId}/status`, { isActive: false }));
+  await owner.put(`/staff/${member.staffId}/status`, { isActive: false });
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -13,15 +13,17 @@ export function AvailabilityCard({ member }: { member: StaffMember }): ReactNode
   const navigation = useAppNavigation();
   const staffId = member.id;
   const { data: hours } = useGetStaffHoursQuery({ id: staffId });
-  const { activeServices } = useServices();
-  const performedCount = activeServices.filter((service) => isPerformedBy(service, staffId)).length;
-  const servicesSummary =
-    performedCount === activeServices.length
-      ? t('staff.services.all')
-      : t('staff.services.some', {
-          performed: String(performedCount),
-          total: String(activeServices.length),
-        });
+  const { activeServices, isLoading } = useServices();
+
+  function describeServices(): string {
+    const performedServices = activeServices.filter((service) => isPerformedBy(service, staffId));
+    if (activeServices.length === 0) return t('staff.services.empty');
+    if (performedServices.length === activeServices.length) return t('staff.services.all');
+    return t('staff.services.some', {
+      performed: String(performedServices.length),
+      total: String(activeServices.length),
+    });
+  }
 
   return (
     <ListCard>
@@ -36,7 +38,7 @@ export function AvailabilityCard({ member }: { member: StaffMember }): ReactNode
         icon="scissors"
         tone="violet"
         title={t('staff.services.title')}
-        subtitle={servicesSummary}
+        subtitle={isLoading ? undefined : describeServices()}
         onPress={() => navigation.navigate('StaffServices', { staffId })}
       />
     </ListCard>

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner, Button, FormTextField, IconButton, Screen } from '@/components';
-import { useConfirm, useStaff, useSubmit, useUnsavedChangesGuard, useZodForm } from '@/hooks';
+import { useSubmit, useUnsavedChangesGuard, useZodForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
   useCreateRoleMutation,
   useDeleteRoleMutation,
   useListRolesQuery,
+  useListStaffQuery,
   useUpdateRoleMutation,
   type Permission,
   type Role,
@@ -25,11 +26,37 @@ const roleSchema = z.object({
   permissions: z.array(z.custom<Permission>()),
 });
 
+/** Renders only for a role that no member has, whether active or deactivated. */
+function DeleteRoleButton({ role, onDeleted }: { role: Role; onDeleted: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { data: members } = useListStaffQuery();
+  const [deleteRole] = useDeleteRoleMutation();
+  const { submit, isSubmitting } = useSubmit(() => deleteRole({ id: role.id }).unwrap(), {
+    confirmation: {
+      title: t('staff.roles.deleteTitle', { name: role.name }),
+      message: t('staff.roles.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    successMessage: t('staff.roles.deleted'),
+    onSuccess: onDeleted,
+  });
+  if (!members || members.some((member) => member.roleId === role.id)) return null;
+
+  return (
+    <IconButton
+      icon="trash-2"
+      tone="danger"
+      label={t('staff.roles.delete')}
+      requiresConnection
+      isDisabled={isSubmitting}
+      onPress={submit}
+    />
+  );
+}
+
 function RoleForm({ role }: { role?: Role }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { staffById } = useStaff();
-  const isAssigned = [...staffById.values()].some((member) => member.roleId === role?.id);
   const form = useZodForm(roleSchema, {
     name: role?.name ?? '',
     permissions: [...(role?.permissions ?? [])].sort(),
@@ -38,49 +65,23 @@ function RoleForm({ role }: { role?: Role }): ReactNode {
   const { exitScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const [createRole] = useCreateRoleMutation();
   const [updateRole] = useUpdateRoleMutation();
-  const [deleteRole] = useDeleteRoleMutation();
-  const saving = useSubmit(
+  const { submit, isSubmitting } = useSubmit(
     (roleInput: RoleInput) =>
       (role ? updateRole({ id: role.id, roleInput }) : createRole({ roleInput })).unwrap(),
     { form, successMessage: t('common.saved'), onSuccess: exitScreen },
   );
-  const deletion = useSubmit((id: string) => deleteRole({ id }).unwrap(), {
-    successMessage: t('staff.roles.deleted'),
-    onSuccess: exitScreen,
-  });
-
-  async function confirmDeletion({ id, name }: Role): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('staff.roles.deleteTitle', { name }),
-      message: t('staff.roles.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.submit(id);
-  }
 
   return (
     <Screen
       title={role?.name ?? t('staff.roles.new')}
       isCard
-      actions={
-        role &&
-        !isAssigned && (
-          <IconButton
-            icon="trash-2"
-            tone="danger"
-            label={t('staff.roles.delete')}
-            requiresConnection
-            onPress={() => confirmDeletion(role)}
-          />
-        )
-      }
+      actions={role && <DeleteRoleButton role={role} onDeleted={exitScreen} />}
       footer={
         <Button
           label={t('common.save')}
           requiresConnection
-          isLoading={saving.isSubmitting}
-          onPress={form.handleSubmit(saving.submit)}
+          isLoading={isSubmitting}
+          onPress={form.handleSubmit(submit)}
         />
       }
     >
@@ -104,7 +105,7 @@ export function EditRoleScreen({ route }: ScreenProps<'EditRole'>): ReactNode {
         <Banner
           tone="neutral"
           icon="lock"
-          message={t(isOwnerRole ? 'staff.roles.ownerFixed' : 'staff.roles.outranked')}
+          message={t(isOwnerRole ? 'staff.roles.ownerFixed' : 'staff.roles.notManageable')}
         />
         <PermissionSwitches value={role.permissions} />
       </Screen>

@@ -12,6 +12,8 @@ export function MemberBadge({ member }: { member: StaffMember }): ReactNode {
 
   if (!member.isActive) return <Badge tone="danger" label={t('staff.states.deactivated')} />;
   if (member.id === staffId) return <Badge tone="success" label={t('staff.you')} />;
+  if (member.isInvitationExpired)
+    return <Badge tone="danger" label={t('staff.states.invitationExpired')} />;
   if (member.invitedAddress) return <Badge tone="warning" label={t('staff.states.invited')} />;
   return member.hasLogin ? null : <Badge label={t('staff.states.noLogin')} />;
 }

@@ -43,7 +43,9 @@ export function MemberDetails({ member }: { member: StaffMember }): ReactNode {
           />
         )}
       </Row>
-      {role && !canManage && <Banner tone="neutral" icon="lock" message={t('staff.outranked')} />}
+      {role && !canManage && (
+        <Banner tone="neutral" icon="lock" message={t('staff.notManageable')} />
+      )}
       {canManage && member.isActive && member.isBookable && <AvailabilityCard member={member} />}
       {canManage && member.isActive && !isSelf && <AccessCard member={member} />}
       {canManage && !isSelf && <StatusControl member={member} />}

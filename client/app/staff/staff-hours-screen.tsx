@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsFormScreen } from '@/app/business/settings-form-screen';
 import { WeeklyHoursEditor } from '@/app/business/weekly-hours-editor';
 import { FormSwitchRow, ListCard } from '@/components';
+import { useStaff } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
   useGetStaffHoursQuery,
@@ -16,6 +17,7 @@ import { QueryScreen } from './query-screen';
 
 function HoursForm({ staffId, hours }: { staffId: string; hours: StaffHours }): ReactNode {
   const { t } = useTranslation();
+  const name = useStaff().staffById.get(staffId)?.name ?? '';
   const form = useForm({
     defaultValues: { hasOwnHours: hours.hasOwnHours, weeklyHours: { days: hours.days } },
   });
@@ -37,7 +39,7 @@ function HoursForm({ staffId, hours }: { staffId: string; hours: StaffHours }): 
           control={control}
           name="hasOwnHours"
           title={t('staff.hours.own')}
-          subtitle={t('staff.hours.ownHint')}
+          subtitle={t('staff.hours.ownHint', { name })}
         />
       </ListCard>
       {isEditorVisible && <WeeklyHoursEditor value={field.value} onChange={field.onChange} />}

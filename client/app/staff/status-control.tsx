@@ -2,32 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard, ListRow } from '@/components';
-import { useConfirm, useIsOffline, useSubmit } from '@/hooks';
+import { useIsOffline, useSubmit } from '@/hooks';
 import { useUpdateStaffStatusMutation, type StaffMember } from '@/services/api/generated/api';
 
 /** Deactivates an active member after a confirmation, or reactivates a deactivated one. */
 export function StatusControl({ member }: { member: StaffMember }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const isOffline = useIsOffline();
   const { id, name, isActive } = member;
   const [updateStatus] = useUpdateStaffStatusMutation();
   const { submit, isSubmitting } = useSubmit(
     () => updateStatus({ id, staffStatusInput: { isActive: !isActive } }).unwrap(),
     {
+      confirmation: isActive
+        ? {
+            title: t('staff.deactivation.title', { name }),
+            message: t('staff.deactivation.message'),
+            confirmLabel: t('staff.deactivation.action'),
+            isDestructive: true,
+          }
+        : undefined,
       successMessage: t(isActive ? 'staff.deactivation.done' : 'staff.reactivation.done', { name }),
     },
   );
-
-  async function confirmDeactivation(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('staff.deactivation.title', { name }),
-      message: t('staff.deactivation.message'),
-      confirmLabel: t('staff.deactivation.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await submit();
-  }
 
   if (!isActive) {
     return (
@@ -50,7 +47,7 @@ export function StatusControl({ member }: { member: StaffMember }): ReactNode {
         subtitle={t('staff.deactivation.hint')}
         hasChevron={false}
         isDisabled={isOffline || isSubmitting}
-        onPress={confirmDeactivation}
+        onPress={submit}
       />
     </ListCard>
   );

@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/hooks';
 import { useListStaffQuery, type StaffMember } from '@/services/api/generated/api';
 
 import { MemberBadge } from './member-badge';
+import { ResendInvitationButton } from './resend-invitation-button';
 import { useRoles } from './use-roles';
 
 interface TeamListProps {
@@ -13,21 +14,53 @@ interface TeamListProps {
   onSelect: (staffId: string) => void;
 }
 
+interface MemberRowProps {
+  member: StaffMember;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function MemberRow({ member, isSelected, onPress }: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { findRole, canManageRole } = useRoles();
+  const { name, color, isActive, invitedAddress, isInvitationExpired } = member;
+  const role = findRole(member.roleId);
+  const sharedProps = {
+    leading: <Avatar name={name} tone={isActive ? color : 'neutral'} />,
+    title: name,
+    isSelected,
+    onPress,
+  };
+
+  if (invitedAddress && isInvitationExpired && role && canManageRole(role)) {
+    return (
+      <ListRow
+        {...sharedProps}
+        subtitle={t('staff.states.invitationExpired')}
+        action={<ResendInvitationButton member={member} invitedAddress={invitedAddress} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...sharedProps}
+      subtitle={role?.name}
+      trailing={isActive && <MemberBadge member={member} />}
+      hasChevron
+    />
+  );
+}
+
 export function TeamList({ selectedStaffId, onSelect }: TeamListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListStaffQuery();
-  const { findRole } = useRoles();
 
   function renderMember(member: StaffMember): ReactNode {
     return (
-      <ListRow
+      <MemberRow
         key={member.id}
-        leading={<Avatar name={member.name} tone={member.isActive ? member.color : 'neutral'} />}
-        title={member.name}
-        subtitle={findRole(member.roleId)?.name}
-        trailing={member.isActive && <MemberBadge member={member} />}
-        hasChevron
+        member={member}
         isSelected={member.id === selectedStaffId}
         onPress={() => onSelect(member.id)}
       />

@@ -40,6 +40,18 @@ async function createInvitedMember({ api, language }: SceneContext): Promise<Sta
   return { name: 'StaffMember', params: { staffId: id } };
 }
 
+/** Edits the response, because parallel scenes share the server's clock. */
+async function createExpiredInvitation(context: SceneContext): Promise<StartRoute> {
+  const memberRoute = await createInvitedMember(context);
+  const members = await context.api.get<StaffMember[]>('/staff');
+  const json = members.map((member) => ({
+    ...member,
+    isInvitationExpired: member.invitedAddress !== undefined,
+  }));
+  await context.page.route('**/staff', (request) => request.fulfill({ json }));
+  return memberRoute;
+}
+
 async function createDeactivatedMember({ api, language }: SceneContext): Promise<StartRoute> {
   const names = sampleNames[language];
   const { id: staffId } = await createTestStaff(api, { name: names.member });
@@ -58,10 +70,24 @@ export const staffScenes: Scene[] = [
   { name: 'solo', login: 'emptyBusiness', route },
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/staff') },
   { name: 'error', route, prepare: ({ failRequests }) => failRequests('/staff') },
+  { name: 'offline', route: getMemberRoute('StaffMember'), steps: ({ goOffline }) => goOffline() },
+  {
+    name: 'team-invitation-expired',
+    login: 'emptyBusiness',
+    prepare: createExpiredInvitation,
+    route,
+  },
   { name: 'new-member', route: { name: 'EditStaffMember' } },
+  {
+    name: 'new-member-invalid',
+    route: { name: 'EditStaffMember' },
+    steps: ({ tap, t }) => tap(t('common.save')),
+  },
+  { name: 'edit-member', route: getMemberRoute('EditStaffMember') },
   { name: 'member', route: getMemberRoute('StaffMember') },
   { name: 'member-without-login', route: getMemberRoute('StaffMember', 2) },
   { name: 'member-invited', login: 'emptyBusiness', route: createInvitedMember },
+  { name: 'member-invitation-expired', login: 'emptyBusiness', route: createExpiredInvitation },
   { name: 'member-deactivated', login: 'emptyBusiness', route: createDeactivatedMember },
   {
     name: 'deactivate',
@@ -75,7 +101,9 @@ export const staffScenes: Scene[] = [
     steps: ({ tap, t }) => tap(t('staff.hours.own')),
   },
   { name: 'services', route: getMemberRoute('StaffServices') },
+  { name: 'services-empty', login: 'emptyBusiness', route: getMemberRoute('StaffServices', 0) },
   { name: 'roles', route, steps: ({ tap, t }) => tap(t('staff.tabs.roles')) },
   { name: 'role', route: getRoleRoute('receptionist') },
+  { name: 'new-role', route: { name: 'EditRole' } },
   { name: 'owner-role', route: getRoleRoute('owner') },
 ];
