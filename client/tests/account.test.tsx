@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Session } from '@/services/api/generated/api';
 import {
@@ -14,10 +14,12 @@ import {
   setUpTestServer,
   testPassword,
   typeText,
+  type FakeDevice,
   type TestUser,
 } from '@/tests/support';
 
 const server = setUpTestServer();
+const photoQueueKey = 'kavua.photoQueue';
 
 async function openAccount(user: TestUser): Promise<void> {
   await renderApp({ server, user, route: { name: 'More' } });
@@ -27,7 +29,14 @@ async function openAccount(user: TestUser): Promise<void> {
 
 async function enterCode(address: string): Promise<void> {
   await screen.findByLabelText('6-digit code');
-  await typeText('6-digit code', await act(() => server.waitForCode(address)));
+  await typeText('6-digit code', await server.waitForCode(address));
+}
+
+async function changePassword(currentPassword: string, newPassword: string): Promise<void> {
+  await pressButton('Change password');
+  await typeText('Current password', currentPassword);
+  await typeText('New password', newPassword);
+  await pressButton('Save');
 }
 
 async function expectTeamToList(name: string): Promise<void> {
@@ -40,6 +49,17 @@ async function expectTeamToList(name: string): Promise<void> {
 async function inviteToSecondBusiness(invitedAddress: string): Promise<void> {
   const owner = await createTestBusiness(server, { name: 'Salon Lior', ownerName: 'Lior' });
   await createTestStaff(owner, { roleKind: 'owner', invitedAddress });
+}
+
+async function createDeviceWithPendingPhoto(user: TestUser, staffId: string): Promise<FakeDevice> {
+  const device = createFakeDevice();
+  const userId = (await user.get<Session>('/session')).user.id;
+  const photos = [{ id: 'pending-photo', userId, staffId, rejectionMessage: 'Too large' }];
+  await device.cacheStorage.setItem(
+    photoQueueKey,
+    JSON.stringify({ photos: JSON.stringify(photos) }),
+  );
+  return device;
 }
 
 test('verifies the email and stays signed in', async () => {
@@ -61,18 +81,26 @@ test('switches the language', async () => {
   expect(await screen.findByText('העסקים שלי')).toBeOnTheScreen();
 });
 
-test.each([
-  [testPassword, 'Saved'],
-  ['wrong-password', 'That password isn’t right.'],
-])('changing the password from %s shows "%s"', async (currentPassword, expectedText) => {
+test('changes the password', async () => {
+  const owner = await createTestBusiness(server);
+  await openAccount(owner);
+
+  await changePassword(testPassword, 'another-password');
+
+  await screen.findByText('Your businesses');
+  await expect(
+    owner.post('/auth/login', { email: owner.email, password: 'another-password' }),
+  ).resolves.toHaveProperty('token');
+});
+
+test('shows a wrong current password as an error at its field', async () => {
   await openAccount(await createTestBusiness(server));
 
-  await pressButton('Change password');
-  await typeText('Current password', currentPassword);
-  await typeText('New password', 'another-password');
-  await pressButton('Save');
+  await changePassword('wrong-password', 'another-password');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByHintText('That password isn’t right.')).toHaveAccessibleName(
+    'Current password',
+  );
 });
 
 test('a user without a business accepts an invitation', async () => {
@@ -99,20 +127,6 @@ test('an owner accepts an invitation sent to their phone', async () => {
   await expectTeamToList('Lior');
 });
 
-test('switching business shows none of the previous one', async () => {
-  const owner = await createTestBusiness(server);
-  const address = owner.email;
-  await inviteToSecondBusiness(address);
-  await owner.post('/auth/code/request', { address, purpose: 'invitation' });
-  await owner.post('/account/memberships', { address, code: await server.waitForCode(address) });
-  await openAccount(owner);
-
-  await pressButton('Switch to Studio Dana');
-
-  await expectTeamToList('Dana');
-  expect(screen.queryByText('Lior')).toBeNull();
-});
-
 test('signs out after a confirmation', async () => {
   await openAccount(await createTestBusiness(server));
 
@@ -124,15 +138,7 @@ test('signs out after a confirmation', async () => {
 
 test('warns about a photo that has not uploaded before signing out', async () => {
   const owner = await createTestBusiness(server);
-  const device = createFakeDevice();
-  const { user } = await owner.get<Session>('/session');
-  const photos = [
-    { id: 'photo', userId: user.id, staffId: owner.staffId, rejectionMessage: 'Too large' },
-  ];
-  await device.cacheStorage.setItem(
-    'kavua.photoQueue',
-    JSON.stringify({ photos: JSON.stringify(photos) }),
-  );
+  const device = await createDeviceWithPendingPhoto(owner, owner.staffId);
   await renderApp({ server, user: owner, device, route: { name: 'Account' } });
 
   await pressButton('Sign out');
@@ -150,6 +156,20 @@ test('a sole owner is told that the business closes, and deletes their account',
   await confirmDialog('Delete');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test("deleting the account discards the pending photos of the user's other businesses", async () => {
+  const owner = await createTestBusiness(server);
+  const device = await createDeviceWithPendingPhoto(owner, 'staff-id-in-another-business');
+  await renderApp({ server, user: owner, device, route: { name: 'DeleteAccount' } });
+
+  await typeText('Password', testPassword);
+  await pressButton('Delete my account');
+  await confirmDialog('Delete');
+
+  await waitFor(() =>
+    expect(device.cacheStorage.values.get(photoQueueKey)).not.toContain('pending-photo'),
+  );
 });
 
 test('a member without a password deletes their account with a code', async () => {

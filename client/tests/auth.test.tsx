@@ -1,28 +1,36 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import type { SessionGrant } from '@/services/api/generated/api';
 import {
+  createApiClient,
   createTestBusiness,
   createUniqueEmail,
   pressButton,
   renderApp,
   selectTab,
   setUpTestServer,
+  testNow,
   testPassword,
   typeText,
-} from './support';
+} from '@/tests/support';
 
 const server = setUpTestServer();
 
-async function signInWithPassword(email: string, password: string) {
-  await typeText('Email', email);
+async function signInWithPassword(address: string, password: string): Promise<void> {
+  await typeText('Phone or email', address);
   await typeText('Password', password);
   await pressButton('Sign in');
 }
 
-async function requestSignInCode(address: string) {
+async function requestSignInCode(address: string): Promise<void> {
   await selectTab('With a code');
   await typeText('Phone or email', address);
   await pressButton('Send code');
+}
+
+async function enterWrongCode(email: string): Promise<void> {
+  const code = await server.waitForCode(email);
+  await typeText('6-digit code', code === '000000' ? '111111' : '000000');
 }
 
 test('signs in with a password', async () => {
@@ -34,6 +42,22 @@ test('signs in with a password', async () => {
   expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
 });
 
+test('signs in with a phone and a password', async () => {
+  const address = '+972523456781';
+  const anonymousClient = createApiClient(server);
+  await anonymousClient.post('/auth/code/request', { address, purpose: 'sign_in' });
+  const { token } = await anonymousClient.post<SessionGrant>('/auth/code/verify', {
+    address,
+    code: await server.waitForCode(address),
+  });
+  await createApiClient(server, token).put('/account/password', { password: testPassword });
+  await renderApp({ server });
+
+  await signInWithPassword('052-345-6781', testPassword);
+
+  expect(await screen.findByText('Tell us about your business')).toBeOnTheScreen();
+});
+
 test('shows the error for a wrong password and keeps the email', async () => {
   const owner = await createTestBusiness(server);
   await renderApp({ server });
@@ -41,7 +65,7 @@ test('shows the error for a wrong password and keeps the email', async () => {
   await signInWithPassword(owner.email, 'wrong-password');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/password/);
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue(owner.email);
+  expect(screen.getByLabelText('Phone or email')).toHaveDisplayValue(owner.email);
 });
 
 test('shows each sign-up error at its field', async () => {
@@ -76,7 +100,7 @@ test('suggests the sign-up phone as the business phone', async () => {
 
 test('keeps the typed email after switching to sign-in by code', async () => {
   await renderApp({ server });
-  await typeText('Email', 'dana@studio.test');
+  await typeText('Phone or email', 'dana@studio.test');
 
   await selectTab('With a code');
 
@@ -87,17 +111,44 @@ test('shows the error for a wrong code', async () => {
   const email = createUniqueEmail();
   await renderApp({ server });
   await requestSignInCode(email);
-  const code = await server.waitForCode(email);
 
-  await typeText('6-digit code', code === '000000' ? '111111' : '000000');
+  await enterWrongCode(email);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/code/);
+});
+
+test('removes the error for a wrong code once the code is edited', async () => {
+  const email = createUniqueEmail();
+  await renderApp({ server });
+  await requestSignInCode(email);
+  await enterWrongCode(email);
+  await screen.findByRole('alert');
+
+  await typeText('6-digit code', '00000');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('sends a new code after 30 seconds and clears the typed one', async () => {
+  const email = createUniqueEmail();
+  const { device } = await renderApp({ server });
+  await requestSignInCode(email);
+  await server.waitForCode(email);
+  await typeText('6-digit code', '123');
+  await screen.findByText('Send a new code in 30 s');
+  device.clock.getTime.mockReturnValue(Date.parse(testNow) + 30_000);
+
+  await pressButton('Send a new code');
+
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
+  await typeText('6-digit code', await server.waitForCode(email));
+  expect(await screen.findByText('Tell us about your business')).toBeOnTheScreen();
 });
 
 test('resets a forgotten password', async () => {
   const owner = await createTestBusiness(server);
   await renderApp({ server });
-  await typeText('Email', owner.email);
+  await typeText('Phone or email', owner.email);
   await pressButton('Forgot your password?');
   await pressButton('Send code');
 

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import type { RouteName } from '@/navigation/param-lists';
 import type { Business } from '@/services/api/generated/api';
-
 import {
   confirmDialog,
   createTestBusiness,
@@ -13,7 +12,7 @@ import {
   toggleSwitch,
   typeText,
   type TestOwner,
-} from './support';
+} from '@/tests/support';
 
 const server = setUpTestServer();
 
@@ -23,9 +22,9 @@ async function renderOwnerScreen(name: RouteName) {
   return { owner, device };
 }
 
-async function saveBusiness(owner: TestOwner) {
+async function saveBusiness(owner: TestOwner): Promise<Business> {
   await pressButton('Save');
-  await screen.findByText('Saved');
+  await screen.findByRole('tab', { name: 'More' });
   return owner.get<Business>('/business');
 }
 
@@ -76,8 +75,19 @@ describe('profile', () => {
 
     await pressButton('Add logo');
 
-    await screen.findByText('Logo updated');
+    await screen.findByRole('button', { name: 'Remove logo' });
     expect(await owner.get('/business')).toHaveProperty('logoPath');
+  });
+
+  test('removes the logo after a confirmation', async () => {
+    const { owner } = await renderOwnerScreen('BusinessProfile');
+    await pressButton('Add logo');
+
+    await pressButton('Remove logo');
+    await confirmDialog('Remove');
+
+    await screen.findByRole('button', { name: 'Add logo' });
+    expect(await owner.get('/business')).not.toHaveProperty('logoPath');
   });
 });
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderApp, setUpTestServer, typeText } from './support';
+import { pressButton, renderApp, setUpTestServer, typeText } from '@/tests/support';
 
 const server = setUpTestServer();
 
@@ -27,7 +27,7 @@ test('stores the chosen language before the direction change restarts the app', 
 
 test("shows the server's errors in the app's language", async () => {
   await renderApp({ server, language: 'he' });
-  await typeText('אימייל', 'nobody@example.test');
+  await typeText('טלפון או אימייל', 'nobody@example.test');
   await typeText('סיסמה', 'wrong-password');
 
   await pressButton('כניסה');

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BusinessLogo } from '@/app/business/business-logo';
 import { Avatar, Badge, Button, ListCard, ListRow, SectionHeader } from '@/components';
 import { useAppNavigation, useSession, useSubmit } from '@/hooks';
 import { useSwitchBusinessMutation, type BusinessSummary } from '@/services/api/generated/api';
+import { sizes } from '@/theme';
+
+import { useResetApiCache } from './use-reset-api-cache';
 
 function SwitchButton({ business }: { business: BusinessSummary }): ReactNode {
   const { t } = useTranslation();
   const [switchBusiness] = useSwitchBusinessMutation();
-  const { submit, isSubmitting } = useSubmit(() =>
-    switchBusiness({ businessSwitchInput: { businessId: business.id } }).unwrap(),
+  const { submit, isSubmitting } = useSubmit(
+    () => switchBusiness({ businessSwitchInput: { businessId: business.id } }).unwrap(),
+    {
+      successMessage: t('account.businesses.switched', { name: business.name }),
+      onSuccess: useResetApiCache(),
+    },
   );
 
   return (
@@ -35,7 +43,9 @@ export function BusinessList(): ReactNode {
     return (
       <ListRow
         key={business.id}
-        leading={<Avatar name={business.name} />}
+        leading={
+          isCurrent ? <BusinessLogo size={sizes.iconCircle} /> : <Avatar name={business.name} />
+        }
         title={business.name}
         trailing={isCurrent && <Badge tone="success" label={t('account.businesses.current')} />}
         action={!isCurrent && <SwitchButton business={business} />}

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { isolateLeftToRight } from '@kavua/common/language';
 import { useSendCode } from '@/app/auth/use-auth-forms';
 import { Button, FormPasswordField, QueryView, Screen, Text } from '@/components';
-import { useConfirm, useSession, useSubmit, useZodForm } from '@/hooks';
+import { useSession, useSubmit, useZodForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { usePreviewAccountDeletionQuery } from '@/services/api/generated/api';
 
@@ -16,7 +16,6 @@ import { useUserAddress } from './use-user-address';
 /** A user with a password confirms with it, and any other with a one-time code. */
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { hasPassword } = useSession().user;
   const address = useUserAddress();
   const query = usePreviewAccountDeletionQuery(undefined, { refetchOnMountOrArgChange: true });
@@ -27,7 +26,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const sendCode = useSendCode('account_deletion');
   const closingBusinessIds = query.data?.map((business) => business.id) ?? [];
 
-  async function startDeletion(password: string): Promise<void> {
+  async function startDeletion({ password }: { password: string }): Promise<void> {
     if (hasPassword) return deleteAccount({ password, closingBusinessIds });
     await sendCode(address);
     navigation.navigate('ConfirmAccountDeletion', { closingBusinessIds });
@@ -35,21 +34,17 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   const { submit, isSubmitting } = useSubmit(startDeletion, {
     form,
+    confirmation: {
+      title: t('account.deletion.confirmTitle'),
+      message: t('account.deletion.confirmMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
     successMessage: hasPassword ? t('account.deletion.done') : undefined,
     onError: (error) => {
       if (error.code === 'closure_not_confirmed') void query.refetch();
     },
   });
-
-  async function confirmDeletion({ password }: { password: string }): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('account.deletion.confirmTitle'),
-      message: t('account.deletion.confirmMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await submit(password);
-  }
 
   return (
     <Screen
@@ -62,7 +57,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           requiresConnection
           isDisabled={!query.data}
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(confirmDeletion)}
+          onPress={form.handleSubmit(submit)}
         />
       }
     >

@@ -3,26 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { usePendingPhotoCount } from '@/app/photos/use-pending-photo-count';
 import { ListRow } from '@/components';
-import { useConfirm, useSignOut, useSubmit } from '@/hooks';
+import { useSignOut, useSubmit } from '@/hooks';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const pendingPhotoCount = usePendingPhotoCount();
-  const { submit, isSubmitting } = useSubmit(useSignOut());
-
-  async function confirmSignOut(): Promise<void> {
-    const hasPendingPhotos = pendingPhotoCount > 0;
-    const isConfirmed = await confirm({
+  const hasPendingPhotos = pendingPhotoCount > 0;
+  const { submit, isSubmitting } = useSubmit(useSignOut(), {
+    confirmation: {
       title: t('account.signOut.title'),
       message: hasPendingPhotos
         ? t('account.signOut.pendingPhotos', { count: pendingPhotoCount })
         : t('account.signOut.message'),
       confirmLabel: t('common.signOut'),
       isDestructive: hasPendingPhotos,
-    });
-    if (isConfirmed) await submit();
-  }
+    },
+  });
 
   return (
     <ListRow
@@ -31,7 +27,7 @@ export function SignOutRow(): ReactNode {
       title={t('common.signOut')}
       hasChevron={false}
       isDisabled={isSubmitting}
-      onPress={confirmSignOut}
+      onPress={submit}
     />
   );
 }

@@ -1,18 +1,23 @@
 import { discardPhoto } from '@/app/photos/photo-queue';
-import { usePendingPhotos } from '@/app/photos/use-pending-photos';
+import { useSession } from '@/hooks';
 import { useDeleteAccountMutation, type AccountDeletionInput } from '@/services/api/generated/api';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { endSession } from '@/store/session-slice';
 
-/** Returns a function that deletes the account, then its session and pending photos on this device. */
+/**
+ * Returns a function that deletes the account, then its session and the pending photos of all its
+ * businesses on this device.
+ */
 export function useDeleteAccount(): (input: AccountDeletionInput) => Promise<void> {
   const dispatch = useAppDispatch();
-  const pendingPhotos = usePendingPhotos();
+  const { user } = useSession();
+  const pendingPhotos = useAppSelector((state) => state.photoQueue.photos);
   const [deleteAccount] = useDeleteAccountMutation();
 
   return async (accountDeletionInput) => {
     await deleteAccount({ accountDeletionInput }).unwrap();
     dispatch(endSession());
-    await Promise.all(pendingPhotos.map((photo) => dispatch(discardPhoto(photo.id))));
+    const ownPhotos = pendingPhotos.filter(({ userId }) => userId === user.id);
+    await Promise.all(ownPhotos.map(({ id }) => dispatch(discardPhoto(id))));
   };
 }

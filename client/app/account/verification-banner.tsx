@@ -12,7 +12,7 @@ export function VerificationBanner(): ReactNode {
   const navigation = useAppNavigation();
   const address = useUserAddress();
   const sendCode = useSendCode('email_verification');
-  const { submit } = useSubmit(() => sendCode(address), {
+  const { submit, isSubmitting } = useSubmit(() => sendCode(address), {
     onSuccess: () => navigation.navigate('VerifyEmail'),
   });
 
@@ -22,7 +22,7 @@ export function VerificationBanner(): ReactNode {
       icon="mail"
       title={t('account.verification.title')}
       message={t('account.verification.message')}
-      action={{ label: t('account.verification.action'), onPress: submit }}
+      action={{ label: t('account.verification.action'), isLoading: isSubmitting, onPress: submit }}
     />
   );
 }

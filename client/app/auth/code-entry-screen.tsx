@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { isolateLeftToRight } from '@kavua/common/language';
@@ -10,7 +10,6 @@ import type { CodeRequestInput } from '@/services/api/generated/api';
 import { codeSchema } from './auth-schemas';
 import { CodeField } from './code-field';
 import { ResendCodeButton } from './resend-code-button';
-import { useSendCode } from './use-auth-forms';
 
 interface CodeEntryScreenProps<Result> extends CodeRequestInput {
   /** Sends the code to the server. It must reject on failure. */
@@ -27,9 +26,7 @@ export function CodeEntryScreen<Result>({
   ...submitOptions
 }: CodeEntryScreenProps<Result>): ReactNode {
   const { t } = useTranslation();
-  const sendCode = useSendCode(purpose);
   const form = useZodForm(codeSchema, { code: '' });
-  const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const { submit, isSubmitting } = useSubmit(onSubmit, {
     ...submitOptions,
     form,
@@ -52,8 +49,14 @@ export function CodeEntryScreen<Result>({
         title={t('auth.codeTitle')}
         message={t('auth.codeSentTo', { address: isolateLeftToRight(address) })}
       />
-      <CodeField onChange={field.onChange} onFilled={submit} error={fieldState.error?.message} />
-      <ResendCodeButton onResend={() => sendCode(address)} />
+      <FormProvider {...form}>
+        <CodeField onFilled={submit} />
+      </FormProvider>
+      <ResendCodeButton
+        address={address}
+        purpose={purpose}
+        onSent={() => form.resetField('code')}
+      />
     </Screen>
   );
 }

@@ -82,7 +82,7 @@ export function CredentialsScreen(): ReactNode {
             {...emailInputProps}
             control={control}
             name="email"
-            label={t('auth.email')}
+            label={t(isSignUp ? 'auth.email' : 'auth.address')}
             textContentType="username"
             returnKeyType="next"
             submitBehavior="submit"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { isolateLeftToRight } from '@kavua/common/language';
@@ -11,14 +11,12 @@ import { useResetPasswordMutation, type PasswordResetInput } from '@/services/ap
 import { passwordResetSchema } from './auth-schemas';
 import { CodeField } from './code-field';
 import { ResendCodeButton } from './resend-code-button';
-import { useSendCode, useStartSession } from './use-auth-forms';
+import { useStartSession } from './use-auth-forms';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactNode {
   const { t } = useTranslation();
   const { address } = route.params;
-  const sendCode = useSendCode('password_reset');
   const form = useZodForm(passwordResetSchema, { code: '', password: '' });
-  const code = useController({ control: form.control, name: 'code' });
   const [resetPassword] = useResetPasswordMutation();
   const { submit, isSubmitting } = useSubmit(
     (values: Omit<PasswordResetInput, 'address'>) =>
@@ -47,11 +45,9 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         title={t('auth.resetTitle')}
         message={t('auth.resetCodeSentTo', { address: isolateLeftToRight(address) })}
       />
-      <CodeField
-        onChange={code.field.onChange}
-        onFilled={() => form.setFocus('password')}
-        error={code.fieldState.error?.message}
-      />
+      <FormProvider {...form}>
+        <CodeField onFilled={() => form.setFocus('password')} />
+      </FormProvider>
       <FormPasswordField
         control={form.control}
         name="password"
@@ -59,7 +55,11 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         hint={t('auth.passwordHint')}
         autoComplete="new-password"
       />
-      <ResendCodeButton onResend={() => sendCode(address)} />
+      <ResendCodeButton
+        address={address}
+        purpose="password_reset"
+        onSent={() => form.resetField('code')}
+      />
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export function useSendCode(purpose: CodePurpose): (address: string) => Promise<
   return (address) => requestCode({ codeRequestInput: { address, purpose } }).unwrap();
 }
 
-/** Returns the form that signs in, or signs up, with an email and a password. */
+/** Returns the form that signs in, or signs up, with a password. */
 export function usePasswordForm(isSignUp: boolean): AuthForm<SignInInput> {
   const form = useZodForm(isSignUp ? signUpSchema : signInSchema, { email: '', password: '' });
   const [signIn] = useSignInMutation();

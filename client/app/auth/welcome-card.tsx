@@ -33,7 +33,6 @@ export function WelcomeCard(): ReactNode {
       </Row>
       {hasRoomForTagline && (
         <>
-          {' '}
           <Text preset="title" style={[styles.text, styles.tagline]}>
             {t('auth.tagline')}
           </Text>

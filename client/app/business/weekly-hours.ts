@@ -50,7 +50,7 @@ export function closeWeekday(hours: WeeklyHours, weekday: number): WeeklyHours {
   return { days: hours.days.filter((day) => day.weekday !== weekday) };
 }
 
-/** Adds a break on the half hour nearest the middle of the time after the last break. */
+/** Adds a break at the middle of the time after the last break, rounded down to a half hour. */
 export function appendBreak(day: WorkingDay): WorkingDay {
   const freeFromMinute = Math.max(day.startMinute, ...day.breaks.map((range) => range.endMinute));
   const middleMinute = (freeFromMinute + day.endMinute) / 2;

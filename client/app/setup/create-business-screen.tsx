@@ -5,19 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { formatPhone } from '@kavua/common/format-contact';
+import { useResetApiCache } from '@/app/account/use-reset-api-cache';
 import { ProfileFields } from '@/app/business/profile-fields';
 import { createProfileSchema } from '@/app/business/profile-schema';
-import { Banner, Chip, ChipGrid, FormTextField } from '@/components';
-import { useDebouncedValue, useLanguage, useSession, useSubmit, useZodForm } from '@/hooks';
+import { Chip, ChipGrid, FormTextField } from '@/components';
+import { FieldFrame } from '@/components/form/field-frame';
+import {
+  useDebouncedValue,
+  useLanguage,
+  useSession,
+  useSubmit,
+  useUnsavedChangesGuard,
+  useZodForm,
+} from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
-  api,
   useCreateBusinessMutation,
   useSuggestSlugQuery,
   type BusinessProfile,
 } from '@/services/api/generated/api';
-import { useAppDispatch } from '@/store/hooks';
 
+import { InvitationBanner } from './invitation-banner';
 import { StepScreen } from './step-screen';
 
 const businessKinds = ['hair', 'barber', 'nails', 'brows', 'beauty'] as const;
@@ -27,19 +35,15 @@ const ownerSchema = z.object({
   ownerName: z.string().trim().min(1).max(100),
 });
 
-export function CreateBusinessScreen({
-  navigation,
-  route,
-}: ScreenProps<'CreateBusiness'>): ReactNode {
-  const dispatch = useAppDispatch();
-  const isFirstBusiness = navigation.getState().routes[0].key === route.key;
+export function CreateBusinessScreen({ navigation }: ScreenProps<'CreateBusiness'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { user } = useSession();
+  const { user, membership } = useSession();
+  const isFirstBusiness = membership === undefined;
   const form = useZodForm(createProfileSchema(t).and(ownerSchema), {
     kind: 'hair',
     name: '',
-    ownerName: '',
+    ownerName: membership?.staffName ?? '',
     phone: user.phone ? formatPhone(user.phone) : '',
     address: '',
     slug: '',
@@ -48,6 +52,7 @@ export function CreateBusinessScreen({
   });
   const { control, getValues, setValue } = form;
   const { field: kindField } = useController({ control, name: 'kind' });
+  useUnsavedChangesGuard(form.formState.isDirty);
 
   const name = useDebouncedValue(useWatch({ control, name: 'name' }).trim());
   const suggestedSlug = useSuggestSlugQuery(name ? { name } : skipToken).data?.slug;
@@ -64,34 +69,30 @@ export function CreateBusinessScreen({
   const { submit, isSubmitting } = useSubmit(
     ({ kind, ownerName, ...profile }: BusinessProfile & z.infer<typeof ownerSchema>) =>
       createBusiness({ newBusinessInput: { kind, ownerName, profile } }).unwrap(),
-    // The session has moved to the new business, so nothing in the cache applies any longer.
-    { form, fieldPrefix: 'profile.', onSuccess: () => dispatch(api.util.resetApiState()) },
+    { form, fieldPrefix: 'profile.', onSuccess: useResetApiCache() },
   );
 
   return (
     <StepScreen
       step="business"
       isSubmitting={isSubmitting}
+      hasAccountButton={isFirstBusiness}
       onBack={isFirstBusiness ? undefined : () => navigation.goBack()}
       onContinue={form.handleSubmit(submit)}
     >
-      {isFirstBusiness && (
-        <Banner
-          icon="user-plus"
-          message={t('setup.invited')}
-          action={{ label: t('setup.join'), onPress: () => navigation.navigate('JoinBusiness') }}
-        />
-      )}
-      <ChipGrid>
-        {businessKinds.map((kind) => (
-          <Chip
-            key={kind}
-            label={t(`setup.kinds.${kind}`)}
-            isSelected={kind === kindField.value}
-            onPress={() => kindField.onChange(kind)}
-          />
-        ))}
-      </ChipGrid>
+      {isFirstBusiness && <InvitationBanner />}
+      <FieldFrame label={t('setup.kind')}>
+        <ChipGrid>
+          {businessKinds.map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`setup.kinds.${kind}`)}
+              isSelected={kind === kindField.value}
+              onPress={() => kindField.onChange(kind)}
+            />
+          ))}
+        </ChipGrid>
+      </FieldFrame>
       <FormProvider {...form}>
         <ProfileFields>
           <FormTextField

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listCategories } from '@/app/services/service-catalog';
 import { ServiceRow } from '@/app/services/service-row';
-import { AddRow, Checkbox, FieldError, ListCard, QueryView } from '@/components';
+import { AddRow, Checkbox, ErrorState, FieldError, ListCard, ListSkeleton } from '@/components';
 import { useSubmit } from '@/hooks';
 import {
   useListServicesQuery,
@@ -17,11 +17,19 @@ import { useServiceDrafts } from './use-service-drafts';
 
 export function ServicesStep({ onComplete }: StepProps): ReactNode {
   const query = useListServicesQuery();
-  if (query.data) return <ServiceSelection savedServices={query.data} onComplete={onComplete} />;
+  const [savedServices, setSavedServices] = useState<Service[]>();
+  if (savedServices)
+    return <ServiceSelection savedServices={savedServices} onComplete={onComplete} />;
+  // After Back, the cache can still be refetching the services that this step saved.
+  if (query.isSuccess && !query.isFetching) setSavedServices(query.data);
 
   return (
     <StepScreen step="services" isSubmitting={query.isFetching} onContinue={query.refetch}>
-      <QueryView query={query}>{() => null}</QueryView>
+      {query.isError ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <ListSkeleton />
+      )}
     </StepScreen>
   );
 }

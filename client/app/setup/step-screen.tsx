@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,6 +32,8 @@ interface StepScreenProps extends Pick<StepProps, 'onBack'> {
   onContinue: () => void;
   continueLabel?: string;
   canContinue?: boolean;
+  /** Account is the only way to sign out or switch business during Setup. */
+  hasAccountButton?: boolean;
   children: ReactNode;
 }
 
@@ -41,6 +44,7 @@ export function StepScreen({
   onContinue,
   continueLabel,
   canContinue = true,
+  hasAccountButton = true,
   onBack,
   children,
 }: StepScreenProps): ReactNode {
@@ -48,7 +52,7 @@ export function StepScreen({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const stepNumber = steps.indexOf(step) + 1;
-  useAndroidBack(onBack);
+  useAndroidBack(useIsFocused() ? onBack : undefined);
 
   const progress = (
     <Column gap={0} style={styles.progress}>
@@ -61,7 +65,7 @@ export function StepScreen({
         <Text preset="label" color="textSecondary" style={styles.stepLabel}>
           {t('setup.progress', { number: String(stepNumber), total: String(steps.length) })}
         </Text>
-        {!onBack && (
+        {hasAccountButton && (
           <IconButton
             icon="user"
             label={t('more.items.Account.title')}

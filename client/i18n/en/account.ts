@@ -21,6 +21,7 @@ export const account = {
     current: 'Current',
     switch: 'Switch',
     switchTo: 'Switch to {{name}}',
+    switched: 'Switched to {{name}}',
     add: 'Add a business',
     addHint: 'Another branch or a salon of your own',
   },

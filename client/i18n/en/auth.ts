@@ -18,7 +18,7 @@ export const auth = {
   sendCode: 'Send code',
   code: '6-digit code',
   codeTitle: 'Enter your code',
-  codeSentTo: 'We sent it to {{address}}. It works for 10 minutes.',
+  codeSentTo: 'We sent it to {{address}}.\nIt works for 10 minutes.',
   resendCode: 'Send a new code',
   resendCodeIn: 'Send a new code in {{seconds}} s',
   codeResent: 'A new code is on its way',

@@ -2,6 +2,12 @@ export const setup = {
   progress: 'Step {{number}} of {{total}}',
   invited: 'Invited to a team?',
   join: 'Join it',
+  expiredInvitation: {
+    title: 'Your invitation to {{name}} has expired.',
+    message: 'Ask them to send it again. Fill in this form only for a business of your own.',
+    action: 'I got a new invitation',
+  },
+  kind: 'Type of business',
   ownerName: 'Your name',
   noServices: 'Choose at least one service',
   openCalendar: 'Open my calendar',

@@ -24,6 +24,7 @@ export const account: Translation<typeof en> = {
     current: 'נוכחי',
     switch: 'מעבר',
     switchTo: 'מעבר אל {{name}}',
+    switched: 'עברתם אל {{name}}',
     add: 'הוספת עסק',
     addHint: 'סניף נוסף או עסק משלכם',
   },
@@ -45,7 +46,7 @@ export const account: Translation<typeof en> = {
     title: 'מחיקת החשבון',
     message:
       'פרטי הכניסה שלכם יימחקו ותנותקו מכל המכשירים. בעסקים שבהם אתם חלק מהצוות, השם שלכם יישאר ביומן ובמכירות הקודמות.',
-    closesTitle: '{{name}} ייסגר.',
+    closesTitle: 'העסק ״{{name}}״ ייסגר.',
     closesMessage: 'אין לעסק בעלים נוספים. כדי שימשיך לפעול, תנו קודם את התפקיד למישהו נוסף.',
     booking: 'דף קביעת התור וההודעות ייפסקו',
     team: 'לצוות לא תהיה יותר גישה',

@@ -21,7 +21,7 @@ export const auth: Translation<typeof en> = {
   sendCode: 'שליחת קוד',
   code: 'קוד בן 6 ספרות',
   codeTitle: 'מה הקוד שקיבלתם?',
-  codeSentTo: 'שלחנו אותו אל {{address}}. הוא תקף ל־10 דקות.',
+  codeSentTo: 'שלחנו אותו אל {{address}}.\nהוא תקף ל־10 דקות.',
   resendCode: 'שליחת קוד חדש',
   resendCodeIn: 'אפשר לשלוח שוב בעוד {{seconds}} שנ׳',
   codeResent: 'קוד חדש בדרך',

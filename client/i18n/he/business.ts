@@ -73,7 +73,7 @@ export const business: Translation<typeof en> = {
     days_two: 'יומיים',
     days_other: '{{count}} ימים',
     minLeadMinutes: {
-      title: 'התראה מראש',
+      title: 'כמה זמן מראש',
       hint: 'בלי הפתעות של הרגע האחרון',
       option: 'לפחות {{period}} לפני התור',
     },

@@ -5,6 +5,12 @@ export const setup: Translation<typeof en> = {
   progress: 'שלב {{number}} מתוך {{total}}',
   invited: 'הוזמנתם לצוות?',
   join: 'הצטרפות',
+  expiredInvitation: {
+    title: 'פג תוקף ההזמנה של ״{{name}}״.',
+    message: 'בקשו מהעסק לשלוח אותה שוב. הטופס הזה נועד רק לפתיחת עסק משלכם.',
+    action: 'קיבלתי הזמנה חדשה',
+  },
+  kind: 'סוג העסק',
   ownerName: 'השם שלכם',
   noServices: 'בחרו לפחות טיפול אחד',
   openCalendar: 'ליומן שלי',

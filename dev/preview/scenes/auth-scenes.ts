@@ -7,7 +7,7 @@ async function requestCode({ fill, tap, t }: SceneContext): Promise<void> {
 }
 
 async function submitUnknownLogin({ fill, tap, t }: SceneContext): Promise<void> {
-  await fill(t('auth.email'), createUniqueEmail());
+  await fill(t('auth.address'), createUniqueEmail());
   await fill(t('auth.password'), 'wrong-password');
   await tap(t('auth.signIn'));
 }
@@ -22,6 +22,7 @@ const scenes: Scene[] = [
     steps: submitUnknownLogin,
   },
   { name: 'offline', steps: ({ goOffline }) => goOffline() },
+  { name: 'sign-up', steps: ({ tap, t }) => tap(t('auth.openSignUp')) },
   {
     name: 'sign-up-invalid',
     steps: async ({ fill, tap, t }) => {
@@ -39,6 +40,7 @@ const scenes: Scene[] = [
       await context.fill(context.t('auth.code'), '123456');
     },
   },
+  { name: 'forgot-password', steps: ({ tap, t }) => tap(t('auth.forgotPassword')) },
   {
     name: 'reset-password',
     steps: async (context) => {

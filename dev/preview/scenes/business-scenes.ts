@@ -3,6 +3,15 @@ import type { Scene } from '../screenshots/scene';
 export const businessScenes: Scene[] = [
   { name: 'link', route: { name: 'BookingLink' } },
   { name: 'profile', route: { name: 'BusinessProfile' } },
+  {
+    name: 'profile-invalid',
+    route: { name: 'BusinessProfile' },
+    steps: async ({ fill, tap, t }) => {
+      await fill(t('business.profile.name'), '');
+      await fill(t('business.profile.slug'), 'my salon');
+      await tap(t('common.save'));
+    },
+  },
   { name: 'hours', route: { name: 'BusinessHours' } },
   {
     name: 'hours-day',

@@ -1,3 +1,5 @@
+import type { Session } from '@/services/api/generated/api';
+
 import type { Scene, SceneContext } from '../screenshots/scene';
 
 function resumeAt(setupStep: string): (context: SceneContext) => Promise<unknown> {
@@ -18,7 +20,25 @@ export const setupScenes: Scene[] = [
     login: 'noBusiness',
     steps: ({ tap, t }) => tap(t('common.continue')),
   },
+  {
+    name: 'invitation-expired',
+    login: 'noBusiness',
+    // Edits the response, because parallel scenes share the server's clock.
+    prepare: async ({ api, page, language }) => {
+      const json: Session = {
+        ...(await api.get<Session>('/session')),
+        expiredInvitationBusinessName: language === 'he' ? 'סטודיו דנה' : 'Studio Dana',
+      };
+      await page.route('**/session', (route) => route.fulfill({ json }));
+    },
+  },
+  { name: 'another-business', route: { name: 'CreateBusiness' } },
   { name: 'services', login: 'inSetup' },
+  {
+    name: 'services-error',
+    login: 'inSetup',
+    prepare: ({ failRequests }) => failRequests('/services'),
+  },
   {
     name: 'services-edit',
     login: 'inSetup',
