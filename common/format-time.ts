@@ -10,19 +10,26 @@ export function formatTimeRange(startMinute: number, endMinute: number): string 
   return isolateLeftToRight(`${formatTime(startMinute)}–${formatTime(endMinute)}`);
 }
 
+// The no-break space keeps a number on its unit's line.
+function formatQuantity(amount: number | string, unit: string): string {
+  return `${amount}\u00a0${unit}`;
+}
+
 function formatEnglishDuration(hours: number, minutes: number): string {
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return formatQuantity(minutes, 'min');
+  const hoursText = formatQuantity(hours, 'h');
+  return minutes === 0 ? hoursText : `${hoursText} ${formatQuantity(minutes, 'min')}`;
 }
 
 const hebrewHourNames: Partial<Record<number, string>> = { 1: 'שעה', 2: 'שעתיים' };
 const hebrewMinuteSuffixes: Partial<Record<number, string>> = { 0: '', 15: ' ורבע', 30: ' וחצי' };
 
 function formatHebrewDuration(hours: number, minutes: number): string {
-  if (hours === 0) return `${minutes} דק׳`;
+  if (hours === 0) return formatQuantity(minutes, 'דק׳');
   const suffix = hebrewMinuteSuffixes[minutes];
-  if (suffix === undefined) return `${hours}:${String(minutes).padStart(2, '0')} שעות`;
-  return (hebrewHourNames[hours] ?? `${hours} שעות`) + suffix;
+  if (suffix === undefined)
+    return formatQuantity(`${hours}:${String(minutes).padStart(2, '0')}`, 'שעות');
+  return (hebrewHourNames[hours] ?? formatQuantity(hours, 'שעות')) + suffix;
 }
 
 /** Formats 75 as `1 h 15 min`, or in Hebrew as the spoken "an hour and a quarter". */

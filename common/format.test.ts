@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatPhone, getInitials } from './format-contact';
+import { formatInitials, formatPhone, getInitials, getMonogram } from './format-contact';
 import { formatDate } from './format-date';
 import { formatDuration, formatTime } from './format-time';
 import { formatMoney } from './format-money';
@@ -22,20 +22,20 @@ test.each([
 });
 
 test.each([
-  [45, '45 min'],
-  [120, '2 h'],
-  [75, '1 h 15 min'],
+  [45, '45\u00a0min'],
+  [120, '2\u00a0h'],
+  [75, '1\u00a0h 15\u00a0min'],
 ])('formats a duration of %i minutes as %s', (minutes, expectedText) => {
   expect(formatDuration(minutes, 'en')).toBe(expectedText);
 });
 
 test.each([
-  [45, '45 דק׳'],
+  [45, '45\u00a0דק׳'],
   [60, 'שעה'],
   [75, 'שעה ורבע'],
-  [65, '1:05 שעות'],
+  [65, '1:05\u00a0שעות'],
   [150, 'שעתיים וחצי'],
-  [180, '3 שעות'],
+  [180, '3\u00a0שעות'],
 ])('formats a duration of %i minutes in Hebrew as %s', (minutes, expectedText) => {
   expect(formatDuration(minutes, 'he')).toBe(expectedText);
 });
@@ -50,4 +50,19 @@ test('formats a Hebrew date day first', () => {
 
 test('takes initials from the first two words', () => {
   expect(getInitials(' noa bat cohen')).toBe('NB');
+});
+
+test.each([
+  ['Noa Cohen', 'NC'],
+  ['נועה כהן', 'נ״כ'],
+  ['נועה', 'נ'],
+])('formats the initials of %s as %s', (name, expectedText) => {
+  expect(formatInitials(name)).toBe(expectedText);
+});
+
+test.each([
+  ['Noa Cohen', 'NC'],
+  ['נועה כהן', 'נ'],
+])('gives %s the monogram %s', (name, expectedText) => {
+  expect(getMonogram(name)).toBe(expectedText);
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { staffColors } from '@kavua/common/design-tokens';
-import { getInitials } from '@kavua/common/format-contact';
+import { getMonogram } from '@kavua/common/format-contact';
 import { sizes, useTheme, type ToneName } from '@/theme';
 
 import { Circle } from './icon';
@@ -17,12 +17,6 @@ interface AvatarProps {
 function deriveTone(name: string): ToneName {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return staffColors[checksum % staffColors.length];
-}
-
-/** Returns one letter for a Hebrew name, because two Hebrew initials read as a word. */
-function getMonogram(name: string): string {
-  const initials = getInitials(name);
-  return /^[א-ת]/.test(initials) ? initials[0] : initials;
 }
 
 export function Avatar({

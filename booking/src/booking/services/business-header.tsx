@@ -1,4 +1,4 @@
-import { getInitials } from '@kavua/common/format-contact';
+import { getMonogram } from '@kavua/common/format-contact';
 import { formatTime } from '@kavua/common/format-time';
 import type { ReactElement } from 'react';
 import { Clock, MapPin } from 'react-feather';
@@ -16,7 +16,7 @@ export function BusinessHeader(): ReactElement {
   return (
     <header className={styles.header}>
       <div className={styles.logo} data-tone="success" aria-hidden>
-        {profile.logoPath ? <img src={profile.logoPath} alt="" /> : getInitials(profile.name)}
+        {profile.logoPath ? <img src={profile.logoPath} alt="" /> : getMonogram(profile.name)}
       </div>
       <div className={styles.text}>
         <PageTitle>{profile.name}</PageTitle>

@@ -1,4 +1,4 @@
-import { getInitials } from '@kavua/common/format-contact';
+import { getMonogram } from '@kavua/common/format-contact';
 import { formatMoney } from '@kavua/common/format-money';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { Users } from 'react-feather';
@@ -57,7 +57,7 @@ function StaffOptions({ service, staffId, onChange }: StaffOptionsProps): ReactE
         onChange={() => onChange(offering?.staffId)}
       >
         <span className={styles.avatar} aria-hidden>
-          {offering ? getInitials(name) : <Users size={16} />}
+          {offering ? getMonogram(name) : <Users size={16} />}
         </span>
         <span className={styles.text}>
           <span className={styles.name}>{name}</span>

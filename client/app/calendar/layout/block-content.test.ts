@@ -26,6 +26,12 @@ test('puts the name and the service on the one line of a wide 15-minute block', 
   );
 });
 
+test('drops a Hebrew service that would be clipped on the one line', () => {
+  const hebrewBlock = { clientName: 'אורלי אוחנה', detail: 'שפם', markCount: 0 };
+
+  expect(planBlockContent({ ...hebrewBlock, width: 110, height: 18 }).title).toBe('אורלי אוחנה');
+});
+
 test('shows no text in a block that is lower than a line', () => {
   expect(planBlockContent({ ...block, width: 300, height: 11 }).title).toBeUndefined();
 });

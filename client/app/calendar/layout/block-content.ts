@@ -1,4 +1,4 @@
-import { getFirstName, getInitials } from '@kavua/common/format-contact';
+import { formatInitials, getFirstName, getInitials } from '@kavua/common/format-contact';
 
 export const markSize = 12;
 export const markGap = 3;
@@ -36,10 +36,13 @@ export interface BlockContent {
 /** Returns an approximate advance in em for Inter and Heebo. */
 function estimateCharacterWidth(character: string): number {
   if ('\u2066\u2069'.includes(character)) return 0;
-  if (" .,'-ijlIויןז׳".includes(character)) return 0.28;
-  if ('frtנג'.includes(character)) return 0.39;
-  if ('mwMW'.includes(character)) return 0.9;
-  if ('bdghnopqu'.includes(character)) return 0.62;
+  if (" .,'-ijlI·׳".includes(character)) return 0.28;
+  if ('וין'.includes(character)) return 0.32;
+  if ('frtנגז״'.includes(character)) return 0.39;
+  if ('בדכלרךצץ'.includes(character)) return 0.54;
+  if ('bdghnopquהחטעף'.includes(character)) return 0.62;
+  if ('אמםספקת'.includes(character)) return 0.65;
+  if ('mwMWש'.includes(character)) return 0.9;
   if ('ACDGHNOQUV'.includes(character)) return 0.76;
   return character === character.toLowerCase() ? 0.59 : 0.67;
 }
@@ -65,8 +68,8 @@ export function listTruncations(text: string): string[] {
 
 function listNameForms(name: string, density: BlockContent['density']): string[] {
   const firstName = getFirstName(name);
-  const initials = getInitials(name);
-  const lastInitial = [...initials][1];
+  const lastInitial = [...getInitials(name)][1];
+  const initials = formatInitials(name);
   if (density === 'compact' || !lastInitial) return [firstName, initials];
   return [name, `${firstName} ${lastInitial}.`, firstName, initials];
 }
