@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing, useIsNarrow, type ToneName } from '@/theme';
+import { createStyles, radii, spacing, useIsNarrow, type ToneName } from '@/theme';
 
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -46,9 +46,11 @@ export function ListRow({
   isDisabled,
   isDestructive,
 }: ListRowProps): ReactNode {
+  const styles = useStyles();
   const isNarrow = useIsNarrow();
   const showsLeading = !(isNarrow && isLeadingOptional);
   const titleColor = isSelected ? 'primary' : 'text';
+  const subtitleColor = isSelected ? 'textOnMuted' : 'textSecondary';
   const content = (
     <>
       {showsLeading && icon && <IconCircle name={icon} tone={isDestructive ? 'danger' : tone} />}
@@ -57,7 +59,11 @@ export function ListRow({
         <Text preset="label" color={isDestructive ? 'danger' : titleColor} numberOfLines={4}>
           {title}
         </Text>
-        {subtitle ? <Text preset="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text preset="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {value ? <Text preset="label">{value}</Text> : null}
       {trailing}
@@ -67,6 +73,7 @@ export function ListRow({
 
   return (
     <View style={styles.row}>
+      {isSelected && <View style={styles.highlight} />}
       {onPress ? (
         <Touchable
           aria-selected={isSelected}
@@ -84,7 +91,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   content: {
     flex: 1,
@@ -94,6 +101,17 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.gap,
   },
+  highlight: {
+    position: 'absolute',
+    top: spacing.tiny,
+    bottom: spacing.tiny,
+    start: -spacing.small,
+    end: -spacing.small,
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
+    borderRadius: radii.chip,
+    backgroundColor: colors.primaryTint,
+  },
   texts: { flex: 1 },
   disabled: { opacity: 0.4 },
-});
+}));

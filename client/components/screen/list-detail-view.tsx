@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useIsTablet } from '@/theme';
 
+import { Card } from '../card';
 import { Sheet } from '../sheet/sheet';
 import { EmptyState, type EmptyStateProps } from '../state/empty-state';
 import { Screen } from './screen';
@@ -26,7 +27,11 @@ export function ListDetailView({
   const isTablet = useIsTablet();
   const pane = (
     <Screen header={detail ? 'tab' : 'none'} title={detail?.title} hasOfflineBanner={false}>
-      {detail?.content ?? <EmptyState isCompact tone="neutral" {...placeholder} />}
+      {detail ? (
+        <Card>{detail.content}</Card>
+      ) : (
+        <EmptyState isCompact tone="neutral" {...placeholder} />
+      )}
     </Screen>
   );
 
