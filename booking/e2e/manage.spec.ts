@@ -73,7 +73,7 @@ test('asks to call the business once the cancellation window starts', async ({
   await bookingPage.clickButton('Cancel appointment');
 
   await expect(page.getByRole('status')).toContainText('too close to the appointment');
-  await expect(page.getByText('Call the business')).toBeVisible();
+  await expect(bookingPage.getButton('Call')).toBeVisible();
   await expect(bookingPage.getButton('Reschedule')).toBeHidden();
 });
 

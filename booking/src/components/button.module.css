@@ -33,6 +33,10 @@
   }
 }
 
+:global(.button-row) > .button {
+  padding-inline: var(--space-small);
+}
+
 .primary {
   background: var(--color-primary);
   color: var(--color-on-primary);

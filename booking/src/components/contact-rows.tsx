@@ -11,11 +11,11 @@ import { CardRow } from './card';
 /** The business's address and phone, as rows of a `Card`. */
 export function ContactRows(): ReactElement {
   const { t } = useTranslation();
-  const { name, address } = useProfile();
+  const { address } = useProfile();
   return (
     <>
       {address && (
-        <CardRow icon={MapPin} title={name} subtitle={<bdi>{address}</bdi>}>
+        <CardRow icon={MapPin} title={t('common.address')} subtitle={<bdi>{address}</bdi>}>
           <AnchorButton
             variant="tinted"
             target="_blank"

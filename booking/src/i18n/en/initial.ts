@@ -2,9 +2,10 @@
 
 export const common = {
   accessibility: 'Accessibility',
+  address: 'Address',
   back: 'Back',
   call: 'Call',
-  callBusiness: 'Call the business',
+  callBusiness: 'Call us',
   callPhone: 'Call {{phone}}',
   close: 'Close',
   continue: 'Continue',

@@ -2,6 +2,7 @@ import type * as en from '../en/initial';
 
 export const common: typeof en.common = {
   accessibility: 'נגישות',
+  address: 'כתובת',
   back: 'חזרה',
   call: 'חיוג',
   callBusiness: 'התקשרו אלינו',
