@@ -136,3 +136,19 @@ test('merges a suggested duplicate', async () => {
   await screen.findByText('Clients merged');
   expect(await listClients(owner)).toMatchObject([{ id: client.id }]);
 });
+
+test('does not offer the kept client as the duplicate', async () => {
+  const owner = await createTestBusiness(server);
+  const client = await createTestClient(owner, { name: 'Noa Cohen' });
+  await createTestClient(owner, { name: 'Shira Levi' });
+  await renderApp({
+    server,
+    user: owner,
+    route: { name: 'MergeClient', params: { clientId: client.id } },
+  });
+
+  await pressButton('Find a client');
+
+  await screen.findByRole('button', { name: /Shira Levi/ });
+  expect(screen.queryByRole('button', { name: /Noa Cohen/ })).toBeNull();
+});

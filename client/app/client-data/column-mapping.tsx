@@ -17,11 +17,17 @@ const importFields: ImportField[] = [
 
 interface ColumnMappingProps {
   columns: ImportColumn[];
+  /** The user's choice for every column. Defaults to the detected fields. */
+  fields?: ImportField[];
   /** Receives the field of every column. */
   onChange: (fields: ImportField[]) => void;
 }
 
-export function ColumnMapping({ columns, onChange }: ColumnMappingProps): ReactNode {
+export function ColumnMapping({
+  columns,
+  fields = columns.map(({ field }) => field),
+  onChange,
+}: ColumnMappingProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -32,9 +38,9 @@ export function ColumnMapping({ columns, onChange }: ColumnMappingProps): ReactN
           <ColumnRow
             key={index}
             title={column.header || t('clientData.columns.unnamed', { number: index + 1 })}
-            column={column}
+            column={{ ...column, field: fields[index] }}
             onSelect={(field) =>
-              onChange(columns.map((other) => (other === column ? field : other.field)))
+              onChange(fields.map((other, otherIndex) => (otherIndex === index ? field : other)))
             }
           />
         ))}

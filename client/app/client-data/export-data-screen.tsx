@@ -6,15 +6,18 @@ import { Button, Card, DateField, ListRow, Row, Screen } from '@/components';
 import { useToday } from '@/hooks';
 import { useShareSpreadsheet } from '@/hooks/use-share-spreadsheet';
 
+import { useStyles } from './export-data-screen-styles';
+
 export function ExportDataScreen(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const today = useToday();
   const [from, setFrom] = useState(shiftMonth(today, -12));
   const [to, setTo] = useState(shiftMonth(today, 6));
 
   return (
     <Screen title={t('clientData.export.title')}>
-      <Card>
+      <Card style={styles.card}>
         <ListRow
           icon="users"
           tone="violet"
@@ -27,7 +30,7 @@ export function ExportDataScreen(): ReactNode {
           fileName={`clients_${today}.xlsx`}
         />
       </Card>
-      <Card>
+      <Card style={styles.card}>
         <ListRow
           icon="calendar"
           tone="blue"

@@ -51,13 +51,15 @@ export function ImportFileScreen({ route, navigation }: ScreenProps<'ImportFile'
     );
   }
 
-  const count = query.currentData?.result.addedCount ?? 0;
-  const needsDateOrder = query.currentData?.ambiguousDate !== undefined && !dateOrder;
-  const importButton = query.currentData && (
+  // The previous preview stays on screen while a corrected one loads, which keeps the scroll position.
+  const analysis = query.isFetching ? query.data : query.currentData;
+  const count = analysis?.result.addedCount ?? 0;
+  const needsDateOrder = analysis?.ambiguousDate !== undefined && !dateOrder;
+  const importButton = analysis && (
     <Button
       label={t('clientData.import.submit', { count })}
       requiresConnection
-      isDisabled={count === 0 || needsDateOrder}
+      isDisabled={count === 0 || needsDateOrder || !query.currentData}
       isLoading={isSubmitting}
       onPress={submit}
     />
@@ -68,19 +70,19 @@ export function ImportFileScreen({ route, navigation }: ScreenProps<'ImportFile'
       {isSubmitting ? (
         <EmptyState icon="upload-cloud" title={t('clientData.file.importing', { count })} />
       ) : (
-        <QueryView query={query}>
-          {(analysis) => (
+        <QueryView query={{ ...query, currentData: analysis }}>
+          {(preview) => (
             <>
-              {analysis.ambiguousDate && (
+              {preview.ambiguousDate && (
                 <DateOrderQuestion
-                  date={analysis.ambiguousDate}
+                  date={preview.ambiguousDate}
                   value={dateOrder}
                   onChange={setDateOrder}
                 />
               )}
-              <ImportPreview analysis={analysis} />
-              {analysis.columns.length > 0 && (
-                <ColumnMapping columns={analysis.columns} onChange={setColumns} />
+              <ImportPreview analysis={preview} />
+              {preview.columns.length > 0 && (
+                <ColumnMapping columns={preview.columns} fields={columns} onChange={setColumns} />
               )}
             </>
           )}

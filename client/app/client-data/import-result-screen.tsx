@@ -51,9 +51,7 @@ export function ImportResultScreen({
     <Screen
       title={t('clientData.import.title')}
       isScrollable={false}
-      footer={
-        <Button label={t('clientData.result.openClients')} onPress={() => openRoute('Clients')} />
-      }
+      footer={<Button label={t('clients.openList')} onPress={() => openRoute('Clients')} />}
     >
       <FlashList
         data={invalidRowsFirst}

@@ -6,6 +6,7 @@ import { ClientRow } from '@/app/clients/client-row';
 import { findLikelyDuplicates } from '@/app/clients/client-search';
 import { useClientDirectory } from '@/app/clients/use-client-directory';
 import { useSearchIndex } from '@/app/clients/use-client-search';
+import { moveClientPhotos } from '@/app/photos/photo-queue';
 import {
   Banner,
   Button,
@@ -16,9 +17,10 @@ import {
   Screen,
   SectionHeader,
 } from '@/components';
-import { useConfirm, useDisclosure, useSubmit } from '@/hooks';
+import { useDisclosure, useSubmit } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useMergeClientsMutation, type Client } from '@/services/api/generated/api';
+import { useAppDispatch } from '@/store/hooks';
 
 export function MergeClientScreen({ route, navigation }: ScreenProps<'MergeClient'>): ReactNode {
   const { t } = useTranslation();
@@ -26,34 +28,33 @@ export function MergeClientScreen({ route, navigation }: ScreenProps<'MergeClien
   const directory = useClientDirectory();
   const client = directory.currentData?.find(({ id }) => id === clientId);
   const [duplicate, setDuplicate] = useState<Client>();
-  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
   const [mergeClients] = useMergeClientsMutation();
-  const { submit, isSubmitting } = useSubmit(
-    (duplicateId: string) => mergeClients({ id: clientId, mergeInput: { duplicateId } }).unwrap(),
-    {
-      successMessage: t('clientData.merge.merged'),
-      onSuccess: () => navigation.goBack(),
-    },
-  );
 
-  async function confirmMerge(): Promise<void> {
-    if (!client || !duplicate) return;
-    const isConfirmed = await confirm({
-      title: t('clientData.merge.confirmTitle', { duplicate: duplicate.name, name: client.name }),
-      message: t('clientData.merge.confirmMessage'),
-      confirmLabel: t('clientData.merge.submit'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await submit(duplicate.id);
+  async function mergeDuplicate({ id: duplicateId }: Client): Promise<void> {
+    await mergeClients({ id: clientId, mergeInput: { duplicateId } }).unwrap();
+    await dispatch(moveClientPhotos(duplicateId, clientId));
   }
+
+  const { submit, isSubmitting } = useSubmit(mergeDuplicate, {
+    confirmation: client &&
+      duplicate && {
+        title: t('clientData.merge.confirmTitle', { duplicate: duplicate.name, name: client.name }),
+        message: t('clientData.merge.confirmMessage'),
+        confirmLabel: t('clientData.merge.submit'),
+        isDestructive: true,
+      },
+    successMessage: t('clientData.merge.merged'),
+    onSuccess: () => navigation.goBack(),
+  });
 
   const mergeButton = (
     <Button
       label={t('clientData.merge.submit')}
       requiresConnection
-      isDisabled={!duplicate}
+      isDisabled={!client || !duplicate}
       isLoading={isSubmitting}
-      onPress={confirmMerge}
+      onPress={() => duplicate && submit(duplicate)}
     />
   );
 
@@ -79,11 +80,7 @@ interface DuplicateChoiceProps {
 function DuplicateChoice({ client, duplicate, onChange }: DuplicateChoiceProps): ReactNode {
   const { t } = useTranslation();
   const picker = useDisclosure();
-  const suggestions = findLikelyDuplicates(
-    useSearchIndex(),
-    client.name,
-    client.phone ?? '',
-  ).filter(({ id }) => id !== client.id);
+  const suggestions = findLikelyDuplicates(useSearchIndex(), client);
   const isSuggested = suggestions.some(({ id }) => id === duplicate?.id);
   const candidates = duplicate && !isSuggested ? [...suggestions, duplicate] : suggestions;
 
@@ -117,7 +114,13 @@ function DuplicateChoice({ client, duplicate, onChange }: DuplicateChoiceProps):
         icon="git-merge"
         message={t('clientData.merge.explanation', { name: client.name })}
       />
-      <ClientPickerSheet isOpen={picker.isOpen} onSelect={onChange} onClose={picker.close} />
+      <ClientPickerSheet
+        isOpen={picker.isOpen}
+        excludedId={client.id}
+        canAdd={false}
+        onSelect={onChange}
+        onClose={picker.close}
+      />
     </>
   );
 }

@@ -93,9 +93,7 @@ export function ClientFields(props: ClientFieldsProps): ReactNode {
 function DuplicateWarning({ control, clientId, onSelectDuplicate }: ClientFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [name, phone] = useWatch({ control, name: ['name', 'phone'] });
-  const duplicates = findLikelyDuplicates(useSearchIndex(), name, phone).filter(
-    ({ id }) => id !== clientId,
-  );
+  const duplicates = findLikelyDuplicates(useSearchIndex(), { id: clientId, name, phone });
   if (duplicates.length === 0) return null;
 
   return (

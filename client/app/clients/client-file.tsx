@@ -2,9 +2,10 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryView, Screen, SegmentedControl } from '@/components';
-import { useAppNavigation } from '@/hooks';
+import { useAppNavigation, useOpenRoute } from '@/hooks';
 import { isApiError } from '@/services/api/api-error';
 import { useGetClientFileQuery } from '@/services/api/generated/api';
+import { useIsNarrow } from '@/theme';
 
 import { FormsTab } from '../forms/forms-tab';
 import { AddPhotoSheet } from '../photos/add-photo-sheet';
@@ -42,18 +43,53 @@ export function ClientFile({
   onClose,
 }: ClientFileProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [tab, setTab] = useState(initialTab);
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const query = useGetClientFileQuery({ id: clientId });
   const file = query.currentData;
   // The cached directory gives the name and phone at once, and offline.
   const cachedClient = useClientDirectory().currentData?.find(({ id }) => id === clientId);
-  const client = isApiError(query.error, 'not_found') ? undefined : (file?.client ?? cachedClient);
+  const client = file?.client ?? cachedClient;
+  const isDeleted = isApiError(query.error, 'not_found');
+  const isForbidden = isApiError(query.error, 'forbidden');
   const TabComponent = tabComponents[tab];
+
+  function getTabLabel(name: ClientFileTab): string {
+    return t(
+      isNarrow && name === 'punchCards' ? 'clients.tabs.punchCardsShort' : `clients.tabs.${name}`,
+    );
+  }
 
   function addPhoto(): void {
     setTab('photos');
     setIsAddingPhoto(true);
+  }
+
+  function renderContent(): ReactNode {
+    if (isDeleted) return <DeletedClientState />;
+    if (isForbidden) return <ColleagueClientState clientId={clientId} />;
+    return (
+      <QueryView query={{ ...query, currentData: client }}>
+        {(loadedClient) => (
+          <>
+            <ClientIdentity
+              client={loadedClient}
+              alerts={file?.healthAlerts}
+              onPressAlert={() => setTab('forms')}
+            />
+            <ClientActions client={loadedClient} onAddPhoto={addPhoto} />
+            <ClientTotals file={file} />
+            <SegmentedControl
+              options={tabs.map((value) => ({ value, label: getTabLabel(value) }))}
+              value={tab}
+              onChange={setTab}
+            />
+            <TabComponent clientId={clientId} />
+          </>
+        )}
+      </QueryView>
+    );
   }
 
   return (
@@ -61,36 +97,28 @@ export function ClientFile({
       header={isPane ? 'close' : 'back'}
       isCard={false}
       hasOfflineBanner={!isPane}
-      actions={client && file && <ClientMenu file={file} onDeleted={onClose} />}
+      actions={file && !isDeleted && !isForbidden && <ClientMenu file={file} onDeleted={onClose} />}
       onBack={onClose}
     >
-      {isApiError(query.error, 'forbidden') ? (
-        <ColleagueClientState clientId={clientId} />
-      ) : (
-        <QueryView query={{ ...query, currentData: client }}>
-          {(loadedClient) => (
-            <>
-              <ClientIdentity
-                client={loadedClient}
-                alerts={file?.healthAlerts}
-                onPressAlert={() => setTab('forms')}
-              />
-              <ClientActions client={loadedClient} onAddPhoto={addPhoto} />
-              <ClientTotals file={file} />
-              <SegmentedControl
-                options={tabs.map((value) => ({ value, label: t(`clients.tabs.${value}`) }))}
-                value={tab}
-                onChange={setTab}
-              />
-              <TabComponent clientId={clientId} />
-            </>
-          )}
-        </QueryView>
-      )}
+      {renderContent()}
       {isAddingPhoto && (
         <AddPhotoSheet clientId={clientId} onClose={() => setIsAddingPhoto(false)} />
       )}
     </Screen>
+  );
+}
+
+function DeletedClientState(): ReactNode {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  return (
+    <EmptyState
+      icon="user-x"
+      tone="neutral"
+      title={t('clients.file.deletedTitle')}
+      message={t('clients.file.deletedMessage')}
+      action={{ label: t('clients.openList'), onPress: () => openRoute('Clients') }}
+    />
   );
 }
 

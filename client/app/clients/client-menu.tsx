@@ -33,7 +33,12 @@ export function ClientMenu({
       description: t('clients.merge.description'),
       onPress: () => navigation.navigate('MergeClient', { clientId: client.id }),
     },
-    { icon: 'slash', label: block.label, onPress: block.toggleBlock },
+    {
+      icon: 'slash',
+      label: block.label,
+      description: block.description,
+      onPress: block.toggleBlock,
+    },
     {
       icon: 'trash-2',
       label: t('clients.delete.action'),

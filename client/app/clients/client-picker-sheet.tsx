@@ -19,19 +19,31 @@ interface PickerProps {
   onClose: () => void;
 }
 
+interface SearchSheetProps extends PickerProps {
+  /** A client who cannot be chosen. */
+  excludedId?: string;
+  /** Pass false to offer only existing clients. */
+  canAdd?: boolean;
+}
+
 /** Finds or creates a client. It calls `onClose` after a selection too. */
 export function ClientPickerSheet({
   isOpen,
   ...props
-}: PickerProps & { isOpen: boolean }): ReactNode {
+}: SearchSheetProps & { isOpen: boolean }): ReactNode {
   return isOpen && <SearchSheet {...props} />;
 }
 
-function SearchSheet({ onSelect, onClose }: PickerProps): ReactNode {
+function SearchSheet({
+  excludedId,
+  canAdd = true,
+  onSelect,
+  onClose,
+}: SearchSheetProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const directory = useClientDirectory();
-  const matches = useClientSearch(searchText);
+  const matches = useClientSearch(searchText).filter(({ id }) => id !== excludedId);
   const newClientSheet = useDisclosure();
 
   function selectClient(client: Client): void {
@@ -42,7 +54,7 @@ function SearchSheet({ onSelect, onClose }: PickerProps): ReactNode {
   const toolbar = (
     <>
       <SearchField label={t('clients.search')} value={searchText} onChangeText={setSearchText} />
-      <AddRow label={t('clients.newClient')} onPress={newClientSheet.open} />
+      {canAdd && <AddRow label={t('clients.newClient')} onPress={newClientSheet.open} />}
     </>
   );
   const emptyState = searchText ? (

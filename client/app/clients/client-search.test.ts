@@ -54,7 +54,11 @@ test.each([
   ['part of a name and of a phone', 'Noa', '050', []],
   ['an empty form', '', '', []],
 ])('lists the likely duplicates for %s', (_description, name, phone, expectedNames) => {
-  expect(findLikelyDuplicates(index, name, phone).map((client) => client.name)).toEqual(
+  expect(findLikelyDuplicates(index, { name, phone }).map((client) => client.name)).toEqual(
     expectedNames,
   );
+});
+
+test('does not list a client as their own duplicate', () => {
+  expect(findLikelyDuplicates(index, index[1].client)).toEqual([]);
 });

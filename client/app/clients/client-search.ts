@@ -67,12 +67,16 @@ export function searchClients(index: SearchIndex, query: string): Client[] {
   return prefixMatches.concat(otherMatches);
 }
 
-/** Returns the first few clients who have this phone, or this name with its words in any order. */
-export function findLikelyDuplicates(index: SearchIndex, name: string, phone: string): Client[] {
+/** Returns the first few other clients who have this phone, or this name with its words in any order. */
+export function findLikelyDuplicates(
+  index: SearchIndex,
+  { id, name = '', phone = '' }: Partial<Client>,
+): Client[] {
   const sortWords = (text: string): string => text.split(' ').sort().join(' ');
   const sortedName = sortWords(normalizeText(name));
   const digits = extractPhoneDigits(phone);
   return index
+    .filter((entry) => entry.client.id !== id)
     .filter(
       (entry) =>
         (entry.name.length === sortedName.length && sortWords(entry.name) === sortedName) ||

@@ -11,7 +11,7 @@ import type { HistoryEntry, HistorySale } from '@/services/api/generated/api';
 
 import { formatServiceNames } from '../appointment/appointment-row';
 import { AppointmentStatusBadge } from '../appointment/appointment-status-badge';
-import { useStaffNames } from '@/app/appointment/use-staff-names';
+import { useStaffNames } from '../appointment/use-staff-names';
 import { ActivePunchCards } from '../register/client-punch-cards';
 import { useListHistoryPagesInfiniteQuery } from './client-file-api';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, FormTextField, Sheet } from '@/components';
-import { useGuardedClose, useIdempotencyKey, useSubmit, useZodForm } from '@/hooks';
+import { useGuardedClose, useIdempotencyKey, useSubmit, useToast, useZodForm } from '@/hooks';
 import {
   useCreateTreatmentNoteMutation,
   useUpdateTreatmentNoteMutation,
@@ -38,10 +38,11 @@ export function NoteSheet({
   const form = useZodForm(noteSchema, { body: note?.body ?? '' });
   const { isDirty } = form.formState;
   const closeSheet = useGuardedClose(isDirty, onClose);
-  const { idempotencyKey } = useIdempotencyKey();
+  const { showError } = useToast();
+  const { idempotencyKey, renewIdempotencyKey } = useIdempotencyKey();
   const [createNote] = useCreateTreatmentNoteMutation();
   const [updateNote] = useUpdateTreatmentNoteMutation();
-  const deleteNote = useDeleteNote();
+  const deleteNote = useDeleteNote(onClose);
 
   function saveNote(input: TreatmentNoteInput): Promise<TreatmentNote> {
     if (note) return updateNote({ id: note.id, treatmentNoteInput: input }).unwrap();
@@ -56,6 +57,13 @@ export function NoteSheet({
     form,
     successMessage: t('clients.notes.saved'),
     onSuccess: onClose,
+    // The note was edited after an attempt whose response was lost.
+    onError: ({ code }) => {
+      if (code !== 'idempotency_key_reused') return false;
+      renewIdempotencyKey();
+      showError(t('clients.notes.savedEarlier'));
+      return true;
+    },
   });
   const saveButton = (
     <Button

@@ -23,7 +23,8 @@ export function useClientDeletion(
 
   const { submit } = useSubmit(
     async (id: string) => {
-      await (kind === 'purge' ? purgeClient({ id }) : deleteClient({ id })).unwrap();
+      if (kind === 'delete') return deleteClient({ id }).unwrap();
+      await purgeClient({ id }).unwrap();
       await dispatch(discardClientPhotos(id));
     },
     { successMessage: t(`clients.${kind}.done`), onSuccess: onDeleted },

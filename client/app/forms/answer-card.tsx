@@ -1,21 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 
 import { Card, Chip, ChipGrid, FieldError, Text, TextField } from '@/components';
 import type { BlankQuestion, FormAnswer } from '@/services/api/generated/api';
 
-interface AnswerCardProps {
+interface AnswerCardProps extends Pick<ViewProps, 'onLayout'> {
   question: BlankQuestion;
   answer: FormAnswer | undefined;
   showsError: boolean;
   onChange: (answer: FormAnswer) => void;
 }
 
-export function AnswerCard({ question, answer, showsError, onChange }: AnswerCardProps): ReactNode {
+export function AnswerCard({
+  question,
+  answer,
+  showsError,
+  onChange,
+  onLayout,
+}: AnswerCardProps): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       <Text preset="label">{question.text}</Text>
       <ChipGrid columnCount={2}>
         {[true, false].map((isYes) => {

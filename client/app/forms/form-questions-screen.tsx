@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard, ListRow, QueryView, Screen, Text } from '@/components';
-import { useConfirm, useServices, useSubmit, useUnsavedChangesGuard } from '@/hooks';
+import { useServices, useSubmit, useUnsavedChangesGuard } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import {
   useGetFormTemplateQuery,
@@ -14,7 +14,6 @@ import { QuestionList } from './question-list';
 
 export function FormQuestionsScreen({ navigation }: ScreenProps<'FormQuestions'>): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const query = useGetFormTemplateQuery();
   const [updateTemplate] = useUpdateFormTemplateMutation();
   const [editedQuestions, setEditedQuestions] = useState<FormQuestion[]>();
@@ -25,24 +24,23 @@ export function FormQuestionsScreen({ navigation }: ScreenProps<'FormQuestions'>
 
   const { submit, isSubmitting } = useSubmit(
     (questions: FormQuestion[]) => updateTemplate({ formTemplateInput: { questions } }).unwrap(),
-    { successMessage: t('common.saved'), onSuccess: exitScreen },
+    {
+      confirmation: {
+        title: t('forms.editor.saveTitle'),
+        message: t('forms.editor.saveMessage'),
+        confirmLabel: t('common.save'),
+      },
+      successMessage: t('common.saved'),
+      onSuccess: exitScreen,
+    },
   );
-
-  async function saveQuestions(questions: FormQuestion[]): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('forms.editor.saveTitle'),
-      message: t('forms.editor.saveMessage'),
-      confirmLabel: t('common.save'),
-    });
-    if (isConfirmed) await submit(questions);
-  }
 
   const saveButton = editedQuestions && (
     <Button
       label={t('common.save')}
       requiresConnection
       isLoading={isSubmitting}
-      onPress={() => saveQuestions(editedQuestions)}
+      onPress={() => submit(editedQuestions)}
     />
   );
 

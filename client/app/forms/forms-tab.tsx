@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Badge,
@@ -30,14 +31,16 @@ export function FormsTab({ clientId }: { clientId: string }): ReactNode {
         const [latestForm, ...earlierForms] = pages.flatMap((page) => page.forms);
         if (!latestForm) {
           return (
-            <Column>
-              <EmptyState
-                isCompact
-                icon="file-text"
-                title={t('forms.list.empty')}
-                message={t('forms.list.emptyHint')}
-              />
-              <SigningActions clientId={clientId} />
+            <Column justify="center" style={styles.emptyState}>
+              <Column>
+                <EmptyState
+                  isCompact
+                  icon="file-text"
+                  title={t('forms.list.empty')}
+                  message={t('forms.list.emptyHint')}
+                />
+                <SigningActions clientId={clientId} />
+              </Column>
             </Column>
           );
         }
@@ -74,6 +77,7 @@ function SignedFormCard({ form, isCurrent }: { form: SignedForm; isCurrent?: boo
     <ListCard>
       <ListRow
         icon="file-text"
+        isLeadingOptional
         title={t('forms.title')}
         subtitle={formatInstant(signedAt)}
         trailing={isCurrent && <Badge tone="success" label={t('forms.list.current')} />}
@@ -95,3 +99,5 @@ function SignedFormCard({ form, isCurrent }: { form: SignedForm; isCurrent?: boo
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ emptyState: { flexGrow: 1 } });

@@ -58,6 +58,7 @@ export function QuestionSheet({
           control={control}
           name={`text.${language}`}
           label={t(`forms.editor.text.${language}`)}
+          placeholder={t('forms.editor.textExample', { lng: language })}
           textDirection={i18n.dir(language)}
           multiline
         />
@@ -77,6 +78,7 @@ export function QuestionSheet({
               control={control}
               name={`alertLabel.${language}`}
               label={t(`forms.editor.alertLabel.${language}`)}
+              placeholder={t('forms.editor.alertExample', { lng: language })}
               textDirection={i18n.dir(language)}
               isFlexible
             />

@@ -11,7 +11,8 @@ import { useGetClientFileQuery, type Client } from '@/services/api/generated/api
 import { AnswerCard } from './answer-card';
 import { LanguageScope } from './language-scope';
 import { SignatureCard } from './signature-card';
-import { useFormSigning } from './use-form-signing';
+import { signatureSectionId, useFormSigning } from './use-form-signing';
+import { useSectionScroll } from './use-section-scroll';
 
 /** The screen that staff hand to a client. */
 export function SignFormScreen({ route }: ScreenProps<'SignForm'>): ReactNode {
@@ -44,6 +45,7 @@ interface SigningFormProps {
 function SigningForm({ client, language, onChangeLanguage }: SigningFormProps): ReactNode {
   const { t } = useTranslation();
   const signing = useFormSigning(client.id, language);
+  const { scrollViewRef, recordLayout, scrollToSection } = useSectionScroll();
   const { exitScreen } = useUnsavedChangesGuard(signing.isDirty && !signing.isSigned);
 
   // Closing by itself would show the client their file, with the staff's notes.
@@ -68,12 +70,18 @@ function SigningForm({ client, language, onChangeLanguage }: SigningFormProps): 
       requiresConnection
       isDisabled={!signing.formQuery.currentData}
       isLoading={signing.isSubmitting}
-      onPress={signing.submitForm}
+      onPress={() => signing.submitForm(scrollToSection)}
     />
   );
 
   return (
-    <Screen header="close" title={t('forms.title')} subtitle={client.name} footer={submitButton}>
+    <Screen
+      header="close"
+      title={t('forms.title')}
+      subtitle={client.name}
+      footer={submitButton}
+      scrollViewRef={scrollViewRef}
+    >
       <SegmentedControl
         options={languages.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
         value={language}
@@ -86,15 +94,17 @@ function SigningForm({ client, language, onChangeLanguage }: SigningFormProps): 
               <AnswerCard
                 key={question.id}
                 question={question}
-                answer={signing.getAnswer(question.id)}
+                answer={signing.answers.getAnswer(question)}
                 showsError={signing.showsErrors}
-                onChange={signing.setAnswer}
+                onChange={(answer) => signing.answers.setAnswer(question, answer)}
+                onLayout={(event) => recordLayout(question.id, event)}
               />
             ))}
             <SignatureCard
               declaration={declaration}
               input={signing.signatureInput}
               showsError={signing.showsErrors}
+              onLayout={(event) => recordLayout(signatureSectionId, event)}
             />
             <Text preset="caption">{privacyNotice}</Text>
           </>

@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 
 import { Button, Card, FieldError, SectionHeader, Text, TextField } from '@/components';
 
 import { SignaturePad } from './signature-pad';
 import type { SignatureInput } from './use-signature';
 
-interface SignatureCardProps {
+interface SignatureCardProps extends Pick<ViewProps, 'onLayout'> {
   declaration: string;
   input: SignatureInput;
   showsError: boolean;
 }
 
-export function SignatureCard({ declaration, input, showsError }: SignatureCardProps): ReactNode {
+export function SignatureCard({
+  declaration,
+  input,
+  showsError,
+  onLayout,
+}: SignatureCardProps): ReactNode {
   const { t } = useTranslation();
   const { strokes, setStrokes, typedName, setTypedName, signature } = input;
   const isDrawing = typedName === null;
   const error = showsError && !signature ? t('forms.sign.unsigned') : undefined;
 
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       <Text>{declaration}</Text>
       {isDrawing ? (
         <>

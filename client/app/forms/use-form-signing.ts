@@ -4,23 +4,29 @@ import { useTranslation } from 'react-i18next';
 import type { Language } from '@kavua/common/language';
 import type { QueryState } from '@/components';
 import { useIdempotencyKey, useSubmit, useToast } from '@/hooks';
+import type { ApiError } from '@/services/api/api-error';
 import {
   useGetBlankFormQuery,
   useSignFormMutation,
   type BlankForm,
-  type FormAnswer,
   type FormSubmission,
 } from '@/services/api/generated/api';
 
+import { useAnswers, type Answers } from './use-answers';
 import { useSignature, type SignatureInput } from './use-signature';
+
+/** No question has this ID. */
+export const signatureSectionId = '#signature';
 
 interface FormSigning {
   formQuery: QueryState<BlankForm>;
-  getAnswer: (questionId: string) => FormAnswer | undefined;
-  setAnswer: (answer: FormAnswer) => void;
+  answers: Answers;
   signatureInput: SignatureInput;
-  /** Stores the form, or turns `showsErrors` on if it is incomplete. */
-  submitForm: () => void;
+  /**
+   * Stores a complete form. Otherwise it turns `showsErrors` on, and calls `onIncomplete` with the
+   * ID of the first unanswered question, or with `signatureSectionId`.
+   */
+  submitForm: (onIncomplete: (sectionId: string) => void) => void;
   showsErrors: boolean;
   isDirty: boolean;
   isSubmitting: boolean;
@@ -30,19 +36,23 @@ interface FormSigning {
 export function useFormSigning(clientId: string, language: Language): FormSigning {
   const { t } = useTranslation();
   const { showError } = useToast();
-  const { idempotencyKey } = useIdempotencyKey();
+  const { idempotencyKey, renewIdempotencyKey } = useIdempotencyKey();
   const formQuery = useGetBlankFormQuery({ language });
   const [signForm, { isSuccess }] = useSignFormMutation();
   const signatureInput = useSignature();
-  const [answersByKey, setAnswersByKey] = useState<Partial<Record<string, FormAnswer>>>({});
   const [showsErrors, setShowsErrors] = useState(false);
   const form = formQuery.currentData;
+  const answers = useAnswers(form?.templateVersion);
   const { signature } = signatureInput;
 
-  // An answer counts only for the version, and so the wording, that it was given to.
-  const getAnswerKey = (questionId: string): string => `${form?.templateVersion}/${questionId}`;
-  const getAnswer = (questionId: string): FormAnswer | undefined =>
-    answersByKey[getAnswerKey(questionId)];
+  function handleError({ code }: ApiError): boolean {
+    if (code === 'form_outdated') formQuery.refetch();
+    if (code !== 'idempotency_key_reused') return false;
+    // The form was edited after an attempt whose response was lost.
+    renewIdempotencyKey();
+    showError(t('forms.sign.savedEarlier'));
+    return true;
+  }
 
   const { submit, isSubmitting } = useSubmit(
     (formSubmission: FormSubmission) =>
@@ -52,32 +62,32 @@ export function useFormSigning(clientId: string, language: Language): FormSignin
         language,
         formSubmission,
       }).unwrap(),
-    {
-      onError: ({ code }) => {
-        if (code === 'form_outdated') formQuery.refetch();
-      },
-    },
+    { onError: handleError },
   );
 
-  function submitForm(): void {
-    const answers = form?.questions.flatMap(({ id }) => getAnswer(id) ?? []) ?? [];
-    if (signature && answers.length === form?.questions.length) {
-      void submit({ templateVersion: form.templateVersion, answers, signature });
-    } else {
+  function submitForm(onIncomplete: (sectionId: string) => void): void {
+    if (!form) return;
+    const unansweredQuestion = form.questions.find((question) => !answers.getAnswer(question));
+    if (unansweredQuestion || !signature) {
       setShowsErrors(true);
       showError(t('forms.sign.incomplete'));
+      onIncomplete(unansweredQuestion?.id ?? signatureSectionId);
+      return;
     }
+    void submit({
+      templateVersion: form.templateVersion,
+      answers: form.questions.flatMap((question) => answers.getAnswer(question) ?? []),
+      signature,
+    });
   }
 
   return {
     formQuery,
-    getAnswer,
-    setAnswer: (answer) =>
-      setAnswersByKey((previous) => ({ ...previous, [getAnswerKey(answer.questionId)]: answer })),
+    answers,
     signatureInput,
     submitForm,
     showsErrors,
-    isDirty: signature !== undefined || Object.keys(answersByKey).length > 0,
+    isDirty: signature !== undefined || answers.hasAnswers,
     isSubmitting,
     isSigned: isSuccess,
   };

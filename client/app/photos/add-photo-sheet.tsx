@@ -70,6 +70,7 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
           icon="camera-off"
           title={t('photos.denied.title')}
           message={t('photos.denied.message')}
+          secondaryAction={{ label: t('common.retry'), onPress: () => addPhoto('camera') }}
         />
       ) : (
         <Button icon="camera" label={t('photos.camera')} onPress={() => addPhoto('camera')} />

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, ListRow, RowList, Sheet } from '@/components';
 import { useDisclosure, useIsOffline } from '@/hooks';
-import { useAppDispatch } from '@/store/hooks';
-import { updatePendingPhoto } from '@/store/photo-queue-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { radii } from '@/theme';
 
 import { ClientPickerSheet } from '../clients/client-picker-sheet';
 import { PhotoImage } from './photo-image';
+import { requeuePhoto } from './photo-queue';
 import { useDeletePhoto } from './use-delete-photo';
 import { usePendingPhotos } from './use-pending-photos';
 
@@ -25,12 +26,13 @@ export function PendingPhotoSheet({ photoId, onClose }: PendingPhotoSheetProps):
   const clientPicker = useDisclosure();
   const deletePhoto = useDeletePhoto();
   const photo = usePendingPhotos().find(({ id }) => id === photoId);
+  const isUploading = useAppSelector((state) => state.photoQueue.uploadingId === photoId);
   if (!photo) return null;
 
   const { id, rejectionMessage } = photo;
 
   function retryUpload(clientId: string): void {
-    dispatch(updatePendingPhoto({ id, clientId, failureCount: 0, rejectionMessage: undefined }));
+    dispatch(requeuePhoto(id, clientId));
     onClose();
   }
 
@@ -48,7 +50,7 @@ export function PendingPhotoSheet({ photoId, onClose }: PendingPhotoSheetProps):
             icon="refresh-cw"
             title={t('photos.pending.retry')}
             hasChevron={false}
-            isDisabled={isOffline}
+            isDisabled={isOffline || isUploading}
             onPress={() => retryUpload(photo.clientId)}
           />
         )}
@@ -60,6 +62,7 @@ export function PendingPhotoSheet({ photoId, onClose }: PendingPhotoSheetProps):
           title={t('photos.delete.action')}
           hasChevron={false}
           isDestructive
+          isDisabled={isUploading}
           onPress={() => deletePhoto(photo)}
         />
       </RowList>
@@ -72,4 +75,4 @@ export function PendingPhotoSheet({ photoId, onClose }: PendingPhotoSheetProps):
   );
 }
 
-const styles = StyleSheet.create({ image: { height: 220 } });
+const styles = StyleSheet.create({ image: { height: 220, borderRadius: radii.card } });

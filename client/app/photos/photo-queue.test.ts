@@ -15,9 +15,9 @@ test('uploads a new photo before one that keeps failing', () => {
   expect(findNextUpload(photos)?.id).toBe('new');
 });
 
-test('does not retry a photo that the server refused', () => {
+test('does not retry a photo that the server rejected', () => {
   const photos = [
-    { id: 'refused', failureCount: 1, rejectionMessage: 'Too large' },
+    { id: 'rejected', failureCount: 1, rejectionMessage: 'Too large' },
   ] as PendingPhoto[];
 
   expect(findNextUpload(photos)).toBeUndefined();

@@ -16,7 +16,7 @@ import {
 
 const firstRetryDelayMs = 2000;
 const maxRetryDelayMs = 5 * 60_000;
-// The server would answer the same upload in the same way again.
+// Repeating an upload that got one of these statuses would get the same response.
 const rejectionStatuses = [403, 404, 413, 422];
 
 type QueueThunk = ThunkAction<Promise<void>, RootState, Environment, UnknownAction>;
@@ -67,6 +67,25 @@ export function discardPhoto(photoId: string): QueueThunk {
   };
 }
 
+/** Queues a photo again for `clientId`, without a retry delay. */
+export function requeuePhoto(photoId: string, clientId: string): UnknownAction {
+  return updatePendingPhoto({
+    id: photoId,
+    clientId,
+    failureCount: 0,
+    rejectionMessage: undefined,
+  });
+}
+
+/** Moves a client's photos to another client, whichever user of this device took them. */
+export function moveClientPhotos(sourceClientId: string, targetClientId: string): QueueThunk {
+  return async (dispatch, getState) => {
+    for (const { id, clientId } of getState().photoQueue.photos) {
+      if (clientId === sourceClientId) dispatch(requeuePhoto(id, targetClientId));
+    }
+  };
+}
+
 /** Discards a client's photos, whichever user of this device took them. */
 export function discardClientPhotos(clientId: string): QueueThunk {
   return async (dispatch, getState) => {
@@ -98,7 +117,9 @@ export function uploadPhoto({
         body: { file },
       }),
     );
-    if (error) {
+    // The key is reused if an attempt stored the photo before it was moved to another client.
+    const isUploaded = !error || isApiError(error, 'idempotency_key_reused');
+    if (!isUploaded) {
       const isRejected = isApiError(error) && rejectionStatuses.includes(error.status);
       const rejectionMessage = isRejected ? error.message : undefined;
       dispatch(updatePendingPhoto({ id, failureCount: failureCount + 1, rejectionMessage }));
@@ -107,6 +128,6 @@ export function uploadPhoto({
       await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     }
     dispatch(setUploadingId(null));
-    if (!error) await dispatch(discardPhoto(id));
+    if (isUploaded) await dispatch(discardPhoto(id));
   };
 }

@@ -6,7 +6,7 @@ import type { PhotoKind } from '@/services/api/generated/api';
 import { useAppSelector } from '@/store/hooks';
 import { createStyles, radii, spacing, type ToneName } from '@/theme';
 
-import { PhotoImage } from './photo-image';
+import { PhotoThumbnail } from './photo-image';
 import { isStored, type AnyPhoto } from './photo-pairs';
 import { getUploadState, type UploadState } from './photo-queue';
 
@@ -32,7 +32,7 @@ export function PhotoTile({ photo, onPress }: { photo: AnyPhoto; onPress: () => 
       onPress={onPress}
       style={[styles.tile, styles.photoTile]}
     >
-      <PhotoImage photo={photo} isThumbnail />
+      <PhotoThumbnail photo={photo} />
       <Badge label={t(`photos.kinds.${photo.kind}`)} />
       {uploadState && (
         <Badge {...stateBadges[uploadState]} label={t(`photos.states.${uploadState}`)} />
@@ -72,6 +72,7 @@ const useStyles = createStyles(({ colors, getTone }) => ({
   },
   photoTile: {
     alignItems: 'flex-start',
+    justifyContent: 'space-between',
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.surfaceMuted,
   },

@@ -6,7 +6,7 @@ import { Banner } from '@/components';
 import { PendingPhotoSheet } from './pending-photo-sheet';
 import { usePendingPhotos } from './use-pending-photos';
 
-/** Keeps a refused photo reachable even if its client has since been deleted or merged. */
+/** Keeps a rejected photo reachable even if its client has since been deleted or merged. */
 export function RejectedPhotosBanner(): ReactNode {
   const { t } = useTranslation();
   const [photoId, setPhotoId] = useState<string>();

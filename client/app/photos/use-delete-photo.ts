@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useSubmit } from '@/hooks';
+import { useSubmit } from '@/hooks';
 import { useDeletePhotoMutation } from '@/services/api/generated/api';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -11,21 +11,19 @@ import { discardPhoto } from './photo-queue';
 export function useDeletePhoto(): (photo: AnyPhoto) => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const [deletePhoto] = useDeletePhotoMutation();
-  const { submit } = useSubmit(
+
+  return useSubmit(
     (photo: AnyPhoto) =>
       isStored(photo) ? deletePhoto({ id: photo.id }).unwrap() : dispatch(discardPhoto(photo.id)),
-    { successMessage: t('photos.delete.done') },
-  );
-
-  return async (photo) => {
-    const isConfirmed = await confirm({
-      title: t('photos.delete.title'),
-      message: t('photos.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await submit(photo);
-  };
+    {
+      confirmation: {
+        title: t('photos.delete.title'),
+        message: t('photos.delete.message'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      successMessage: t('photos.delete.done'),
+    },
+  ).submit;
 }

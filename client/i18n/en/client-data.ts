@@ -57,7 +57,6 @@ export const clientData = {
     skipped: 'Skipped ({{number}})',
     row: 'Row {{number}}',
     noName: 'No name',
-    openClients: 'Go to Clients',
   },
   contacts: {
     title: 'Choose contacts',
@@ -67,7 +66,7 @@ export const clientData = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     empty: 'No contacts with a phone number',
-    noMatches: 'No contacts match',
+    noMatches: 'No matching contacts',
     denied: "Kavua can't see your contacts",
     deniedHint: 'Allow access to contacts to choose which of them to add as clients.',
   },
@@ -96,6 +95,8 @@ export const clientData = {
   },
   block: {
     block: 'Block online booking',
+    blockHint: 'You can still book them yourself',
+    unblockHint: 'They can use your booking page again',
     unblock: 'Allow online booking',
     confirmTitle: 'Block {{name}}?',
     confirmMessage:

@@ -62,7 +62,6 @@ export const clientData: Translation<typeof en> = {
     skipped: 'לא יובאו ({{number}})',
     row: 'שורה {{number}}',
     noName: 'ללא שם',
-    openClients: 'לרשימת הלקוחות',
   },
   contacts: {
     title: 'בחירת אנשי קשר',
@@ -102,6 +101,8 @@ export const clientData: Translation<typeof en> = {
   },
   block: {
     block: 'חסימת קביעת תור אונליין',
+    blockHint: 'עדיין תוכלו לקבוע תור בעצמכם',
+    unblockHint: 'שוב יהיה אפשר לקבוע תור אונליין',
     unblock: 'ביטול החסימה',
     confirmTitle: 'לחסום את {{name}}?',
     confirmMessage:

@@ -1,3 +1,5 @@
+import axios, { AxiosError } from 'axios';
+
 import type { ClientFileTab } from '@/app/clients/clients-routes';
 import type { BlankForm, ClientInput, ServiceInput } from '@/services/api/generated/api';
 import {
@@ -9,6 +11,15 @@ import {
 } from '@/tests/support';
 
 import type { DevServer } from '../../../dev/test-server';
+
+/** Makes the app's next POST to `path` time out after the server has processed it. */
+export function dropNextResponse(path: string): void {
+  const interceptorId = axios.interceptors.response.use((response) => {
+    if (response.config.method !== 'post' || response.config.url !== path) return response;
+    axios.interceptors.response.eject(interceptorId);
+    throw new AxiosError(`dropped the response of POST ${path}`, AxiosError.ETIMEDOUT);
+  });
+}
 
 /** Creates a business with one client, Noa Cohen, and returns the helpers that act on her file. */
 export async function createClientFixture(server: DevServer, input: Partial<ClientInput> = {}) {

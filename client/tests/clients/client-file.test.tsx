@@ -10,7 +10,7 @@ import {
   typeText,
 } from '@/tests/support';
 
-import { createClientFixture } from './client-file-support';
+import { createClientFixture, dropNextResponse } from './client-file-support';
 
 const server = setUpTestServer();
 
@@ -27,6 +27,55 @@ test("adds a note to today's appointment", async () => {
 
   expect(await screen.findByText('6N, 20 vol')).toBeOnTheScreen();
   expect(screen.getByText('Today · Haircut')).toBeOnTheScreen();
+});
+
+test('saves a note that was edited after a lost response', async () => {
+  const { path, openFile } = await createClientFixture(server);
+  await openFile('notes');
+  await pressButton('Add a treatment note');
+  await typeText('Treatment note', '6N');
+  dropNextResponse(`${path}/notes`);
+  await pressButton('Save note');
+  await screen.findByText('6N');
+
+  await typeText('Treatment note', '6N, 20 vol');
+  await pressButton('Save note');
+  await screen.findByText(/already saved before your change/);
+  await pressButton('Save note');
+
+  expect(await screen.findByText('6N, 20 vol')).toBeOnTheScreen();
+});
+
+test('deletes a note', async () => {
+  const { owner, path, openFile } = await createClientFixture(server);
+  await owner.post(`${path}/notes`, { body: '6N' });
+  await openFile('notes');
+
+  await pressButton('Edit note');
+  await pressButton('Delete note');
+  await confirmDialog('Delete');
+
+  expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
+});
+
+test('says that the open client was deleted on another device', async () => {
+  const { owner, path, openFile } = await createClientFixture(server);
+  await openFile();
+  await screen.findByText('No appointments yet');
+
+  await owner.delete(path);
+
+  expect(await screen.findByText('This client was deleted')).toBeOnTheScreen();
+});
+
+test('blocks a client', async () => {
+  await (await createClientFixture(server)).openFile();
+
+  await pressButton('More actions');
+  await pressButton(/Block online booking/);
+  await confirmDialog('Block');
+
+  expect(await screen.findByText('Blocked')).toBeOnTheScreen();
 });
 
 test('shows the latest note on the appointment sheet', async () => {

@@ -1,19 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { FormTemplate, SignedFormPage } from '@/services/api/generated/api';
+import { common } from '@/i18n/en/common';
+import type { ClientFile, FormTemplate, SignedFormPage } from '@/services/api/generated/api';
 import {
   confirmDialog,
   createTestBusiness,
   pressButton,
   renderApp,
+  selectTab,
   setUpTestServer,
   typeText,
 } from '@/tests/support';
 import { readFakeFile } from '@/tests/support/fakes/fake-files';
 
-import { createClientFixture } from '../clients/client-file-support';
+import { createClientFixture, dropNextResponse } from '../clients/client-file-support';
 
 const server = setUpTestServer();
 
@@ -70,6 +73,67 @@ test('points out a missing signature', async () => {
   expect(await screen.findByText('Add your signature')).toBeOnTheScreen();
 });
 
+test('scrolls to the first unanswered question', async () => {
+  await (await createClientFixture(server)).openFile('forms');
+  await pressButton('Sign here');
+  await pressButton('No: Do you have any allergies?');
+  fireEvent(screen.getByText('Any skin condition in the treated area?'), 'layout', {
+    nativeEvent: { layout: { y: 312 } },
+  });
+
+  await pressButton('Sign and save');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 300 });
+});
+
+test('keeps the answers and the signature across a change of language', async () => {
+  await (await createClientFixture(server)).openFile('forms');
+  await pressButton('Sign here');
+  await answerEveryQuestionNo();
+  drawSignature();
+
+  await selectTab('עברית');
+  await pressButton('חתימה ושמירה');
+
+  expect(await screen.findByText('תודה, Noa')).toBeOnTheScreen();
+});
+
+test('asks again only the question that was reworded during signing', async () => {
+  const { owner, openFile } = await createClientFixture(server);
+  const [firstQuestion, ...otherQuestions] = (await owner.get<FormTemplate>('/form-template'))
+    .questions;
+  await openFile('forms');
+  await pressButton('Sign here');
+  await answerEveryQuestionNo();
+
+  const rewordedQuestion = { ...firstQuestion, text: { en: 'Do you smoke?', he: '' } };
+  await owner.put('/form-template', { questions: [rewordedQuestion, ...otherQuestions] });
+
+  expect(await screen.findByRole('button', { name: 'No: Do you smoke?' })).not.toBeSelected();
+  expect(screen.getAllByRole('button', { name: /^No: /, selected: true })).toHaveLength(
+    otherQuestions.length,
+  );
+});
+
+test('stores an answer that was corrected after a lost response', async () => {
+  const { owner, path, openFile } = await createClientFixture(server);
+  await openFile('forms');
+  await pressButton('Sign here');
+  await answerEveryQuestionNo();
+  drawSignature();
+  dropNextResponse(`${path}/forms`);
+  await pressButton('Sign and save');
+  await screen.findByText(common.errors.timeout);
+
+  await pressButton('Yes: Do you have any allergies?');
+  await pressButton('Sign and save');
+  await screen.findByText(/already saved before your change/);
+  await pressButton('Sign and save');
+
+  await screen.findByText('Thank you, Noa');
+  expect((await owner.get<ClientFile>(path)).healthAlerts).toHaveLength(1);
+});
+
 test("shows the form in the client's language", async () => {
   await (await createClientFixture(server, { language: 'he' })).openFile('forms');
 
@@ -120,7 +184,8 @@ test('saves an added question as a new version', async () => {
   await screen.findByText('Saved');
 
   const { version, questions } = await owner.get<FormTemplate>('/form-template');
-  expect([version, questions.at(-1)?.text.en]).toEqual([2, 'Do you wear contact lenses?']);
+  expect(version).toBe(2);
+  expect(questions.at(-1)?.text.en).toBe('Do you wear contact lenses?');
 });
 
 test('requires a question in at least one language', async () => {

@@ -13,7 +13,9 @@ import {
   selectTab,
   setUpTestServer,
   testPassword,
+  type FakeDevice,
 } from '@/tests/support';
+import { createFakeFiles } from '@/tests/support/fakes/fake-files';
 
 import { createClientFixture } from '../clients/client-file-support';
 
@@ -28,6 +30,11 @@ function findStoredPhoto(name = 'Before photo') {
   return screen.findByRole('button', { name, busy: false });
 }
 
+/** Waits until the stored queue has a photo of this client. */
+function waitForQueuedClient({ cacheStorage }: FakeDevice, clientId: string) {
+  return waitFor(() => expect(cacheStorage.values.get('kavua.photoQueue')).toContain(clientId));
+}
+
 /** Leaves the app offline, with one photo in its stored queue. */
 async function queuePhotoOffline() {
   const fixture = await createClientFixture(server);
@@ -36,10 +43,18 @@ async function queuePhotoOffline() {
   act(() => app.device.connectivity.setConnected(false));
   await takePhoto();
   await screen.findByText('Waiting');
-  await waitFor(async () =>
-    expect(await app.device.cacheStorage.getItem('kavua.photoQueue')).toContain(fixture.client.id),
-  );
+  await waitForQueuedClient(app.device, fixture.client.id);
   return { ...fixture, ...app, route: fixture.getFileRoute('photos') };
+}
+
+/** Leaves the app online on the client's file, with one photo whose every upload fails. */
+async function queueFailingPhoto() {
+  const fixture = await createClientFixture(server);
+  const app = await fixture.openFile('photos');
+  app.device.files.appendToForm.mockRejectedValue(new Error('read failed'));
+  await takePhoto();
+  await waitForQueuedClient(app.device, fixture.client.id);
+  return { ...fixture, ...app };
 }
 
 /** Also returns the owner in a new session, which the device does not have yet. */
@@ -145,11 +160,64 @@ test('moves a photo whose client was deleted to another client', async () => {
 
   await pressButton('Review');
   await pressButton('Move to another client');
-  const [pickerRow] = await screen.findAllByRole('button', { name: /Shira Levi/ });
-  fireEvent.press(pickerRow);
+  // The picker's row precedes the one in the client list.
+  const getRows = () => screen.getAllByRole('button', { name: /Shira Levi/ });
+  await waitFor(() => expect(getRows()).toHaveLength(2));
+  fireEvent.press(getRows()[0]);
 
   await waitFor(() => expect(device.documents.listNames()).toEqual([]));
   expect((await owner.get<PhotoPage>(`/clients/${otherClient.id}/photos`)).photos).toHaveLength(1);
+});
+
+test("uploads a duplicate's queued photo to the client that a merge keeps", async () => {
+  const { owner, device, restart } = await queuePhotoOffline();
+  const keptClient = await createTestClient(owner);
+  const { appendToForm } = device.files;
+  appendToForm.mockRejectedValue(new Error('read failed'));
+  const route = { name: 'MergeClient', params: { clientId: keptClient.id } } as const;
+  await restart({ isConnected: true, route });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Noa Cohen' }));
+  await pressButton('Merge');
+  await confirmDialog('Merge');
+  await waitForQueuedClient(device, keptClient.id);
+  appendToForm.mockImplementation(createFakeFiles().appendToForm);
+  await restart({ isConnected: true });
+
+  await waitFor(() => expect(device.documents.listNames()).toEqual([]));
+  expect((await owner.get<PhotoPage>(`/clients/${keptClient.id}/photos`)).photos).toHaveLength(1);
+});
+
+test.each([
+  { action: 'Delete client', confirmLabel: 'Delete', toast: 'Client deleted', expectedCount: 1 },
+  {
+    action: 'Erase personal data',
+    confirmLabel: 'Erase',
+    toast: 'Personal data erased',
+    expectedCount: 0,
+  },
+])(
+  '$action leaves $expectedCount of 1 queued photos',
+  async ({ action, confirmLabel, toast, expectedCount }) => {
+    const { device } = await queueFailingPhoto();
+
+    await pressButton('More actions');
+    await pressButton(new RegExp(action));
+    await confirmDialog(confirmLabel);
+
+    await screen.findByText(toast);
+    expect(device.documents.listNames()).toHaveLength(expectedCount);
+  },
+);
+
+test('takes a photo once the camera is allowed', async () => {
+  const { device } = await (await createClientFixture(server)).openFile('photos');
+  device.imagePicker.pickImage.mockResolvedValueOnce({ status: 'denied' });
+  await takePhoto();
+
+  await pressButton('Retry');
+
+  expect(await findStoredPhoto()).toBeOnTheScreen();
 });
 
 test('explains a denied camera and opens the system settings', async () => {
