@@ -1,6 +1,6 @@
-import type { ClientPage } from '@/services/api/generated/api';
-
+import { createTestClient } from '../../test-api';
 import type { Scene, SceneContext } from '../screenshots/scene';
+import { newClientNames } from './client-routes';
 
 const csvFiles = {
   en: `First Name,Last Name,Mobile Number,Email,Date of Birth
@@ -37,6 +37,14 @@ export const clientDataScenes: Scene[] = [
     steps: (context) => chooseFile(context, csvFiles[context.language]),
   },
   {
+    name: 'file-columns',
+    route,
+    steps: async (context) => {
+      await chooseFile(context, csvFiles[context.language]);
+      await context.tap(context.t('clientData.fields.ignored'));
+    },
+  },
+  {
     name: 'file-rejected',
     route,
     steps: (context) => chooseFile(context, 'Name,Note\nNoa,"open\nIdo,'),
@@ -64,9 +72,13 @@ export const clientDataScenes: Scene[] = [
   { name: 'export', route: { name: 'ExportData' } },
   {
     name: 'merge',
-    route: async ({ api }) => {
-      const { clients } = await api.get<ClientPage>('/clients?limit=1');
-      return { name: 'MergeClient', params: { clientId: clients[0].id } };
+    login: 'emptyBusiness',
+    route: async ({ api, language }) => {
+      const name = newClientNames[language];
+      const { id } = await createTestClient(api, { name, phone: '0505550142' });
+      await createTestClient(api, { name, phone: '0525550198' });
+      return { name: 'MergeClient', params: { clientId: id } };
     },
+    steps: ({ page }) => page.getByRole('checkbox').click(),
   },
 ];

@@ -1,10 +1,17 @@
 import { createTestClient } from '../../test-api';
-import type { Scene } from '../screenshots/scene';
+import type { Scene, SceneContext } from '../screenshots/scene';
 import { newClientNames, openDemoClient, openNewClientFile } from './client-routes';
 
 const list = { route: { name: 'Clients' } } as const;
 const file = openDemoClient('ClientFile');
 const notes = openDemoClient('ClientFile', 'notes');
+
+/** Returns the client's ID. */
+async function createDeletedClient({ api, language }: SceneContext): Promise<string> {
+  const { id } = await createTestClient(api, { name: newClientNames[language] });
+  await api.delete(`/clients/${id}`);
+  return id;
+}
 
 export const clientsScenes: Scene[] = [
   { ...list, name: 'list' },
@@ -22,6 +29,19 @@ export const clientsScenes: Scene[] = [
     },
   },
   { name: 'new', route: { name: 'EditClient' } },
+  {
+    name: 'invalid',
+    route: { name: 'EditClient' },
+    steps: ({ tap, t }) => tap(t('clients.addClient')),
+  },
+  {
+    ...openDemoClient('EditClient'),
+    name: 'saving',
+    steps: async ({ hangRequests, tap, t }) => {
+      await hangRequests(/^\/clients\/[^/]+$/);
+      await tap(t('common.save'));
+    },
+  },
   { name: 'duplicate', route: { name: 'EditClient', params: { searchText: '050-555-0117' } } },
   {
     name: 'picker',
@@ -29,6 +49,24 @@ export const clientsScenes: Scene[] = [
     steps: ({ tap, t }) => tap(t('clients.choose')),
   },
   { ...file, name: 'file' },
+  {
+    ...file,
+    name: 'file-loading',
+    prepare: ({ hangRequests }) => hangRequests(/^\/clients\/.+/),
+  },
+  {
+    ...file,
+    name: 'file-error',
+    prepare: ({ failRequests }) => failRequests(/^\/clients\/.+/),
+  },
+  {
+    name: 'file-deleted',
+    login: 'emptyBusiness',
+    route: async (context) => ({
+      name: 'ClientFile',
+      params: { clientId: await createDeletedClient(context) },
+    }),
+  },
   { ...file, name: 'offline', steps: ({ goOffline }) => goOffline() },
   { ...file, name: 'menu', steps: ({ tap, t }) => tap(t('common.moreActions')) },
   {
@@ -42,13 +80,20 @@ export const clientsScenes: Scene[] = [
   { ...openNewClientFile(), name: 'no-history' },
   { ...notes, name: 'notes' },
   { ...notes, name: 'add-note', steps: ({ tap, t }) => tap(t('clients.notes.add')) },
+  { ...openNewClientFile('notes'), name: 'no-notes' },
+  {
+    ...notes,
+    name: 'unsaved-note',
+    steps: async ({ page, tap, t }) => {
+      await tap(t('clients.notes.add'));
+      await tap(t('clients.notes.copyPrevious'));
+      await page.keyboard.press('Escape');
+    },
+  },
   {
     name: 'deleted',
     login: 'emptyBusiness',
     route: { name: 'DeletedClients' },
-    prepare: async ({ api, language }) => {
-      const { id } = await createTestClient(api, { name: newClientNames[language] });
-      await api.delete(`/clients/${id}`);
-    },
+    prepare: createDeletedClient,
   },
 ];

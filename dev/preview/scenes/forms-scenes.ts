@@ -44,6 +44,16 @@ export const formsScenes: Scene[] = [
   },
   { ...openDemoClient('SignForm'), name: 'signature', steps: drawSignature },
   { ...openNewClientFile('forms'), name: 'signed', steps: signForm },
+  {
+    ...openDemoClient('SignForm'),
+    name: 'typed-name',
+    steps: ({ tap, t }) => tap(t('forms.sign.typeInstead')),
+  },
+  {
+    ...openDemoClient('ClientFile', 'forms'),
+    name: 'pdf',
+    steps: ({ tap, t }) => tap(t('forms.title')),
+  },
   { name: 'questions', route: { name: 'FormQuestions' } },
   {
     name: 'new-question',

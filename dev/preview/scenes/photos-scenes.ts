@@ -3,13 +3,16 @@ import { openDemoClient, openNewClientFile } from './client-routes';
 
 const pairs = openDemoClient('ClientFile', 'photos');
 
-/** Goes offline, so that the demo salon stays unchanged, and picks a copy of a photo on screen. */
-async function queuePhoto({ page, goOffline, tap, t }: SceneContext): Promise<void> {
+/** Picks a copy of a photo on screen, which `blockUpload` must keep from reaching the demo salon. */
+async function queuePhoto(
+  { page, tap, t }: SceneContext,
+  blockUpload: () => Promise<unknown>,
+): Promise<void> {
   const buffer = await page
     .getByRole('img', { name: t('photos.photoOf.before') })
     .first()
     .screenshot();
-  await goOffline();
+  await blockUpload();
   await tap(t('photos.add'));
   const fileChooser = page.waitForEvent('filechooser');
   await tap(t('photos.gallery'));
@@ -29,7 +32,15 @@ export const photosScenes: Scene[] = [
       await tap(t('photos.camera'));
     },
   },
-  { ...pairs, name: 'queued', steps: queuePhoto },
+  { ...pairs, name: 'queued', steps: (context) => queuePhoto(context, context.goOffline) },
+  {
+    ...pairs,
+    name: 'retrying',
+    steps: async (context) => {
+      await queuePhoto(context, () => context.failRequests('/media'));
+      await context.tap(context.t('photos.states.retrying'));
+    },
+  },
   { ...pairs, name: 'slider', steps: ({ tap, t }) => tap(t('photos.photoOf.after')) },
   {
     ...pairs,

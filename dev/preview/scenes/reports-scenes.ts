@@ -22,6 +22,7 @@ const scenes: Scene[] = [
         .last()
         .scrollIntoViewIfNeeded(),
   },
+  { name: 'offline', steps: ({ goOffline }) => goOffline() },
   { name: 'empty', login: 'emptyBusiness' },
   { name: 'loading', prepare: ({ hangRequests }) => hangRequests('/reports') },
   { name: 'error', prepare: ({ failRequests }) => failRequests('/reports') },
