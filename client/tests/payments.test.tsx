@@ -70,6 +70,17 @@ describe('deposits', () => {
     expect((await owner.get<Appointment>(`/appointments/${id}`)).status).toBe('booked');
   });
 
+  test('names the missing method beside its field and in a toast', async () => {
+    const { bookVisit, openRoute } = await createRegisterFixture(server);
+    const { id } = await bookVisit({ requestDeposit: true });
+    await openRoute('AppointmentSheet', { appointmentId: id });
+    await pressButton('Review the deposit');
+
+    await pressButton('Mark paid');
+
+    await waitFor(() => expect(screen.getAllByText('Choose a payment method')).toHaveLength(2));
+  });
+
   test('records a refund that is due, by the method of its deposit', async () => {
     const { owner, bookVisit, openRoute } = await createRegisterFixture(server);
     const path = `/appointments/${(await bookVisit()).id}`;

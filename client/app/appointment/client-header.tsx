@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, IconButton, Row, Text, Touchable } from '@/components';
 import { useAppNavigation, useFormatters, usePhoneLinks } from '@/hooks';
 import { useGetClientFileQuery, type Appointment } from '@/services/api/generated/api';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 /** The appointment's client, who opens their file, beside the call and WhatsApp buttons. */
 export function ClientHeader({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const { formatDate, formatPhone } = useFormatters();
   const { callPhone, openWhatsApp } = usePhoneLinks();
   const { clientId, clientName, clientPhone, isFirstVisit } = appointment;
@@ -32,7 +33,7 @@ export function ClientHeader({ appointment }: { appointment: Appointment }): Rea
         onPress={() => navigation.navigate('ClientFile', { clientId })}
         style={styles.client}
       >
-        <Avatar name={clientName} size={48} />
+        {!isNarrow && <Avatar name={clientName} size={48} />}
         <Column isFlexible gap={0}>
           <Text preset="heading" numberOfLines={3}>
             {clientName}

@@ -76,6 +76,7 @@ export function RecurrenceSheet({
       }
     >
       <ListRow
+        isLeadingOptional
         icon="repeat"
         title={t('appointment.recurrence.interval', { count: intervalWeeks })}
         action={
@@ -99,6 +100,7 @@ export function RecurrenceSheet({
       />
       {count !== undefined && (
         <ListRow
+          isLeadingOptional
           icon="hash"
           title={t('appointment.recurrence.countLabel')}
           action={

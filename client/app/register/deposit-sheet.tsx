@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, MoneyField, QueryView, Row, Sheet, Text } from '@/components';
-import { useFormatters, useGuardedClose } from '@/hooks';
+import { useFormatters, useGuardedClose, useToast } from '@/hooks';
 import {
   useGetAppointmentBillingQuery,
   type AppointmentBilling,
@@ -46,6 +46,7 @@ export function DepositSheet({
 }: DepositSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant, formatPhone } = useFormatters();
+  const { showError } = useToast();
   const query = useGetAppointmentBillingQuery({ id: appointmentId });
   const { runCommand, pendingAction } = useDepositAction(appointmentId, onClose);
   const [edits, setEdits] = useState<DepositValues>({});
@@ -61,7 +62,9 @@ export function DepositSheet({
   async function attemptAction(action: DepositAction): Promise<void> {
     const command = toCommand(action, values);
     setAttemptedAction(command ? undefined : action);
-    if (command) await runCommand(command);
+    if (command) return runCommand(command);
+    // The fields can be scrolled out of view.
+    showError(t(values.amountAgorot ? 'register.methodRequired' : 'register.amountRequired'));
   }
 
   function renderButton(action: DepositAction): ReactNode {
@@ -102,9 +105,7 @@ export function DepositSheet({
               editable={!deposit}
               value={values.amountAgorot}
               error={
-                attemptedAction && !values.amountAgorot
-                  ? t('common.validation.required')
-                  : undefined
+                attemptedAction && !values.amountAgorot ? t('register.amountRequired') : undefined
               }
               onChange={(amountAgorot) => setEdits({ ...edits, amountAgorot })}
             />

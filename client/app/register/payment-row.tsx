@@ -29,6 +29,7 @@ export function PaymentRow({ payment, showDate, ...rowProps }: PaymentRowProps):
     <ListRow
       {...rowProps}
       {...(methods.length > 0 ? methodIcons[methods[0]] : lineIcons[firstLine.kind])}
+      isLeadingOptional
       title={payment.clientName ?? t('register.walkIn')}
       subtitle={joinDetails(
         showDate

@@ -45,7 +45,7 @@ export const appointment = {
     editTitle: 'Edit appointment',
     book: 'Book',
     chooseClient: 'Choose a client',
-    chooseClientHint: 'Search, or add someone new',
+    chooseClientHint: 'Search or add a new one',
     clientRequired: 'Choose who this appointment is for',
     noPhone: 'No phone, so no reminders',
     chooseService: 'Choose a service',
@@ -59,8 +59,7 @@ export const appointment = {
     staffMember: 'With',
     noStaffForService: 'Nobody on the calendar does {{service}}',
     outdated: 'Someone just changed this appointment.',
-    outdatedHint:
-      'Your edits are kept. Check them against its current time ({{time}}) and save again.',
+    outdatedHint: 'Booked for: {{time}}. Your edits are kept; save again.',
     notEditable: "This appointment can't be changed any more. Its status: {{status}}.",
   },
   time: {

@@ -5,6 +5,7 @@ export const register = {
   reference: 'Reference (optional)',
   referenceOf: 'reference {{reference}}',
   punchCardVisit: 'Punch card, visit {{visit}}',
+  amountRequired: 'Enter an amount',
   methodRequired: 'Choose a payment method',
   firstReceipt: {
     message: "Add your tax details before the first receipt. A receipt can't be changed later.",
@@ -57,7 +58,6 @@ export const register = {
     part: 'Part {{number}}',
     partAmount: 'Amount of part {{number}}',
     remainder: 'The rest: {{amount}}',
-    partRequired: 'Enter an amount',
     partsTooLarge: 'The other parts already cover the total',
     sendReceipt: 'Send the receipt',
     sendReceiptHint: 'To {{phone}}, by WhatsApp or SMS',

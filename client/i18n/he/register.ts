@@ -8,6 +8,7 @@ export const register: Translation<typeof en> = {
   reference: 'אסמכתה (לא חובה)',
   referenceOf: 'אסמכתה {{reference}}',
   punchCardVisit: 'כרטיסייה, ניקוב {{visit}}',
+  amountRequired: 'הזינו סכום',
   methodRequired: 'בחרו אמצעי תשלום',
   firstReceipt: {
     message: 'לפני הקבלה הראשונה כדאי למלא את פרטי העוסק. קבלה שהופקה אי אפשר לשנות.',
@@ -60,7 +61,6 @@ export const register: Translation<typeof en> = {
     part: 'חלק {{number}}',
     partAmount: 'הסכום של חלק {{number}}',
     remainder: 'היתרה: {{amount}}',
-    partRequired: 'הזינו סכום',
     partsTooLarge: 'החלקים האחרים כבר מכסים את כל הסכום',
     sendReceipt: 'שליחת הקבלה',
     sendReceiptHint: 'אל {{phone}}, בוואטסאפ או ב־SMS',

@@ -182,17 +182,20 @@ const formScenes: Scene[] = [
 
 const sheetRoute = routeToAppointment('AppointmentSheet', hasHealthAlert);
 
+// The sheet shows the calendar's copy of the appointment if there is one.
+const sheetDataPaths = /^\/(appointments\/|calendar$)/;
+
 const sheetScenes: Scene[] = [
   { name: 'sheet', route: sheetRoute },
   {
     name: 'sheet-loading',
     route: sheetRoute,
-    prepare: ({ hangRequests }) => hangRequests(/^\/(appointments\/|calendar$)/),
+    prepare: ({ hangRequests }) => hangRequests(sheetDataPaths),
   },
   {
     name: 'sheet-error',
     route: sheetRoute,
-    prepare: ({ failRequests }) => failRequests(/^\/appointments\//),
+    prepare: ({ failRequests }) => failRequests(sheetDataPaths),
   },
   { name: 'sheet-offline', route: sheetRoute, steps: ({ goOffline }) => goOffline() },
   {

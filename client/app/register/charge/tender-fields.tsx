@@ -60,7 +60,7 @@ export function TenderFields({
           label={t('register.charge.partAmount', { number })}
           placeholder={t('register.amount')}
           value={amountAgorot}
-          error={isValidated && !amountAgorot ? t('register.charge.partRequired') : undefined}
+          error={isValidated && !amountAgorot ? t('register.amountRequired') : undefined}
           onChange={(agorot) => changePart(index, { amountAgorot: agorot })}
         />
       </>
