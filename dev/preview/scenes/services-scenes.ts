@@ -94,7 +94,6 @@ export const servicesScenes: Scene[] = [
   {
     name: 'archived',
     route,
-    route,
     login: 'emptyBusiness',
     prepare: async ({ api, t }) => {
       const name = t('setup.serviceNames.blowDry');
