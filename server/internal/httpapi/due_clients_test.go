@@ -36,6 +36,10 @@ func TestListDueClientsAppliesUsualInterval(t *testing.T) {
 		"a future booking":                 {[]int{-49, -28, 10}, false},
 		"the median ignores one long gap":  {[]int{-250, -64, -43, -22}, true},
 		"the median ignores one short gap": {[]int{-112, -70, -28, -26}, false},
+		"two long gaps of five":            {[]int{-285, -185, -164, -64, -43, -22}, true},
+		"three long gaps of five":          {[]int{-364, -264, -243, -143, -122, -22}, false},
+		"five gaps just below the absence": {[]int{-127, -106, -85, -64, -43, -22}, true},
+		"only the last six visits count":   {[]int{-485, -385, -285, -185, -85, -64, -43, -22}, true},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

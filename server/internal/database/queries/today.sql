@@ -33,44 +33,52 @@ SELECT
     EXISTS (SELECT FROM appointments WHERE appointments.business_id = $1 AND source = 'online') AS has_online_booking;
 
 -- name: ListDueClients :many
--- Scans visits from the latest backwards, so it stops at row_limit instead of aggregating every client.
+-- Reads visits from the latest backwards, so it stops at row_limit instead of aggregating every client.
+-- The per-client work is outside the ordered subquery, so that it follows any sort that the planner adds.
 -- A client whose last visit was two simultaneous appointments has two rows: DISTINCT would force a full sort.
 SELECT clients.id, clients.name, (clients.marketing_opt_in AND clients.phone IS NOT NULL)::boolean AS accepts_marketing,
-    last_visit.starts_at AS last_visit_at, usual.interval_days::int AS interval_days,
+    visit.starts_at AS last_visit_at, usual.interval_days::int AS interval_days,
     EXISTS (
         SELECT FROM messages
         WHERE messages.client_id = clients.id AND messages.type = 'rebooking' AND messages.status NOT IN ('failed', 'skipped')
-            AND messages.created_at > last_visit.starts_at) AS is_link_sent
+            AND messages.created_at > visit.starts_at) AS is_link_sent
 FROM (
-    SELECT visit.client_id, visit.starts_at,
-        sqlc.arg(today)::date - (visit.starts_at AT TIME ZONE sqlc.arg(time_zone)::text)::date AS absence_days
-    FROM appointments AS visit
-    WHERE visit.business_id = @business_id AND visit.starts_at >= @range_start AND visit.starts_at < @range_end
-        AND visit.status NOT IN ('cancelled', 'no_show')
-        AND (sqlc.narg(client_id)::uuid IS NULL OR visit.client_id = sqlc.narg(client_id))
-        AND visit.starts_at = (
-            SELECT max(other.starts_at) FROM appointments AS other
-            WHERE other.client_id = visit.client_id AND other.status NOT IN ('cancelled', 'no_show'))
+    SELECT appointments.client_id, appointments.starts_at
+    FROM appointments
+    WHERE appointments.business_id = @business_id AND appointments.status NOT IN ('cancelled', 'no_show')
+        AND appointments.starts_at >= @range_start AND appointments.starts_at < @range_end
+        AND (sqlc.narg(client_id)::uuid IS NULL OR appointments.client_id = sqlc.narg(client_id))
         AND (sqlc.narg(staff_id)::uuid IS NULL OR sqlc.narg(staff_id) IN (
-            SELECT items.staff_id FROM appointment_items AS items WHERE items.appointment_id = visit.id))
-    ORDER BY visit.starts_at DESC
-) AS last_visit
+            SELECT items.staff_id FROM appointment_items AS items WHERE items.appointment_id = appointments.id))
+    ORDER BY appointments.starts_at DESC
+) AS visit
+CROSS JOIN LATERAL (
+    SELECT sqlc.arg(today)::date - (visit.starts_at AT TIME ZONE sqlc.arg(time_zone)::text)::date AS absence_days,
+        ARRAY(
+            SELECT history.starts_at FROM appointments AS history
+            WHERE history.client_id = visit.client_id AND history.status NOT IN ('cancelled', 'no_show')
+            ORDER BY history.starts_at DESC
+            LIMIT 6) AS start_times
+    -- OFFSET prevents inlining, which would evaluate these columns again at each reference.
+    OFFSET 0
+) AS recent
+CROSS JOIN LATERAL (SELECT make_interval(days => absence_days + 1) AS long_gap) AS threshold
 CROSS JOIN LATERAL (
     SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY gaps.day_count) AS interval_days
     FROM (
-        SELECT lag(recent.date) OVER (ORDER BY recent.starts_at DESC) - recent.date AS day_count
-        FROM (
-            SELECT history.starts_at, (history.starts_at AT TIME ZONE sqlc.arg(time_zone)::text)::date AS date
-            FROM appointments AS history
-            WHERE history.client_id = last_visit.client_id AND history.status NOT IN ('cancelled', 'no_show')
-            ORDER BY history.starts_at DESC
-            LIMIT 6
-        ) AS recent
+        SELECT (unnest(start_times) AT TIME ZONE sqlc.arg(time_zone)::text)::date
+            - (unnest(start_times[2:]) AT TIME ZONE sqlc.arg(time_zone)::text)::date AS day_count
     ) AS gaps
     WHERE gaps.day_count > 0
 ) AS usual
-JOIN clients ON clients.id = last_visit.client_id
-WHERE clients.deleted_at IS NULL AND NOT clients.is_blocked
-    AND last_visit.absence_days > usual.interval_days AND last_visit.absence_days <= 3 * usual.interval_days
-ORDER BY last_visit.starts_at DESC
+JOIN clients ON clients.id = visit.client_id
+WHERE visit.starts_at = start_times[1] AND clients.deleted_at IS NULL AND NOT clients.is_blocked
+    AND absence_days > usual.interval_days AND absence_days <= 3 * usual.interval_days
+    -- A prefilter that saves most median computations: if three of the five gaps exceed the absence, so
+    -- does their median. The extra day in long_gap covers the time of day and daylight saving time.
+    AND cardinality(array_positions(ARRAY[
+        start_times[1] - start_times[2] > long_gap, start_times[2] - start_times[3] > long_gap,
+        start_times[3] - start_times[4] > long_gap, start_times[4] - start_times[5] > long_gap,
+        start_times[5] - start_times[6] > long_gap], true)) < 3
+ORDER BY visit.starts_at DESC
 LIMIT @row_limit::int;
