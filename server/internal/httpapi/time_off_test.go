@@ -75,3 +75,11 @@ func TestTimeOffShorterThanOneMinuteIsRejected(t *testing.T) {
 
 	assertFieldError(t, response, "endsAt")
 }
+
+func TestTimeOffInPastListsNoAppointments(t *testing.T) {
+	t.Parallel()
+
+	result := createTestBusiness(t).createTimeOff(t, nil, "2027-01-05T10:00:00+02:00", "2027-01-05T12:00:00+02:00")
+
+	assert.Empty(t, result.OverlappingAppointments)
+}

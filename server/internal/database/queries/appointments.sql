@@ -5,9 +5,12 @@ SELECT pg_advisory_xact_lock(uuid_hash_extended(@business_id::uuid, 0));
 SELECT * FROM appointment_details WHERE business_id = $1 AND id = $2 ORDER BY item_starts_at;
 
 -- name: ListAppointmentDetailsInRange :many
+-- The scalar subquery and the && (ends_at > range_start) make the row estimate independent of the range, so
+-- PostgreSQL reuses one generic plan instead of planning the view's joins on each call.
 SELECT * FROM appointment_details
-WHERE business_id = $1 AND status <> 'cancelled' AND ends_at > @range_start AND starts_at < @range_end
-    AND starts_at > sqlc.arg(range_start)::timestamptz - interval '24 hours'
+WHERE business_id = $1 AND status <> 'cancelled'
+    AND starts_at > (SELECT sqlc.arg(range_start)::timestamptz - interval '24 hours') AND starts_at < @range_end
+    AND tstzrange(starts_at, ends_at) && tstzrange(sqlc.arg(range_start)::timestamptz, NULL)
 ORDER BY starts_at, id, item_starts_at;
 
 -- name: ListUsualItems :many
