@@ -11,7 +11,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"kavua/server/internal/clock"
 	"kavua/server/internal/database/store"
@@ -37,9 +36,8 @@ func Open(ctx context.Context, databaseURL string, clock clock.Clock, tracer pgx
 	config.ConnConfig.Tracer = tracer
 	// Compiling a plan takes longer than running any of our queries.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
-	// Without this codec, pgx converts every UUID through its text form.
 	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
-		pgxuuid.Register(conn.TypeMap())
+		registerUUIDCodec(conn.TypeMap())
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
