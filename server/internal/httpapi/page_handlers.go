@@ -2,13 +2,11 @@ package httpapi
 
 import (
 	"fmt"
-	"html/template"
 	"io/fs"
 	"mime"
 	"net/http"
 	"path"
 	"strings"
-	"sync"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/samber/lo"
@@ -22,15 +20,9 @@ import (
 // previews show the business without running a script.
 type pageHandlers struct {
 	files     fs.FS
+	index     *pageTemplate
 	booking   *booking.Service
 	publicURL string
-	// getTemplate parses index.html on first use, so that the API runs without a built booking page.
-	getTemplate func() (*template.Template, error)
-}
-
-func newPageHandlers(files fs.FS, bookingService *booking.Service, publicURL string) pageHandlers {
-	getTemplate := sync.OnceValues(func() (*template.Template, error) { return template.ParseFS(files, "index.html") })
-	return pageHandlers{files: files, booking: bookingService, publicURL: publicURL, getTemplate: getTemplate}
 }
 
 type pageData struct {
@@ -82,7 +74,7 @@ func (p pageHandlers) serveAsset(w http.ResponseWriter, r *http.Request) {
 
 // renderPage sends the page with the status of lookupError, which the page's script then explains.
 func (p pageHandlers) renderPage(w http.ResponseWriter, r *http.Request, profile api.PublicProfile, preloaded map[string]any, lookupError error) {
-	page, err := p.getTemplate()
+	page, err := p.index.loadTemplate()
 	if err != nil {
 		writeError(w, r, fmt.Errorf("parse the built booking page: %w", err))
 		return

@@ -5,6 +5,7 @@ import (
 	"os"
 	"path/filepath"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -60,16 +61,32 @@ func TestMissingAssetIsNotImmutable(t *testing.T) {
 	assert.NotContains(t, response.header.Get("Cache-Control"), "immutable")
 }
 
-func TestPageTemplateIsReadOnce(t *testing.T) {
-	t.Parallel()
+// getPageAfterRewrite serves a page whose text is "first", rewrites its template to "second" with a
+// modification time that is later by elapsed, and returns the page that is served next.
+func getPageAfterRewrite(t *testing.T, elapsed time.Duration) string {
+	t.Helper()
 	pageDirectory := t.TempDir()
-	templatePath := filepath.Join(pageDirectory, "index.html")
-	require.NoError(t, os.WriteFile(templatePath, []byte("<title>{{.Title}}</title>"), 0o600))
+	writeTemplate := func(content string, modTime time.Time) {
+		path := filepath.Join(pageDirectory, "index.html")
+		require.NoError(t, os.WriteFile(path, []byte(content), 0o600))
+		require.NoError(t, os.Chtimes(path, modTime, modTime))
+	}
+	buildTime := parseTime(t, testStartTime)
+	writeTemplate("first", buildTime)
 	client := newTestServer(t, func(config *app.Config) { config.BookingPage = os.DirFS(pageDirectory) }).newClient()
 	client.get(t, "/book/unknown")
-	require.NoError(t, os.Remove(templatePath))
+	writeTemplate("second", buildTime.Add(elapsed))
+	return string(client.get(t, "/book/unknown").body)
+}
 
-	response := client.get(t, "/book/unknown")
+func TestPageTemplateWithSameModificationTimeIsParsedOnce(t *testing.T) {
+	t.Parallel()
 
-	assert.Equal(t, "<title>Kavua</title>", string(response.body))
+	assert.Equal(t, "first", getPageAfterRewrite(t, 0))
+}
+
+func TestRebuiltPageTemplateIsParsedAgain(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, "second", getPageAfterRewrite(t, time.Minute))
 }

@@ -51,7 +51,8 @@ func NewHandler(config Config) (http.Handler, error) {
 	router.Get("/events", config.Events.ServeHTTP)
 
 	limited := router.With(limitDuration, func(next http.Handler) http.Handler { return compress(next) })
-	newPageHandlers(config.BookingPage, config.Services.Booking, config.PublicURL).addRoutes(limited)
+	pages := pageHandlers{files: config.BookingPage, index: &pageTemplate{files: config.BookingPage}, booking: config.Services.Booking, publicURL: config.PublicURL}
+	pages.addRoutes(limited)
 
 	strictServer := apiserver.NewStrictHandlerWithOptions(handlers{Services: config.Services}, nil, apiserver.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingError,
