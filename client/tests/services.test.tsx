@@ -94,9 +94,9 @@ test('rejects processing time that outlasts the service', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    'Processing must end before the service does',
-  );
+  expect(
+    await screen.findByRole('alert', { name: 'Processing must end before the service does' }),
+  ).toBeOnTheScreen();
 });
 
 test('requires a staff member for a service that not everyone performs', async () => {
@@ -106,6 +106,15 @@ test('requires a staff member for a service that not everyone performs', async (
   await pressButton('Save');
 
   expect(await screen.findByText('Choose at least one staff member')).toBeOnTheScreen();
+});
+
+test('repeats an error that can be off screen as a toast', async () => {
+  await renderHaircutEditor();
+  await toggleSwitch('Everyone');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Not saved. Choose at least one staff member')).toBeOnTheScreen();
 });
 
 test('limits a service to the chosen staff', async () => {

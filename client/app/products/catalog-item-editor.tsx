@@ -72,7 +72,7 @@ function EditorSheet<Item, Values extends FieldValues, Output extends FieldValue
   form,
   onSave,
   children,
-}: EditorPaneProps<Item, Values, Output>): ReactNode {
+}: Omit<EditorPaneProps<Item, Values, Output>, 'onInvalid' | 'successMessage'>): ReactNode {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const closeSheet = useGuardedClose(isDirty, onClose);

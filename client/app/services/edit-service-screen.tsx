@@ -9,12 +9,14 @@ import type { ScreenProps } from '@/navigation/param-lists';
 import { RemoveServiceButton } from './remove-service-button';
 import { ServiceFields } from './service-fields';
 import { useServiceForm } from './service-form';
+import { useReportErrors } from './use-report-errors';
 import { useSaveService } from './use-save-service';
 
 export function EditServiceScreen({ route }: ScreenProps<'EditService'>): ReactNode {
   const { t } = useTranslation();
   const service = route.params?.service;
   const form = useServiceForm(service);
+  const reportErrors = useReportErrors();
   const { exitScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const { submit, isSubmitting } = useSubmit(useSaveService(service?.id), {
     form,
@@ -31,7 +33,7 @@ export function EditServiceScreen({ route }: ScreenProps<'EditService'>): ReactN
           label={t('common.save')}
           requiresConnection
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(submit)}
+          onPress={form.handleSubmit(submit, reportErrors)}
         />
       }
     >

@@ -8,6 +8,7 @@ import type { Service } from '@/services/api/generated/api';
 import { RemoveServiceButton } from './remove-service-button';
 import { ServiceFields } from './service-fields';
 import { useServiceForm } from './service-form';
+import { useReportErrors } from './use-report-errors';
 import { useSaveService } from './use-save-service';
 
 export function ServicePane({ editor }: { editor: Editor<Service> }): ReactNode {
@@ -15,6 +16,7 @@ export function ServicePane({ editor }: { editor: Editor<Service> }): ReactNode 
   const service = editor.item;
   const form = useServiceForm(service);
   const saveService = useSaveService(service?.id);
+  const reportErrors = useReportErrors();
 
   return (
     <EditorPane
@@ -22,6 +24,7 @@ export function ServicePane({ editor }: { editor: Editor<Service> }): ReactNode 
       title={service?.name ?? t('services.new')}
       form={form}
       onSave={saveService}
+      onInvalid={reportErrors}
       successMessage={t('services.saved')}
     >
       <ServiceFields />

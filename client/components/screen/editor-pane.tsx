@@ -1,5 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  useFormState,
+  type FieldValues,
+  type SubmitErrorHandler,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Editor } from '@/hooks/use-editor-selection';
@@ -17,6 +23,7 @@ export interface EditorPaneProps<Item, Values extends FieldValues, Output extend
   form: UseFormReturn<Values, unknown, Output>;
   /** Resolves to the saved item, which stays open. */
   onSave: (values: Output) => Promise<Item>;
+  onInvalid?: SubmitErrorHandler<Values>;
   successMessage?: string;
   children: ReactNode;
 }
@@ -27,6 +34,7 @@ export function EditorPane<Item, Values extends FieldValues, Output extends Fiel
   title,
   form,
   onSave,
+  onInvalid,
   successMessage,
   children,
 }: EditorPaneProps<Item, Values, Output>): ReactNode {
@@ -56,7 +64,7 @@ export function EditorPane<Item, Values extends FieldValues, Output extends Fiel
           label={t('common.save')}
           requiresConnection
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(submit)}
+          onPress={form.handleSubmit(submit, onInvalid)}
         />
       }
     >

@@ -57,6 +57,7 @@ export const services = {
     ownPrice: 'Own price',
   },
   errors: {
+    notSaved: 'Not saved. {{reason}}',
     depositAbovePrice: "A deposit can't exceed the price",
     processingTooLong: 'Processing must end before the service does',
     noStaff: 'Choose at least one staff member',

@@ -12,7 +12,7 @@ export const services: Translation<typeof en> = {
   emptyHint: 'מהרשימה הזאת הלקוחות בוחרים בדף קביעת התור.',
   noSelection: 'פרטי הטיפול יופיעו כאן',
   uncategorized: 'כללי',
-  depositOf: 'מקדמה {{amount}}',
+  depositOf: 'מקדמה\u00A0{{amount}}',
   depositDetails: {
     missing: 'כדי לשלם מקדמה, הלקוחות צריכים את פרטי הביט, הפייבוקס או הבנק שלכם.',
     add: 'הוספת פרטים',
@@ -55,11 +55,12 @@ export const services: Translation<typeof en> = {
     standardTerms: 'מחיר ומשך רגילים',
     standard: 'כרגיל',
     termsTitle: 'אצל {{name}}',
-    termsHint: 'שדה ריק משאיר את המחיר או המשך הרגיל של הטיפול.',
+    termsHint: 'בשדה שנשאר ריק נשתמש במה שהוגדר לטיפול.',
     ownDuration: 'משך אישי',
     ownPrice: 'מחיר אישי',
   },
   errors: {
+    notSaved: 'הטיפול לא נשמר. {{reason}}',
     depositAbovePrice: 'המקדמה גבוהה מהמחיר',
     processingTooLong: 'זמן ההמתנה צריך להסתיים לפני סוף הטיפול',
     noStaff: 'בחרו לפחות איש צוות אחד',

@@ -1,6 +1,7 @@
 import type { Service } from '@/services/api/generated/api';
 
 import { createTestService } from '../../test-api';
+import { defaultDevices } from '../screenshots/devices';
 import type { Scene, SceneContext } from '../screenshots/scene';
 
 const route = { name: 'Services' } as const;
@@ -24,7 +25,7 @@ export const servicesScenes: Scene[] = [
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/services') },
   { name: 'error', route, prepare: ({ failRequests }) => failRequests('/services') },
   { name: 'offline', route, steps: ({ goOffline }) => goOffline() },
-  { name: 'edit', route, steps: openService },
+  { name: 'edit', route, devices: [...defaultDevices, 'portraitTablet'], steps: openService },
   {
     name: 'edit-duration',
     route,
