@@ -44,6 +44,17 @@ test('shows the transcript and the steps for a spoken question', async () => {
   expect(screen.getByText('Open More, then Staff and roles.')).toBeOnTheScreen();
 });
 
+test('shows the partial transcript while listening', async () => {
+  const { speechInput } = await openAssistant();
+  await holdMicrophone();
+  await screen.findByPlaceholderText('Listening…');
+  const [, listener] = speechInput.startListening.mock.calls[0];
+
+  act(() => listener.onTranscript('how do I'));
+
+  expect(await screen.findByText('how do I')).toBeOnTheScreen();
+});
+
 test('opens the screen of an answer', async () => {
   await openAssistant();
   await askQuestion('bring my customers over from Fresha');

@@ -50,6 +50,7 @@ export function QuestionComposer({
           }
         />
       )}
+      {voice.transcript ? <Banner tone="success" icon="mic" message={voice.transcript} /> : null}
       <Row>
         <TextField
           ref={input}
@@ -57,7 +58,7 @@ export function QuestionComposer({
           isLabelHidden
           label={t('assistant.question')}
           placeholder={t(isListening ? 'assistant.listening' : 'assistant.placeholder')}
-          value={voice.transcript ?? text}
+          value={text}
           maxLength={maxQuestionLength}
           returnKeyType="send"
           onChangeText={setText}

@@ -33,6 +33,7 @@ export function MessageList({ messages, selectedId, onSelect }: MessageListProps
           .map(({ message, minute }) => (
             <ListRow
               key={message.id}
+              isLeadingOptional
               {...messageTypeIcons[message.type]}
               title={message.clientName}
               subtitle={`${t(`messages.types.${message.type}`)} · ${formatTime(minute)}`}

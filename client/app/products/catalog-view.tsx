@@ -71,6 +71,7 @@ export function CatalogView<Item extends Product>({
         {items.map((item) => (
           <ListRow
             key={item.id}
+            isLeadingOptional
             icon={icon}
             tone={tone}
             title={item.name}

@@ -12,7 +12,7 @@ export const assistant: Translation<typeof en> = {
   open: 'מעבר אל {{screen}}',
   question: 'השאלה שלכם',
   placeholder: 'הקלידו, או החזיקו ודברו',
-  listening: 'מקשיב…',
+  listening: 'אפשר לדבר',
   send: 'שליחה',
   holdToTalk: 'החזיקו ודברו',
   voice: {

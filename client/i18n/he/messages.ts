@@ -6,7 +6,7 @@ export const messages: Translation<typeof en> = {
   all: 'הכול',
   needsAttention: 'מחכות לכם',
   empty: 'עוד אין הודעות',
-  emptyHint: 'אישורים ותזכורות נשלחים לבד, וכאן רואים אם הם הגיעו.',
+  emptyHint: 'אישורים ותזכורות נשלחים אוטומטית. כאן תוכלו לראות אם הם הגיעו ללקוחות.',
   bookAppointment: 'קביעת תור',
   noFailures: 'אין הודעות שמחכות לכם',
   noFailuresHint: 'הודעה שלא תגיע ליעדה תחכה לכם כאן.',

@@ -6,7 +6,7 @@ export const products: Translation<typeof en> = {
   name: 'שם',
   price: 'מחיר',
   deleteTitle: 'למחוק את ״{{name}}״?',
-  deleteMessage: 'לא יהיה אפשר למכור את זה יותר. מכירות קודמות וכרטיסיות של לקוחות נשארות.',
+  deleteMessage: 'הפריט לא יופיע יותר בקופה. מכירות קודמות וכרטיסיות של לקוחות נשארות.',
   deleted: 'נמחק',
   product: {
     tab: 'מוצרים',
@@ -15,7 +15,7 @@ export const products: Translation<typeof en> = {
     delete: 'מחיקת המוצר',
     noSelection: 'פרטי המוצר יופיעו כאן',
     empty: 'עוד אין מוצרים',
-    emptyHint: 'שמפו, שמן, כל מה שעל המדף. מוסיפים לחשבון בשתי לחיצות.',
+    emptyHint: 'שמפו, שמן וכל מה שאתם מוכרים מהמדף.',
   },
   package: {
     tab: 'כרטיסיות',
@@ -28,7 +28,7 @@ export const products: Translation<typeof en> = {
     service: 'טיפול',
     visitCount: 'ביקורים',
     validity: 'תוקף',
-    noExpiry: 'ללא הגבלה',
+    noExpiry: 'ללא\u00A0הגבלה',
     months_one: 'חודש',
     months_two: 'חודשיים',
     months_other: '{{count}}\u00A0חודשים',

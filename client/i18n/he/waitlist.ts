@@ -9,7 +9,7 @@ export const waitlist: Translation<typeof en> = {
   add: 'הוספה לרשימת ההמתנה',
   added: 'נוסף לרשימת ההמתנה',
   howItWorks: 'כשמתפנה תור מתאים, הממתינים מקבלים הודעה לפי הסדר ויש להם שעה לתפוס אותו.',
-  stillWaitingHint: 'המקום ברשימה נשמר לשעות אחרות בתאריכים האלה.',
+  stillWaitingHint: 'המקום ברשימה נשמר לשעות אחרות.',
   anyStaff: 'ללא העדפה',
   dayRange: '{{days}} ב{{month}}',
   minutesLeft: 'עוד {{minutes}} דק׳',
@@ -19,7 +19,12 @@ export const waitlist: Translation<typeof en> = {
     booked: 'נקבע תור',
     expired: 'התאריך עבר',
   },
-  offerStatuses: { accepted: 'אושרה', declined: 'נדחתה', expired: 'פג תוקף', withdrawn: 'בוטלה' },
+  offerStatuses: {
+    accepted: 'נקבע תור',
+    declined: 'נדחתה',
+    expired: 'פג תוקף',
+    withdrawn: 'בוטלה',
+  },
   offerSummaries: {
     pending: 'הוצע {{time}} אצל {{staff}}',
     accepted: 'נקבע ל־{{time}} אצל {{staff}}',

@@ -22,6 +22,11 @@ export const messagesScenes: Scene[] = [
     route: { name: 'MessageSettings' },
     steps: ({ tap, t }) => tap(t('messages.settings.quietHours')),
   },
+  {
+    name: 'settings-loading',
+    route: { name: 'MessageSettings' },
+    prepare: ({ hangRequests }) => hangRequests('/message-settings'),
+  },
   { name: 'templates', route: templatesRoute },
   { name: 'template-editor', route: templatesRoute, steps: openReminderTemplate },
   {

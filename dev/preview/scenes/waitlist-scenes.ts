@@ -20,6 +20,11 @@ export const waitlistScenes: Scene[] = [
   },
   { name: 'new', route: { name: 'NewWaitlistEntry' } },
   {
+    name: 'service-picker',
+    route: { name: 'NewWaitlistEntry' },
+    steps: ({ tap, t }) => tap(new RegExp(`^${t('waitlist.form.service')}$`)),
+  },
+  {
     name: 'new-invalid',
     route: { name: 'NewWaitlistEntry' },
     steps: ({ tap, t }) => tap(t('waitlist.add')),
