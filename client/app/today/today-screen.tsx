@@ -64,6 +64,26 @@ function TodayContent({ summary }: { summary: TodaySummary }): ReactNode {
   );
 }
 
+function TodaySkeleton(): ReactNode {
+  const isTablet = useIsTablet();
+  const section = (
+    <>
+      <Skeleton width={110} height={20} />
+      <ListSkeleton />
+    </>
+  );
+
+  return (
+    <Row align="flex-start" gap={spacing.screen}>
+      <Column isFlexible>
+        <DayFiguresSkeleton />
+        {section}
+      </Column>
+      {isTablet && <Column isFlexible>{section}</Column>}
+    </Row>
+  );
+}
+
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -74,14 +94,6 @@ export function TodayScreen(): ReactNode {
   const now = useNow();
   const { date, minute } = useMemo(() => toLocalDateTime(now), [now, toLocalDateTime]);
   const query = useGetTodayQuery(undefined, pollingOptions);
-
-  const skeleton = (
-    <>
-      <DayFiguresSkeleton />
-      <Skeleton width={110} height={20} />
-      <ListSkeleton />
-    </>
-  );
 
   return (
     <Screen
@@ -97,7 +109,7 @@ export function TodayScreen(): ReactNode {
         />
       }
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<TodaySkeleton />}>
         {(summary) => <TodayContent summary={summary} />}
       </QueryView>
     </Screen>

@@ -16,7 +16,13 @@ export const useStyles = createStyles(({ colors, getTone }) => ({
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  raisedPanel: { boxShadow: `0 -4px 24px -6px ${colors.backdrop}` },
+  // In the dark theme the shadow alone does not separate the panel from a surface below it.
+  raisedPanel: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    boxShadow: `0 -4px 24px -6px ${colors.backdrop}`,
+  },
   centeredPanel: { maxHeight: 720, borderRadius: radii.sheet },
   header: {
     gap: spacing.gap,
