@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { Row, Touchable } from '@/components';
-import { useTheme } from '@/theme';
+import { Row, Text, Touchable } from '@/components';
+import { spacing, useTheme } from '@/theme';
 
 const chartHeight = 120;
 const minBarHeight = 2;
@@ -14,6 +14,8 @@ export interface Bar {
   value: number;
   /** The text alternative: what the bar covers, and its value. */
   label: string;
+  /** A short label on the axis, under the bar. */
+  tick?: string;
 }
 
 interface BarChartProps {
@@ -45,7 +47,7 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps): Reac
         height={height}
         rx={Math.min(4, height / 2)}
         fill={value < 0 ? colors.danger : positiveColor}
-        opacity={isSelected ? 1 : 0.5}
+        opacity={isSelected ? 1 : 0.6}
       />
     );
   }
@@ -55,6 +57,17 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps): Reac
       <Svg aria-hidden width="100%" height={chartHeight}>
         {values.map(renderBar)}
       </Svg>
+      <Row aria-hidden gap={0} style={styles.axis}>
+        {bars.map(({ tick }, index) => (
+          <View key={index} style={styles.tickColumn}>
+            {tick !== undefined && (
+              <Text preset="caption" isCentered maxFontSizeMultiplier={1.2} style={styles.tick}>
+                {tick}
+              </Text>
+            )}
+          </View>
+        ))}
+      </Row>
       <Row gap={0} align="stretch" style={StyleSheet.absoluteFill}>
         {bars.map((bar, index) => (
           <Touchable
@@ -62,10 +75,18 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps): Reac
             aria-label={bar.label}
             aria-selected={index === selectedIndex}
             onPress={() => onSelect(index)}
-            style={{ flex: 1 }}
+            style={styles.column}
           />
         ))}
       </Row>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  axis: { marginTop: spacing.tiny },
+  tickColumn: { flex: 1, alignItems: 'center' },
+  // A label overflows a narrow column on both sides.
+  tick: { width: 56 },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Row, SegmentedControl, Text } from '@/components';
 import { useFormatters } from '@/hooks';
 import type { NamedRevenue, Revenue } from '@/services/api/generated/api';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import { ShareList, type Share } from './share-list';
 
@@ -17,6 +17,7 @@ function toShare({ name, receivedAgorot }: NamedRevenue): Share {
 export function BreakdownCard({ revenue }: { revenue: Revenue }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isNarrow = useIsNarrow();
   const [dimension, setDimension] = useState<(typeof dimensions)[number]>('method');
   const entries = {
     method: revenue.byMethod.map((total) => ({
@@ -37,6 +38,7 @@ export function BreakdownCard({ revenue }: { revenue: Revenue }): ReactNode {
           options={dimensions.map((value) => ({ value, label: t(`reports.dimensions.${value}`) }))}
           value={dimension}
           onChange={setDimension}
+          style={isNarrow && { width: '100%' }}
         />
       </Row>
       <ShareList shares={entries.map(toShare)} formatValue={formatMoney} />

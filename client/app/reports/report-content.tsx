@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, EmptyState, ListSkeleton, Row, Skeleton } from '@/components';
+import { Card, Column, EmptyState, Row, Skeleton } from '@/components';
 import { useOpenRoute } from '@/hooks';
 import type { Report } from '@/services/api/generated/api';
 import { useIsTablet } from '@/theme';
@@ -38,7 +38,12 @@ export function ReportSkeleton(): ReactNode {
           <Skeleton height={140} />
         </Card>
       }
-      second={<ListSkeleton rowCount={4} />}
+      second={
+        <Card>
+          <Skeleton width="35%" />
+          <Skeleton height={140} />
+        </Card>
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import { shiftDate } from '@kavua/common/local-date';
 import type { DayRevenue } from '@/services/api/generated/api';
 
-import { getPercentChange, groupIntoBars } from './revenue-bars';
+import { getAxisTicks, getPercentChange, groupIntoBars } from './revenue-bars';
 
 function createDays(from: string, dayCount: number): DayRevenue[] {
   return Array.from({ length: dayCount }, (_, index) => ({
@@ -26,6 +26,15 @@ test('sums a year by month', () => {
 
   expect(bars).toHaveLength(12);
   expect(bars[1]).toEqual({ from: '2027-02-01', to: '2027-02-28', receivedAgorot: 2800 });
+});
+
+test.each([
+  [7, 7, { dateStyle: 'weekday', interval: 1 }],
+  [31, 31, { dateStyle: 'day', interval: 7 }],
+  [59, 10, { dateStyle: 'monthDay', interval: 2 }],
+  [365, 12, { dateStyle: 'month', interval: 3 }],
+])('labels the axis of %d days in %d bars', (dayCount, barCount, expectedTicks) => {
+  expect(getAxisTicks(dayCount, barCount)).toEqual(expectedTicks);
 });
 
 test.each([

@@ -1,12 +1,15 @@
+import type { DateStyle } from '@kavua/common/format-date';
 import { getMonthStart, getWeekStart } from '@kavua/common/local-date';
 import type { DayRevenue, PeriodRevenue } from '@/services/api/generated/api';
 
 const maxDailyBars = 31;
 const maxWeeklyBars = 26;
+const daysPerWeek = 7;
+const maxTickCount = 5;
 
 /** Sums the days into one bar per day, week or month: the shortest unit whose bars fit a phone. */
 export function groupIntoBars(days: DayRevenue[]): PeriodRevenue[] {
-  const getStart = days.length > maxWeeklyBars * 7 ? getMonthStart : getWeekStart;
+  const getStart = days.length > maxWeeklyBars * daysPerWeek ? getMonthStart : getWeekStart;
   const bars: PeriodRevenue[] = [];
   for (const { date, receivedAgorot } of days) {
     const bar = bars.at(-1);
@@ -18,6 +21,17 @@ export function groupIntoBars(days: DayRevenue[]): PeriodRevenue[] {
     }
   }
   return bars;
+}
+
+/** Returns the format of the axis labels, and the number of bars from one label to the next. */
+export function getAxisTicks(
+  dayCount: number,
+  barCount: number,
+): { dateStyle: DateStyle; interval: number } {
+  const interval = Math.ceil(barCount / maxTickCount);
+  if (dayCount <= daysPerWeek) return { dateStyle: 'weekday', interval: 1 };
+  if (dayCount <= maxDailyBars) return { dateStyle: 'day', interval };
+  return { dateStyle: dayCount <= maxWeeklyBars * daysPerWeek ? 'monthDay' : 'month', interval };
 }
 
 /** Returns the rounded change in percent, or null if `previousAgorot` is not positive. */

@@ -19,7 +19,7 @@ import { sizes, spacing } from '@/theme';
 
 import { BarChart } from './bar-chart';
 import type { Period } from './report-period';
-import { getPercentChange, groupIntoBars } from './revenue-bars';
+import { getAxisTicks, getPercentChange, groupIntoBars } from './revenue-bars';
 import { useFormatPeriod } from './use-format-period';
 
 function ChangeBadge({ percent }: { percent: number }): ReactNode {
@@ -48,7 +48,9 @@ export function RevenueCard({ revenue, period }: { revenue: Revenue; period: Per
   const { receivedAgorot, previousPeriod } = revenue;
   const percentChange = getPercentChange(receivedAgorot, previousPeriod.receivedAgorot);
   const title = `${t('reports.revenue')} · ${formatPeriod(period)}`;
-  const chartBars = bars.map((bar) => ({
+  const ticks = getAxisTicks(revenue.byDay.length, bars.length);
+  const chartBars = bars.map((bar, index) => ({
+    tick: index % ticks.interval === 0 ? formatDate(bar.from, ticks.dateStyle) : undefined,
     value: bar.receivedAgorot,
     label: `${formatPeriod(bar)} · ${formatMoney(bar.receivedAgorot)}`,
   }));
@@ -74,13 +76,10 @@ export function RevenueCard({ revenue, period }: { revenue: Revenue; period: Per
         <BarChart bars={chartBars} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
         <Touchable aria-label={t('reports.showList')} onPress={listSheet.open}>
           <Row gap={spacing.tiny} style={{ minHeight: sizes.touchTarget }}>
-            <Text preset="caption" style={{ flexGrow: 1 }}>
-              {formatDate(period.from, 'monthDay')}
-            </Text>
-            <Text preset="caption" color="text" weight="semibold" style={{ flexShrink: 1 }}>
+            <Text preset="label" style={{ flex: 1 }}>
               {chartBars[selectedIndex].label}
             </Text>
-            <Icon name="chevron-right" size={16} color="textSecondary" />
+            <Icon name="chevron-right" color="textSecondary" />
           </Row>
         </Touchable>
       </Column>

@@ -24,7 +24,7 @@ export const reports: Translation<typeof en> = {
   showList: 'הצגת התרשים כרשימה',
   revenueBy: 'הכנסות לפי',
   dimensions: {
-    method: 'תשלום',
+    method: 'אמצעי תשלום',
     staff: 'צוות',
     service: 'טיפול',
   },
