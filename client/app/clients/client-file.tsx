@@ -1,7 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryView, Screen, SegmentedControl } from '@/components';
+import { Banner, EmptyState, QueryView, Screen, SegmentedControl } from '@/components';
 import { useAppNavigation, useOpenRoute } from '@/hooks';
 import { isApiError } from '@/services/api/api-error';
 import { useGetClientFileQuery } from '@/services/api/generated/api';
@@ -78,6 +78,18 @@ export function ClientFile({
               alerts={file?.healthAlerts}
               onPressAlert={() => setTab('forms')}
             />
+            {!file && query.error !== undefined && (
+              <Banner
+                tone="warning"
+                icon="alert-triangle"
+                message={t('clients.file.alertsUnknown')}
+                action={{
+                  label: t('common.retry'),
+                  isLoading: query.isFetching,
+                  onPress: query.refetch,
+                }}
+              />
+            )}
             <ClientActions client={loadedClient} onAddPhoto={addPhoto} />
             <ClientTotals file={file} />
             <SegmentedControl

@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { formatPhone } from '@kavua/common/format-contact';
 import { languages } from '@kavua/common/language';
 import { useBusiness, useSubmit, useZodForm } from '@/hooks';
 import {
@@ -9,6 +10,9 @@ import {
   useUpdateClientMutation,
   type Client,
 } from '@/services/api/generated/api';
+
+// `formatPhone` wraps any other phone in direction marks, which do not belong in an input.
+const storedIsraeliPhonePattern = /^\+972[1-9]\d{7,8}$/;
 
 const clientSchema = z.object({
   name: z.string().trim().min(1).max(100),
@@ -36,7 +40,7 @@ export function useClientForm(initialClient: Partial<Client>): ClientForm {
   const { id, name = '', phone = '', birthday = null } = initialClient;
   const form = useZodForm(clientSchema, {
     name,
-    phone: phone.replace(/^\+972(?=[1-9])/, '0'),
+    phone: storedIsraeliPhonePattern.test(phone) ? formatPhone(phone) : phone,
     birthday,
     language: initialClient.language ?? profile.language,
     marketingOptIn: initialClient.marketingOptIn ?? false,

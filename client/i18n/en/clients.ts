@@ -49,6 +49,7 @@ export const clients = {
     lastVisit: 'Last visit',
     alertCount_one: 'Health alert',
     alertCount_other: '{{count}} alerts',
+    alertsUnknown: "Health alerts and totals didn't load.",
     deletedTitle: 'This client was deleted',
     deletedMessage: 'If the file was merged into another, its records are there.',
     notOwnTitle: "A colleague's client",

@@ -54,6 +54,7 @@ export const clients: Translation<typeof en> = {
     alertCount_one: 'התראה רפואית',
     alertCount_two: '2 התראות',
     alertCount_other: '{{count}} התראות',
+    alertsUnknown: 'ההתראות הרפואיות והסיכומים לא נטענו.',
     deletedTitle: 'תיק הלקוח נמחק',
     deletedMessage: 'אם הוא אוחד עם תיק אחר, כל המידע נמצא שם.',
     notOwnTitle: 'לקוח של איש צוות אחר',

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import {
   confirmDialog,
   createTestMember,
+  failRequests,
   pressButton,
   renderApp,
   selectTab,
@@ -66,6 +68,23 @@ test('says that the open client was deleted on another device', async () => {
   await owner.delete(path);
 
   expect(await screen.findByText('This client was deleted')).toBeOnTheScreen();
+});
+
+test('warns that the health alerts did not load', async () => {
+  const { path, openFile } = await createClientFixture(server);
+  failRequests(path, AxiosError.ETIMEDOUT);
+
+  await openFile();
+
+  expect(await screen.findByText("Health alerts and totals didn't load.")).toBeOnTheScreen();
+});
+
+test('formats the stored phone for editing', async () => {
+  await (await createClientFixture(server, { phone: '0523456789' })).openFile();
+
+  await pressButton('Edit client');
+
+  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('052-345-6789');
 });
 
 test('blocks a client', async () => {
