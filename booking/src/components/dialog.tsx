@@ -1,4 +1,11 @@
-import { useId, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useId,
+  useLayoutEffect,
+  useRef,
+  type MouseEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { Button } from './button';
 import styles from './dialog.module.css';
@@ -19,12 +26,17 @@ export function Dialog({ title, dismissLabel, onClose, children }: DialogProps):
     dialogRef.current?.showModal();
   }, []);
 
+  function closeOnBackdropClick({ target, currentTarget }: MouseEvent<HTMLDialogElement>): void {
+    // The children cover the dialog, so only a click on its backdrop has it as the target.
+    if (target === currentTarget) currentTarget.close();
+  }
+
   return (
     <dialog
       ref={dialogRef}
       className={styles.dialog}
       aria-labelledby={titleId}
-      closedby="any"
+      onClick={closeOnBackdropClick}
       onClose={onClose}
     >
       <div className={styles.body}>
