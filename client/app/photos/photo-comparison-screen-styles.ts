@@ -9,6 +9,7 @@ export const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },
+  sliderColumn: { width: '100%', maxWidth: 600, alignSelf: 'center' },
   slider: { flexDirection: 'row', pointerEvents: 'box-only' },
   beforeLayer: {
     alignItems: 'flex-start',

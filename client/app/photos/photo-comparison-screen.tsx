@@ -70,7 +70,7 @@ export function PhotoComparisonScreen({
     >
       <Column isFlexible gap={spacing.small} style={styles.content}>
         {mode === 'slider' && before && after ? (
-          <>
+          <Column isFlexible gap={spacing.small} style={styles.sliderColumn}>
             <Row justify="space-between">
               {photoKinds.map((kind) => (
                 <Text key={kind} preset="label">
@@ -79,7 +79,7 @@ export function PhotoComparisonScreen({
               ))}
             </Row>
             <ComparisonSlider before={before} after={after} />
-          </>
+          </Column>
         ) : (
           <Column isFlexible gap={spacing.small} style={width > height && styles.row}>
             {photos.map((photo) => (

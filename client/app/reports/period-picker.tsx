@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { shiftDate } from '@kavua/common/local-date';
 import { Column, DateField, IconButton, Row, SegmentedControl, Text } from '@/components';
@@ -72,7 +73,7 @@ export function PeriodPicker({ value: { unit, period }, onChange }: PeriodPicker
           onChange={(nextPeriod) => onChange({ unit, period: nextPeriod })}
         />
       ) : (
-        <Row style={{ marginBottom: -spacing.small }}>
+        <Row style={styles.stepper}>
           <IconButton
             isPlain
             icon="chevron-left"
@@ -94,3 +95,7 @@ export function PeriodPicker({ value: { unit, period }, onChange }: PeriodPicker
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { width: '100%', maxWidth: 400, alignSelf: 'center', marginBottom: -spacing.small },
+});
