@@ -1,7 +1,11 @@
+import { expect } from '@playwright/test';
+
 import type { Scene, SceneContext } from '../screenshots/scene';
 import { openDemoClient, openNewClientFile } from './client-routes';
 
 const signaturePointCount = 40;
+const maxBlankScreenshotBytes = 15_000;
+const pdfRenderTimeoutMs = 30_000;
 
 async function drawSignature({ page, t }: SceneContext): Promise<void> {
   const pad = page.getByRole('img', { name: t('forms.sign.pad') });
@@ -28,6 +32,16 @@ async function signForm(context: SceneContext): Promise<void> {
   await tap(t('forms.sign.submit'));
 }
 
+/** The browser's PDF viewer has no event for a rendered page, so this polls its screenshot. */
+async function openSignedPdf({ page, tap, t }: SceneContext): Promise<void> {
+  await tap(t('forms.title'));
+  await expect
+    .poll(async () => (await page.getByTitle('PDF').screenshot()).length, {
+      timeout: pdfRenderTimeoutMs,
+    })
+    .toBeGreaterThan(maxBlankScreenshotBytes);
+}
+
 export const formsScenes: Scene[] = [
   { ...openDemoClient('ClientFile', 'forms'), name: 'list' },
   { ...openNewClientFile('forms'), name: 'empty' },
@@ -52,7 +66,7 @@ export const formsScenes: Scene[] = [
   {
     ...openDemoClient('ClientFile', 'forms'),
     name: 'pdf',
-    steps: ({ tap, t }) => tap(t('forms.title')),
+    steps: openSignedPdf,
   },
   { name: 'questions', route: { name: 'FormQuestions' } },
   {
