@@ -10,7 +10,7 @@ export const staffArticles: Article[] = [
       steps: [
         'Open [common.tabs.More], then [more.items.Staff.title].',
         'Tap +, enter a name and choose a role.',
-        'To give them a login, enter their phone or email. They join with a code.',
+        'To give them a login, enter their phone or email. Then tap [common.save].',
       ],
     },
     he: {
@@ -18,7 +18,7 @@ export const staffArticles: Article[] = [
       steps: [
         'פתחו את [common.tabs.More] ואז [more.items.Staff.title].',
         'לחצו על +, הזינו שם ובחרו תפקיד.',
-        'כדי לתת גישה לאפליקציה, הזינו טלפון או אימייל. ההצטרפות נעשית עם קוד.',
+        'כדי לתת גישה לאפליקציה, הזינו טלפון או אימייל. בסיום לחצו על [common.save].',
       ],
     },
   },
