@@ -26,6 +26,15 @@ test('puts the name and the service on the one line of a wide 15-minute block', 
   );
 });
 
+test.each([
+  [40, 'א״ר'],
+  [20, 'א'],
+])('shortens a Hebrew name in a block of width %i to %s', (width, expectedTitle) => {
+  const clientName = 'אלכסנדרה רוזנבלום';
+
+  expect(planBlockContent({ ...block, clientName, width, height: 38 }).title).toBe(expectedTitle);
+});
+
 test('drops a Hebrew service that would be clipped on the one line', () => {
   const hebrewBlock = { clientName: 'אורלי אוחנה', detail: 'שפם', markCount: 0 };
 

@@ -1,4 +1,9 @@
-import { formatInitials, getFirstName, getInitials } from '@kavua/common/format-contact';
+import {
+  formatInitials,
+  getFirstName,
+  getInitials,
+  getMonogram,
+} from '@kavua/common/format-contact';
 
 export const markSize = 12;
 export const markGap = 3;
@@ -69,9 +74,9 @@ export function listTruncations(text: string): string[] {
 function listNameForms(name: string, density: BlockContent['density']): string[] {
   const firstName = getFirstName(name);
   const lastInitial = [...getInitials(name)][1];
-  const initials = formatInitials(name);
-  if (density === 'compact' || !lastInitial) return [firstName, initials];
-  return [name, `${firstName} ${lastInitial}.`, firstName, initials];
+  const shortForms = [firstName, formatInitials(name), getMonogram(name)];
+  if (density === 'compact' || !lastInitial) return shortForms;
+  return [name, `${firstName} ${lastInitial}.`, ...shortForms];
 }
 
 /** Wraps `text` over at most `lineCount` lines, and drops the words that do not fit. */
