@@ -29,7 +29,7 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colorScheme === 'dark' ? colors.surface : colors.border,
+    backgroundColor: colorScheme === 'dark' ? colors.backdrop : colors.border,
   },
   card: {
     flex: 1,
@@ -37,6 +37,8 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
     maxHeight: 860,
     overflow: 'hidden',
     paddingTop: spacing.small,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
     boxShadow: cardShadow,
