@@ -34,5 +34,5 @@ export function formatInitials(name: string): string {
 /** Returns the letters of an avatar: the initials, or only the first of Hebrew ones. */
 export function getMonogram(name: string): string {
   const initials = getInitials(name);
-  return hebrewPattern.test(initials) ? initials[0] : initials;
+  return hebrewPattern.test(initials) ? initials.charAt(0) : initials;
 }
