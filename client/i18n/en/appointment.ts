@@ -59,7 +59,7 @@ export const appointment = {
     staffMember: 'With',
     noStaffForService: 'Nobody on the calendar does {{service}}',
     outdated: 'Someone just changed this appointment.',
-    outdatedHint: 'Booked for: {{time}}. Your edits are kept; save again.',
+    outdatedHint: 'Your edits are kept. Check its time ({{time}}) and save again.',
     notEditable: "This appointment can't be changed any more. Its status: {{status}}.",
   },
   time: {
