@@ -24,12 +24,12 @@ export function CardFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, colorScheme }) => ({
+const useStyles = createStyles(({ colors }) => ({
   backdrop: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colorScheme === 'dark' ? colors.backdrop : colors.border,
+    backgroundColor: colors.border,
   },
   card: {
     flex: 1,
@@ -37,8 +37,6 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
     maxHeight: 860,
     overflow: 'hidden',
     paddingTop: spacing.small,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
     boxShadow: cardShadow,
