@@ -65,7 +65,7 @@ describe('adding a business', () => {
     await submitBusinessForm();
     await continueTo('When are you open?');
     await continueTo('Set your booking rules');
-    await continueTo('Your booking page is live');
+    await continueTo('Your page is live');
     await pressButton('Open my calendar');
 
     await selectTab('More');

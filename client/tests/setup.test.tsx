@@ -47,7 +47,7 @@ test('a new owner gets a calendar and a booking page that lists the services', a
   await continueTo('Highlights');
   await continueTo('When are you open?');
   await continueTo('Set your booking rules');
-  await continueTo('Your booking page is live');
+  await continueTo('Your page is live');
   await pressButton('Open my calendar');
   await pressButton('View: Day');
   await pressButton(/^List/);
@@ -106,6 +106,15 @@ test('going back to deselect a service removes it and duplicates no other', asyn
   expect(services.map((service) => service.name)).toEqual(suggestedNames.slice(0, -1));
 });
 
+test('disables Continue while no service is selected', async () => {
+  await renderServicesStep();
+
+  for (const name of suggestedNames) fireEvent.press(screen.getByRole('checkbox', { name }));
+
+  expect(screen.getByText('Choose at least one service')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
 test("suggests services in the clients' language", async () => {
   const owner = await createTestBusiness(server, { setupStep: 'services', language: 'he' });
 
@@ -117,7 +126,7 @@ test("suggests services in the clients' language", async () => {
 test('says where to add staff before the link is shared', async () => {
   await renderApp({ server, user: await createTestBusiness(server, { setupStep: 'rules' }) });
 
-  await continueTo('Your booking page is live');
+  await continueTo('Your page is live');
 
   expect(screen.getByText(/More, Staff and roles/)).toBeOnTheScreen();
 });

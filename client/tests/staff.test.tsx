@@ -142,6 +142,19 @@ test('creates a role with the chosen permissions', async () => {
   expect(await screen.findByText('Register · Reports')).toBeOnTheScreen();
 });
 
+test('a tablet lists the members who have each permission beside the roles', async () => {
+  const owner = await createTestBusiness(server);
+  await createTestStaff(owner, { name: 'Rotem', roleKind: 'receptionist' });
+  await createTestStaff(owner, { name: 'Yossi', roleKind: 'staff' });
+  await renderApp({ server, user: owner, isTablet: true, route: { name: 'Staff' } });
+
+  await selectTab('Roles');
+
+  // A receptionist has `calendar.all` and `register`.
+  expect(await screen.findAllByText('Dana, Rotem')).toHaveLength(2);
+  expect(screen.queryByText(/Yossi/)).toBeNull();
+});
+
 test('deletes a role that nobody has', async () => {
   await renderApp({ server, user: await createTestBusiness(server), route: { name: 'Staff' } });
 

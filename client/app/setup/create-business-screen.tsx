@@ -81,20 +81,20 @@ export function CreateBusinessScreen({ navigation }: ScreenProps<'CreateBusiness
       onContinue={form.handleSubmit(submit)}
     >
       {isFirstBusiness && <InvitationBanner />}
-      <FieldFrame label={t('setup.kind')}>
-        <ChipGrid>
-          {businessKinds.map((kind) => (
-            <Chip
-              key={kind}
-              label={t(`setup.kinds.${kind}`)}
-              isSelected={kind === kindField.value}
-              onPress={() => kindField.onChange(kind)}
-            />
-          ))}
-        </ChipGrid>
-      </FieldFrame>
       <FormProvider {...form}>
         <ProfileFields>
+          <FieldFrame label={t('setup.kind')}>
+            <ChipGrid>
+              {businessKinds.map((kind) => (
+                <Chip
+                  key={kind}
+                  label={t(`setup.kinds.${kind}`)}
+                  isSelected={kind === kindField.value}
+                  onPress={() => kindField.onChange(kind)}
+                />
+              ))}
+            </ChipGrid>
+          </FieldFrame>
           <FormTextField
             control={control}
             name="ownerName"

@@ -17,17 +17,19 @@ export function LinkStep({ onComplete, onBack }: StepProps): ReactNode {
     <StepScreen
       step="link"
       continueLabel={t('setup.openCalendar')}
+      secondaryButton={
+        <Button
+          variant="secondary"
+          icon="share"
+          label={t('business.link.share')}
+          onPress={shareLink}
+        />
+      }
       isSubmitting={isSubmitting}
       onContinue={submit}
       onBack={onBack}
     >
       <BookingLinkCard />
-      <Button
-        variant="secondary"
-        icon="share"
-        label={t('business.link.share')}
-        onPress={shareLink}
-      />
       <Banner icon="users" message={t('setup.teamHint')} />
     </StepScreen>
   );

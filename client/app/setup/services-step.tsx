@@ -24,7 +24,7 @@ export function ServicesStep({ onComplete }: StepProps): ReactNode {
   if (query.isSuccess && !query.isFetching) setSavedServices(query.data);
 
   return (
-    <StepScreen step="services" isSubmitting={query.isFetching} onContinue={query.refetch}>
+    <StepScreen step="services">
       {query.isError ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
@@ -54,9 +54,8 @@ function ServiceSelection({
   return (
     <StepScreen
       step="services"
-      canContinue={hasSelection}
       isSubmitting={isSubmitting}
-      onContinue={submit}
+      onContinue={hasSelection ? submit : undefined}
     >
       <ListCard>
         {drafts.map(({ serviceInput, isSelected }, index) => (

@@ -28,10 +28,12 @@ export interface StepProps {
 
 interface StepScreenProps extends Pick<StepProps, 'onBack'> {
   step: Step;
-  isSubmitting: boolean;
-  onContinue: () => void;
+  isSubmitting?: boolean;
+  /** Without it the Continue button is disabled. */
+  onContinue?: () => void;
   continueLabel?: string;
-  canContinue?: boolean;
+  /** Pinned above the Continue button. */
+  secondaryButton?: ReactNode;
   /** Account is the only way to sign out or switch business during Setup. */
   hasAccountButton?: boolean;
   children: ReactNode;
@@ -43,7 +45,7 @@ export function StepScreen({
   isSubmitting,
   onContinue,
   continueLabel,
-  canContinue = true,
+  secondaryButton,
   hasAccountButton = true,
   onBack,
   children,
@@ -83,13 +85,16 @@ export function StepScreen({
       isCard
       toolbar={progress}
       footer={
-        <Button
-          label={continueLabel ?? t('common.continue')}
-          requiresConnection
-          isDisabled={!canContinue}
-          isLoading={isSubmitting}
-          onPress={onContinue}
-        />
+        <>
+          {secondaryButton}
+          <Button
+            label={continueLabel ?? t('common.continue')}
+            requiresConnection
+            isDisabled={!onContinue}
+            isLoading={isSubmitting}
+            onPress={() => onContinue?.()}
+          />
+        </>
       }
     >
       <ScreenIntro

@@ -70,6 +70,7 @@ export function AccessCard({ member }: { member: StaffMember }): ReactNode {
         <ListRow
           icon="smartphone"
           tone="blue"
+          isLeadingOptional
           title={t('staff.access.hasLogin')}
           action={<RevokeButton member={member} />}
         />
@@ -79,6 +80,7 @@ export function AccessCard({ member }: { member: StaffMember }): ReactNode {
       <ListRow
         icon="smartphone"
         tone="neutral"
+        isLeadingOptional
         title={t('staff.access.noLogin')}
         subtitle={t('staff.access.noLoginHint')}
         action={

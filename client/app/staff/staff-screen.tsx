@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, Screen, SegmentedControl, SplitView } from '@/components';
+import { IconButton, Screen, SegmentedControl, SplitView } from '@/components';
 import { useMembership, useStaff } from '@/hooks';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useIsTablet } from '@/theme';
 
 import { MemberDetails } from './member-details';
+import { PermissionOverview } from './permission-overview';
 import { RoleList } from './role-list';
 import { TeamList } from './team-list';
 
@@ -57,7 +58,9 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
       {selectedMember && <MemberDetails key={selectedMember.id} member={selectedMember} />}
     </Screen>
   ) : (
-    <EmptyState isCompact icon="key" tone="neutral" title={t('staff.roles.noSelection')} />
+    <Screen header="tab" title={t('staff.roles.overview')} hasOfflineBanner={false}>
+      <PermissionOverview />
+    </Screen>
   );
 
   return <SplitView list={list} detail={detail} />;

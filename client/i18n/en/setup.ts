@@ -31,7 +31,7 @@ export const setup = {
       message: 'These suit most salons. You can change them later in Settings.',
     },
     link: {
-      title: 'Your booking page is live',
+      title: 'Your page is live',
       message: 'Share the link, and bookings land in your calendar day and night.',
     },
   },

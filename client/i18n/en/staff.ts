@@ -98,7 +98,7 @@ export const staff = {
     new: 'New role',
     name: 'Role name',
     baseline: 'Everyone can manage their own calendar and clients. A role adds to that.',
-    noSelection: 'Tap a role to see what it can do',
+    overview: 'Who can do what',
     fullAccess: 'Full access',
     ownOnly: 'Own calendar and clients',
     memberCount_one: '1 person',

@@ -102,7 +102,7 @@ export const staff: Translation<typeof en> = {
     new: 'תפקיד חדש',
     name: 'שם התפקיד',
     baseline: 'כולם יכולים לנהל את היומן והלקוחות שלהם. התפקיד מוסיף הרשאות מעבר לזה.',
-    noSelection: 'לחצו על תפקיד כדי לראות את ההרשאות',
+    overview: 'למי יש כל הרשאה',
     fullAccess: 'גישה מלאה',
     ownOnly: 'היומן והלקוחות האישיים',
     memberCount_one: '1 בצוות',
