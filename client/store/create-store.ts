@@ -62,7 +62,7 @@ export function createStore(environment: Environment): PersistedStore {
       calendarPreferencesSlice.reducer,
     ),
     photoQueue: persistReducer(
-      { ...cacheOptions, key: 'photoQueue', whitelist: ['photos'] },
+      { ...cacheOptions, key: 'photoQueue', whitelist: ['photos', 'openCapture'] },
       photoQueueSlice.reducer,
     ),
     sync: persistReducer({ ...cacheOptions, key: 'sync' }, syncSlice.reducer),

@@ -17,15 +17,22 @@ export interface PendingPhoto {
   rejectionMessage?: string;
 }
 
+export type PhotoDetails = Pick<
+  PendingPhoto,
+  'userId' | 'staffId' | 'clientId' | 'pairId' | 'kind'
+>;
+
 /** The photos that have not reached the server. They outlive the session that took them. */
 export interface PhotoQueueState {
   photos: PendingPhoto[];
   uploadingId: string | null;
+  /** The details of the photo that the camera or the gallery is open for. */
+  openCapture: PhotoDetails | null;
 }
 
 type PhotoChange = Pick<PendingPhoto, 'id'> & Partial<PendingPhoto>;
 
-const initialState: PhotoQueueState = { photos: [], uploadingId: null };
+const initialState: PhotoQueueState = { photos: [], uploadingId: null, openCapture: null };
 
 export const photoQueueSlice = createSlice({
   name: 'photoQueue',
@@ -44,8 +51,16 @@ export const photoQueueSlice = createSlice({
     setUploadingId: (state, { payload }: PayloadAction<string | null>) => {
       state.uploadingId = payload;
     },
+    setOpenCapture: (state, { payload }: PayloadAction<PhotoDetails | null>) => {
+      state.openCapture = payload;
+    },
   },
 });
 
-export const { addPendingPhoto, updatePendingPhoto, removePendingPhoto, setUploadingId } =
-  photoQueueSlice.actions;
+export const {
+  addPendingPhoto,
+  updatePendingPhoto,
+  removePendingPhoto,
+  setUploadingId,
+  setOpenCapture,
+} = photoQueueSlice.actions;

@@ -8,11 +8,9 @@ import type { PhotoKind } from '@/services/api/generated/api';
 import type { ImageOrigin } from '@/services/device/image-picker';
 import { useAppDispatch } from '@/store/hooks';
 
+import { capturePhoto } from './photo-capture';
 import { findOpenPair, photoKinds } from './photo-pairs';
-import { enqueuePhoto } from './photo-queue';
 import { usePhotoPairs } from './use-photo-pairs';
-
-const maxPhotoDimension = 2048;
 
 /** The empty half of a pair. Without one, the user chooses the kind and the sheet finds the pair. */
 export interface PhotoTarget {
@@ -32,7 +30,7 @@ interface AddPhotoSheetProps extends PhotoTarget {
 export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { imagePicker, createUuid } = useDevice();
+  const { createUuid } = useDevice();
   const userId = useSession().user.id;
   const { staffId } = useMembership();
   const now = useNow();
@@ -43,12 +41,12 @@ export function AddPhotoSheet({ clientId, onClose, ...target }: AddPhotoSheetPro
 
   const { submit: addPhoto, isSubmitting } = useSubmit(async (origin: ImageOrigin) => {
     await waitForSheetDismissal();
-    const result = await imagePicker.pickImage(origin, maxPhotoDimension);
-    if (result.status === 'denied') setIsCameraDenied(true);
-    if (result.status !== 'picked') return;
     const pairId = target.pairId ?? findOpenPair(pairs, kind, now)?.pairId ?? createUuid();
-    await dispatch(enqueuePhoto(result.file, { userId, staffId, clientId, pairId, kind }));
-    onClose();
+    const status = await dispatch(
+      capturePhoto(origin, { userId, staffId, clientId, pairId, kind }),
+    );
+    if (status === 'denied') setIsCameraDenied(true);
+    if (status === 'picked') onClose();
   });
 
   return (

@@ -12,6 +12,7 @@ import {
   setUploadingId,
   updatePendingPhoto,
   type PendingPhoto,
+  type PhotoDetails,
 } from '@/store/photo-queue-slice';
 
 const firstRetryDelayMs = 2000;
@@ -19,7 +20,12 @@ const maxRetryDelayMs = 5 * 60_000;
 // Repeating an upload that got one of these statuses would get the same response.
 const rejectionStatuses = [403, 404, 413, 422];
 
-type QueueThunk = ThunkAction<Promise<void>, RootState, Environment, UnknownAction>;
+export type QueueThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  Environment,
+  UnknownAction
+>;
 
 export type UploadState = 'waiting' | 'uploading' | 'retrying' | 'rejected';
 
@@ -47,10 +53,7 @@ export function findNextUpload(photos: PendingPhoto[]): PendingPhoto | undefined
 }
 
 /** Moves `file` into the documents directory and queues its upload. */
-export function enqueuePhoto(
-  file: LocalFile,
-  details: Pick<PendingPhoto, 'userId' | 'staffId' | 'clientId' | 'pairId' | 'kind'>,
-): QueueThunk {
+export function enqueuePhoto(file: LocalFile, details: PhotoDetails): QueueThunk {
   return async (dispatch, _getState, { device }) => {
     const id = device.createUuid();
     await device.documents.saveFile(file, getPhotoFileName(id));

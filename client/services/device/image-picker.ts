@@ -8,4 +8,6 @@ export type ImagePickResult =
 export interface ImagePicker {
   /** Returns a JPEG whose longer side is at most `maxDimension` pixels. */
   pickImage: (origin: ImageOrigin, maxDimension: number) => Promise<ImagePickResult>;
+  /** Returns the image that was picked while Android had terminated the app, if any. */
+  recoverImage: (maxDimension: number) => Promise<LocalFile | undefined>;
 }

@@ -16,6 +16,7 @@ import {
   type FakeDevice,
 } from '@/tests/support';
 import { createFakeFiles } from '@/tests/support/fakes/fake-files';
+import { createFakeImage } from '@/tests/support/fakes/fake-image-picker';
 
 import { createClientFixture } from '../clients/client-file-support';
 
@@ -30,9 +31,10 @@ function findStoredPhoto(name = 'Before photo') {
   return screen.findByRole('button', { name, busy: false });
 }
 
-/** Waits until the stored queue has a photo of this client. */
-function waitForQueuedClient({ cacheStorage }: FakeDevice, clientId: string) {
-  return waitFor(() => expect(cacheStorage.values.get('kavua.photoQueue')).toContain(clientId));
+/** Waits until a field of the stored queue refers to this client. */
+function waitForQueuedClient({ cacheStorage }: FakeDevice, clientId: string, field = 'photos') {
+  const readQueue = () => JSON.parse(cacheStorage.values.get('kavua.photoQueue') ?? '{}');
+  return waitFor(() => expect(readQueue()[field]).toContain(clientId));
 }
 
 /** Leaves the app offline, with one photo in its stored queue. */
@@ -101,6 +103,19 @@ test('uploads a queued photo after a restart and removes the local copy', async 
 
   expect(await findStoredPhoto()).toBeOnTheScreen();
   await waitFor(() => expect(device.documents.listNames()).toEqual([]));
+});
+
+test('uploads a photo that was taken while Android had terminated the app', async () => {
+  const { client, openFile, getFileRoute } = await createClientFixture(server);
+  const { device, restart } = await openFile('photos');
+  device.imagePicker.pickImage.mockReturnValue(new Promise(() => {}));
+  await takePhoto();
+  await waitForQueuedClient(device, client.id, 'openCapture');
+  device.imagePicker.recoverImage.mockResolvedValue(createFakeImage());
+
+  await restart({ route: getFileRoute('photos') });
+
+  expect(await findStoredPhoto()).toBeOnTheScreen();
 });
 
 test('keeps a queued photo through an expired session', async () => {

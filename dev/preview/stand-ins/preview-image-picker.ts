@@ -9,5 +9,6 @@ export function createPreviewImagePicker(hasPermission: boolean): ImagePicker {
       const file = await previewFiles.pickDocument(['image/*']);
       return file ? { status: 'picked', file } : { status: 'cancelled' };
     },
+    recoverImage: async () => undefined,
   };
 }

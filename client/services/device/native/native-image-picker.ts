@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getCameraPermissionsAsync,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -41,5 +42,10 @@ export const nativeImagePicker: ImagePicker = {
     const result = await (origin === 'camera' ? launchCameraAsync() : launchImageLibraryAsync());
     if (result.canceled) return { status: 'cancelled' };
     return { status: 'picked', file: await resizeImage(result.assets[0], maxDimension) };
+  },
+  recoverImage: async (maxDimension) => {
+    const result = await getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+    return asset && resizeImage(asset, maxDimension);
   },
 };
