@@ -186,21 +186,21 @@ test('moves a photo whose client was deleted to another client', async () => {
 
 test("uploads a duplicate's queued photo to the client that a merge keeps", async () => {
   const { owner, device, restart } = await queuePhotoOffline();
-  const keptClient = await createTestClient(owner);
+  const targetClient = await createTestClient(owner);
   const { appendToForm } = device.files;
   appendToForm.mockRejectedValue(new Error('read failed'));
-  const route = { name: 'MergeClient', params: { clientId: keptClient.id } } as const;
+  const route = { name: 'MergeClient', params: { clientId: targetClient.id } } as const;
   await restart({ isConnected: true, route });
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Noa Cohen' }));
   await pressButton('Merge');
   await confirmDialog('Merge');
-  await waitForQueuedClient(device, keptClient.id);
+  await waitForQueuedClient(device, targetClient.id);
   appendToForm.mockImplementation(createFakeFiles().appendToForm);
   await restart({ isConnected: true });
 
   await waitFor(() => expect(device.documents.listNames()).toEqual([]));
-  expect((await owner.get<PhotoPage>(`/clients/${keptClient.id}/photos`)).photos).toHaveLength(1);
+  expect((await owner.get<PhotoPage>(`/clients/${targetClient.id}/photos`)).photos).toHaveLength(1);
 });
 
 test.each([
