@@ -55,6 +55,8 @@ export function TeamList({ selectedStaffId, onSelect }: TeamListProps): ReactNod
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListStaffQuery();
+  // A row's subtitle and action depend on its member's role.
+  const currentData = useRoles().isLoading ? undefined : query.currentData;
 
   function renderMember(member: StaffMember): ReactNode {
     return (
@@ -94,5 +96,5 @@ export function TeamList({ selectedStaffId, onSelect }: TeamListProps): ReactNod
     );
   }
 
-  return <QueryView query={query}>{renderTeam}</QueryView>;
+  return <QueryView query={{ ...query, currentData }}>{renderTeam}</QueryView>;
 }

@@ -9,6 +9,7 @@ import { permissionItems } from './permissions';
 interface RoleDirectory {
   /** Empty until the roles load. */
   roles: Role[];
+  isLoading: boolean;
   findRole: (roleId: string) => Role | undefined;
   /** Reports whether the user has every permission of `role`, and so may assign it and edit its members. */
   canManageRole: (role: Role) => boolean;
@@ -18,7 +19,7 @@ interface RoleDirectory {
 export function useRoles(): RoleDirectory {
   const { t } = useTranslation();
   const ownPermissions = useMembership().permissions;
-  const { data: roles = [] } = useListRolesQuery();
+  const { data: roles = [], isLoading } = useListRolesQuery();
 
   function describeRole({ permissions }: Role): string {
     if (permissions.length === 0) return t('staff.roles.ownOnly');
@@ -31,6 +32,7 @@ export function useRoles(): RoleDirectory {
 
   return {
     roles,
+    isLoading,
     findRole: (roleId) => roles.find((role) => role.id === roleId),
     canManageRole: (role) =>
       role.permissions.every((permission) => ownPermissions.includes(permission)),
