@@ -24,6 +24,7 @@ import {
 import { persistOptions } from './persist-options';
 import { photoQueueSlice, type PhotoQueueState } from './photo-queue-slice';
 import { preferencesSlice, type PreferencesState } from './preferences-slice';
+import { createSessionListener } from './session-listener';
 import { sessionSlice, type SessionState } from './session-slice';
 import { syncSlice, type SyncState } from './sync-slice';
 
@@ -78,7 +79,7 @@ export function createStore(environment: Environment): PersistedStore {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createCacheListener(environment.device))
+        .prepend(createCacheListener(environment.device), createSessionListener())
         .concat(api.middleware),
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

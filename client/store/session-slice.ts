@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface SessionState {
   token: string | null;
@@ -18,3 +18,6 @@ export const sessionSlice = createSlice({
 
 export const { startSession, endSession } = sessionSlice.actions;
 export const { selectToken } = sessionSlice.selectors;
+
+/** Carries the token that the server rejected, which can be that of an earlier session. */
+export const reportRejectedToken = createAction<string>('session/reportRejectedToken');

@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import NodeWebSocket from 'ws';
 
 import type { Session } from '@/services/api/generated/api';
 import {
@@ -8,6 +10,7 @@ import {
   createTestMember,
   createTestStaff,
   createTestUser,
+  delayResponses,
   pressButton,
   renderApp,
   selectTab,
@@ -170,6 +173,21 @@ test("deleting the account discards the pending photos of the user's other busin
   await waitFor(() =>
     expect(device.cacheStorage.values.get(photoQueueKey)).not.toContain('pending-photo'),
   );
+});
+
+test('confirms a deletion whose response arrives after the socket has closed', async () => {
+  const createSocket = jest.fn((url: string) => new NodeWebSocket(url));
+  const device = { ...createFakeDevice(), WebSocket: createSocket as unknown as typeof WebSocket };
+  const user = await createTestBusiness(server);
+  await renderApp({ server, user, device, route: { name: 'DeleteAccount' } });
+  await typeText('Password', testPassword);
+  const socketClose = once(createSocket.mock.results[0].value, 'close');
+  delayResponses('/account/deletion', () => socketClose);
+
+  await pressButton('Delete my account');
+  await confirmDialog('Delete');
+
+  expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
 });
 
 test('a member without a password deletes their account with a code', async () => {

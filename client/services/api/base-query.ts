@@ -6,7 +6,7 @@ import { resources } from '@/i18n/resources';
 import type { Environment } from '@/services/environment';
 import { setServerReachable, type ConnectivityState } from '@/store/connectivity-slice';
 import type { PreferencesState } from '@/store/preferences-slice';
-import { endSession, type SessionState } from '@/store/session-slice';
+import { reportRejectedToken, type SessionState } from '@/store/session-slice';
 
 import type { ApiError } from './api-error';
 import type { ErrorBody } from './generated/api';
@@ -89,9 +89,7 @@ export const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   } catch (cause) {
     const error = toApiError(cause, language, device.clock.getTime() >= deadline);
     if (error.code === 'offline') dispatch(setServerReachable(false));
-    // A late response to an earlier session's request must not end the current session.
-    if (error.status === 401 && token && token === readState().session.token)
-      dispatch(endSession());
+    if (error.status === 401 && token) dispatch(reportRejectedToken(token));
     return { error };
   }
 };

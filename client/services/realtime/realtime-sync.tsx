@@ -4,7 +4,7 @@ import { useIsOffline } from '@/hooks';
 import { api } from '@/services/api/generated/api';
 import { useEnvironment } from '@/services/environment';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { endSession, selectToken } from '@/store/session-slice';
+import { reportRejectedToken, selectToken } from '@/store/session-slice';
 
 import { watchChanges } from './watch-changes';
 
@@ -18,7 +18,7 @@ export function RealtimeSync(): ReactNode {
 
   useEffect(() => {
     if (!token || isOffline || !isInForeground) return;
-    const onUnauthenticated = (): void => void dispatch(endSession());
+    const onUnauthenticated = (): void => void dispatch(reportRejectedToken(token));
     return watchChanges(
       { WebSocket: device.WebSocket, serverUrl, token, onUnauthenticated },
       (tags) => dispatch(api.util.invalidateTags(tags)),

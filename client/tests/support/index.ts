@@ -10,5 +10,5 @@ export {
   typeText,
 } from './interactions';
 export { renderApp, renderComponent } from './render-app';
-export { failRequests, hangRequests, restoreRequests } from './requests';
+export { delayResponses, failRequests, hangRequests, restoreRequests } from './requests';
 export { setUpTestServer, testNow } from './test-server';

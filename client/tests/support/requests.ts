@@ -19,7 +19,16 @@ export function hangRequests(path: string): Promise<void> {
   });
 }
 
-/** Undoes `failRequests` and `hangRequests` for later requests. It also runs after each test. */
+/** Withholds the responses to `path` until the promise that `waitForRelease` returns resolves. */
+export function delayResponses(path: string, waitForRelease: () => Promise<unknown>): void {
+  axios.interceptors.response.use(async (response) => {
+    if (response.config.url === path) await waitForRelease();
+    return response;
+  });
+}
+
+/** Undoes the functions above for later requests. It also runs after each test. */
 export function restoreRequests(): void {
   axios.interceptors.request.clear();
+  axios.interceptors.response.clear();
 }
