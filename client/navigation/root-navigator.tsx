@@ -26,7 +26,7 @@ export function RootNavigator({ initialState }: NavigatorProps): ReactNode {
 
 function SessionNavigator({ initialState }: NavigatorProps): ReactNode {
   const sessionQuery = useGetSessionQuery();
-  const session = sessionQuery.data;
+  const session = sessionQuery.currentData;
   if (!session) return <LaunchScreen query={sessionQuery} />;
 
   return (
@@ -43,7 +43,7 @@ function SessionNavigator({ initialState }: NavigatorProps): ReactNode {
 function BusinessNavigator({ initialState }: NavigatorProps): ReactNode {
   const canEditSettings = useHasPermission('settings');
   const businessQuery = useGetBusinessQuery();
-  const business = businessQuery.data;
+  const business = businessQuery.currentData;
   if (!business) return <LaunchScreen query={businessQuery} />;
 
   return (
