@@ -8,7 +8,7 @@ export const clientData: Translation<typeof en> = {
     fromFile: 'בחירת קובץ',
     fromFileHint: 'אקסל, CSV או vCard, גם מ־Fresha, מ־Square, מ־Vagaro ומגוגל',
     fromContacts: 'בחירה מאנשי הקשר',
-    fromContactsHint: 'רק מי שתבחרו יתווספו',
+    fromContactsHint: 'נוסיף רק את מי שתבחרו',
     guarantee: 'לקוחות קיימים לא יתווספו שוב, ואף אחד לא יקבל הודעה או יצורף לדיוור.',
     submit_one: 'ייבוא לקוח אחד',
     submit_two: 'ייבוא 2 לקוחות',

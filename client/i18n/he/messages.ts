@@ -47,7 +47,7 @@ export const messages: Translation<typeof en> = {
   settings: {
     title: 'תזכורות והודעות',
     reminder: 'מתי לשלוח תזכורת',
-    reminderHint: 'על תור שנקבע מאוחר יותר נשלחת תזכורת שעתיים לפני.',
+    reminderHint: 'אם התור נקבע בהתראה קצרה יותר, התזכורת תישלח שעתיים לפניו.',
     hoursBefore_one: 'שעה לפני',
     hoursBefore_two: 'שעתיים לפני',
     hoursBefore_other: '{{count}} שעות לפני',

@@ -7,8 +7,8 @@ export const photos: Translation<typeof en> = {
     after: 'אחרי',
   },
   photoOf: {
-    before: 'תמונת לפני',
-    after: 'תמונת אחרי',
+    before: 'תמונת ״לפני״',
+    after: 'תמונת ״אחרי״',
   },
   addKind: {
     before: 'הוספת ״לפני״',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const waitlist: Translation<typeof en> = {
   title: 'רשימת המתנה',
   empty: 'אין ממתינים כרגע',
-  emptyHint: 'כשהיום מלא לקוחות נרשמים לרשימה, ומקבלים הצעה כשמתפנה תור.',
+  emptyHint: 'כשאין מקום ביומן, לקוחות נרשמים לרשימה ומקבלים הצעה ברגע שמתפנה תור.',
   noSelection: 'הבקשה וההצעות יופיעו כאן',
   add: 'הוספה לרשימת ההמתנה',
   added: 'נוסף לרשימת ההמתנה',
