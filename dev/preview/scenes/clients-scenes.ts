@@ -67,6 +67,7 @@ export const clientsScenes: Scene[] = [
       params: { clientId: await createDeletedClient(context) },
     }),
   },
+  { ...file, name: 'file-of-colleague', login: 'staff' },
   { ...file, name: 'offline', steps: ({ goOffline }) => goOffline() },
   { ...file, name: 'menu', steps: ({ tap, t }) => tap(t('common.moreActions')) },
   {

@@ -47,7 +47,7 @@ export const formsScenes: Scene[] = [
   { ...openNewClientFile('forms'), name: 'empty' },
   {
     ...openDemoClient('SignForm'),
-    name: 'answers',
+    name: 'unanswered',
     steps: ({ tap, t }) => tap(t('forms.sign.submit')),
   },
   {

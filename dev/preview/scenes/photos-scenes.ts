@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Scene, SceneContext } from '../screenshots/scene';
 import { openDemoClient, openNewClientFile } from './client-routes';
 
@@ -17,6 +19,27 @@ async function queuePhoto(
   const fileChooser = page.waitForEvent('filechooser');
   await tap(t('photos.gallery'));
   await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
+/** Replaces the upload's `clientId` with an unknown ID, so that the server responds with 404. */
+async function rejectUploads({ page }: SceneContext): Promise<void> {
+  await page.route(
+    ({ pathname }) => pathname === '/media',
+    (route) => {
+      const url = new URL(route.request().url());
+      url.searchParams.set('clientId', randomUUID());
+      return route.continue({ url: url.href });
+    },
+  );
+}
+
+async function openListWithRejectedPhoto(context: SceneContext): Promise<void> {
+  const { page, tap, t } = context;
+  await queuePhoto(context, () => rejectUploads(context));
+  await page.getByText(t('photos.states.rejected')).waitFor();
+  await tap(t('common.back'));
+  await tap(t('clients.title'));
+  await page.getByText(t('photos.pending.rejected', { count: 1 })).waitFor();
 }
 
 export const photosScenes: Scene[] = [
@@ -39,6 +62,15 @@ export const photosScenes: Scene[] = [
     steps: async (context) => {
       await queuePhoto(context, () => context.failRequests('/media'));
       await context.tap(context.t('photos.states.retrying'));
+    },
+  },
+  { ...pairs, name: 'rejected-banner', steps: openListWithRejectedPhoto },
+  {
+    ...pairs,
+    name: 'rejected-review',
+    steps: async (context) => {
+      await openListWithRejectedPhoto(context);
+      await context.tap(context.t('photos.pending.review'));
     },
   },
   { ...pairs, name: 'slider', steps: ({ tap, t }) => tap(t('photos.photoOf.after')) },
