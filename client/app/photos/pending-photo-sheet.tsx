@@ -75,4 +75,4 @@ export function PendingPhotoSheet({ photoId, onClose }: PendingPhotoSheetProps):
   );
 }
 
-const styles = StyleSheet.create({ image: { height: 220, borderRadius: radii.card } });
+const styles = StyleSheet.create({ image: { height: 176, borderRadius: radii.card } });

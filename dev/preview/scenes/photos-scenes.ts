@@ -55,7 +55,17 @@ export const photosScenes: Scene[] = [
       await tap(t('photos.camera'));
     },
   },
-  { ...pairs, name: 'queued', steps: (context) => queuePhoto(context, context.goOffline) },
+  {
+    ...pairs,
+    name: 'queued',
+    steps: async (context) => {
+      await queuePhoto(context, context.goOffline);
+      await context.page
+        .getByText(context.t('photos.states.waiting'), { exact: true })
+        .last()
+        .scrollIntoViewIfNeeded();
+    },
+  },
   {
     ...pairs,
     name: 'retrying',
