@@ -10,5 +10,6 @@ export const useStyles = createStyles(() => ({
   },
   text: { color: brandGradient.text },
   name: { flex: 1 },
+  language: { borderWidth: 1, borderColor: brandGradient.text, borderRadius: radii.pill },
   tagline: { marginTop: 28 },
 }));

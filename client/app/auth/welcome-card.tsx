@@ -27,7 +27,11 @@ export function WelcomeCard(): ReactNode {
         <Text role="heading" preset="title" style={[styles.text, styles.name]}>
           {t('common.appName')}
         </Text>
-        <Touchable hitSlop={spacing.gap} onPress={() => setLanguage(otherLanguage)}>
+        <Touchable
+          hitSlop={spacing.gap}
+          style={styles.language}
+          onPress={() => setLanguage(otherLanguage)}
+        >
           <Badge tone="success" icon="globe" label={t(`common.languages.${otherLanguage}`)} />
         </Touchable>
       </Row>

@@ -69,7 +69,7 @@ export const business = {
     days_other: '{{count}} days',
     minLeadMinutes: {
       title: 'Minimum notice',
-      hint: 'No last-minute surprises in your day',
+      hint: 'No last-minute surprises',
       option: 'At least {{period}} before',
     },
     maxAdvanceDays: {

@@ -32,7 +32,7 @@ export const setup = {
     },
     link: {
       title: 'Your page is live',
-      message: 'Share the link, and bookings land in your calendar day and night.',
+      message: 'Share the link to get online bookings.',
     },
   },
   kinds: {

@@ -50,8 +50,8 @@ export const today = {
   due: {
     title: 'Due for a visit',
     lastVisit: 'Last visit {{date}}',
-    usualInterval_one: 'Comes every week',
-    usualInterval_other: 'Comes every {{count}} weeks',
+    usualInterval_one: 'Every week',
+    usualInterval_other: 'Every {{count}} weeks',
     sendLink: 'Send {{name}} a booking link',
     linkSent: 'Booking link sent',
     linkSentTo: 'Booking link sent to {{name}}',

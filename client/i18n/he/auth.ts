@@ -9,7 +9,7 @@ export const auth: Translation<typeof en> = {
   newHere: 'עוד אין לכם חשבון?',
   openSignUp: 'הרשמה',
   signUpTitle: 'פותחים חשבון',
-  signUpMessage: 'עוד שתי דקות יהיו לכם יומן וקישור לקביעת תורים.',
+  signUpMessage: 'תוך שתי דקות יהיו לכם יומן וקישור לקביעת תורים.',
   withPassword: 'עם סיסמה',
   withCode: 'עם קוד',
   email: 'אימייל',

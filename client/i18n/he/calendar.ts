@@ -59,7 +59,7 @@ export const calendar: Translation<typeof en> = {
     destination: '{{time}} אצל {{staff}}',
     notice: 'הודעה עם המועד החדש תישלח אל {{client}}.',
     noPhoneNotice: 'ל{{client}} אין מספר טלפון, ולכן לא תישלח הודעה.',
-    keep: 'להשאיר ב־{{time}}',
+    keep: 'נשאר ב־{{time}}',
     confirm: 'להזיז',
   },
 };

@@ -35,7 +35,7 @@ export const setup: Translation<typeof en> = {
     },
     link: {
       title: 'דף קביעת התור באוויר',
-      message: 'שתפו את הקישור, והתורים ייכנסו ליומן מסביב לשעון.',
+      message: 'שתפו את הקישור, והתורים ייכנסו ליומן.',
     },
   },
   kinds: {

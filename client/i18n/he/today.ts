@@ -56,7 +56,7 @@ export const today: Translation<typeof en> = {
   },
   due: {
     title: 'הגיע הזמן לתור',
-    lastVisit: 'ביקור אחרון ב־{{date}}',
+    lastVisit: 'ביקור אחרון: {{date}}',
     usualInterval_one: 'בדרך כלל כל שבוע',
     usualInterval_two: 'בדרך כלל כל שבועיים',
     usualInterval_other: 'בדרך כלל כל {{count}} שבועות',
