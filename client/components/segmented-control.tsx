@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderRadius: radii.chip,
   },
   selected: { backgroundColor: colors.surface, boxShadow: cardShadow },
