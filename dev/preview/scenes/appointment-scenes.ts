@@ -101,6 +101,8 @@ const formScenes: Scene[] = [
     name: 'new-error-times',
     route: routeToFilledForm,
     prepare: ({ failRequests }) => failRequests('/slots'),
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded(),
   },
   {
     name: 'new-no-times',

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Client, Payment, PaymentPage } from '@/services/api/generated/api';
 
 import type { StartRoute } from '../../app-launch';
@@ -5,6 +7,8 @@ import { createTestClient, createTestService } from '../../test-api';
 import type { Scene, SceneContext } from '../screenshots/scene';
 
 const route = { name: 'Register' } as const;
+const maxBlankScreenshotBytes = 15_000;
+const pdfRenderTimeoutMs = 30_000;
 
 async function findRecentPayment(
   { api }: SceneContext,
@@ -52,6 +56,16 @@ function createSearchScene(name: string, searchText: string): Scene {
   };
 }
 
+/** The browser's PDF viewer has no event for a rendered page, so this polls its screenshot. */
+async function openReceiptPdf({ page, tap, t }: SceneContext): Promise<void> {
+  await tap(t('register.receipt.view'));
+  await expect
+    .poll(async () => (await page.getByTitle('PDF').screenshot()).length, {
+      timeout: pdfRenderTimeoutMs,
+    })
+    .toBeGreaterThan(maxBlankScreenshotBytes);
+}
+
 const saleScene = createPaymentScene('payment', ({ kind }) => kind === 'sale');
 
 export const registerScenes: Scene[] = [
@@ -66,7 +80,13 @@ export const registerScenes: Scene[] = [
   },
   { name: 'empty', login: 'emptyBusiness', route },
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/payments') },
-  { name: 'error', route, prepare: ({ failRequests }) => failRequests('/payments') },
+  {
+    name: 'error',
+    route,
+    prepare: ({ failRequests }) => failRequests('/payments'),
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded(),
+  },
   { name: 'offline', route, steps: ({ goOffline }) => goOffline() },
   createSearchScene('search', '48213'),
   createSearchScene('no-results', '000000'),
@@ -138,7 +158,7 @@ export const registerScenes: Scene[] = [
     steps: ({ tap, language }) => tap(language === 'he' ? /^פן/ : 'Blow-dry'),
   },
   saleScene,
-  { ...saleScene, name: 'receipt', steps: ({ tap, t }) => tap(t('register.receipt.view')) },
+  { ...saleScene, name: 'receipt', steps: openReceiptPdf },
   { ...saleScene, name: 'void', steps: ({ tap, t }) => tap(t('register.payment.void')) },
   createPaymentScene('payment-voided', ({ isVoided }) => isVoided),
   createPaymentScene('payment-refund', ({ kind }) => kind === 'refund'),
