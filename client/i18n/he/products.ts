@@ -24,7 +24,7 @@ export const products: Translation<typeof en> = {
     delete: 'מחיקת הכרטיסייה',
     noSelection: 'פרטי הכרטיסייה יופיעו כאן',
     empty: 'עוד אין כרטיסיות',
-    emptyHint: 'הלקוחות משלמים מראש על כמה ביקורים, והניקוב נעשה לבד.',
+    emptyHint: 'הלקוחות משלמים מראש על כמה ביקורים, והניקוב אוטומטי.',
     service: 'טיפול',
     visitCount: 'ביקורים',
     validity: 'תוקף',

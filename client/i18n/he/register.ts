@@ -190,8 +190,8 @@ export const register: Translation<typeof en> = {
     },
     taskReview: 'בדיקה',
     taskRefund: 'החזר',
-    willRefund: 'יהיה צריך להחזיר את המקדמה, {{amount}}.',
-    willKeep: 'המקדמה, {{amount}}, נשארת אצלכם.',
+    willRefund: 'יהיה צריך להחזיר מקדמה של {{amount}}.',
+    willKeep: 'המקדמה בסך {{amount}} נשארת אצלכם.',
   },
   cards: {
     sell: 'מכירת כרטיסייה',
