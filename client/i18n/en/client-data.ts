@@ -1,7 +1,7 @@
 export const clientData = {
   import: {
     title: 'Import clients',
-    intro: 'Bring your clients from another booking system, a spreadsheet or this phone.',
+    intro: 'Bring your clients from another booking system, a spreadsheet or this device.',
     fromFile: 'Choose a file',
     fromFileHint: 'Excel, CSV or vCard, including exports from Fresha, Square, Vagaro and Google',
     fromContacts: 'Choose from contacts',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const clientData: Translation<typeof en> = {
   import: {
     title: 'ייבוא לקוחות',
-    intro: 'מעבירים את הלקוחות ממערכת תורים אחרת, מגיליון או מהטלפון הזה.',
+    intro: 'מעבירים את הלקוחות ממערכת תורים אחרת, מגיליון או מהמכשיר הזה.',
     fromFile: 'בחירת קובץ',
     fromFileHint: 'אקסל, CSV או vCard, גם מ־Fresha, מ־Square, מ־Vagaro ומגוגל',
     fromContacts: 'בחירה מאנשי הקשר',
