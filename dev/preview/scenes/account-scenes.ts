@@ -20,7 +20,14 @@ async function createSecondBusiness({ api, language }: SceneContext): Promise<vo
 
 export const accountScenes: Scene[] = [
   { name: 'overview', route },
-  { name: 'two-businesses', login: 'emptyBusiness', prepare: createSecondBusiness, route },
+  {
+    name: 'two-businesses',
+    login: 'emptyBusiness',
+    prepare: createSecondBusiness,
+    route,
+    steps: ({ page, t }) =>
+      page.getByText(t('account.businesses.current'), { exact: true }).scrollIntoViewIfNeeded(),
+  },
   {
     name: 'without-business',
     login: 'noBusiness',

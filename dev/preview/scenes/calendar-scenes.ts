@@ -42,6 +42,11 @@ async function dragToNextDay(context: SceneContext): Promise<void> {
     .first()
     .waitFor({ state: 'detached' });
   await page.mouse.move(x, y);
+  // The scroll offset varies between runs, so the free slot is located from the block above it.
+  const previousBlock = page.getByRole('button', { name: /^(Ben Golan|בן גולן).*16:00–.*13/ });
+  const bounds = await previousBlock.boundingBox();
+  if (!bounds) throw new Error('the block above the free slot is not visible');
+  await page.mouse.move(x, bounds.y + bounds.height + 12, { steps: 3 });
   await page.mouse.up();
 }
 
@@ -53,7 +58,11 @@ export const calendarScenes: Scene[] = [
   { name: 'move-to-next-day', devices: ['phone'], steps: dragToNextDay },
   { name: 'month', steps: ({ tap, t }) => tap(t('calendar.goToDate')) },
   { name: 'options', steps: ({ tap, t }) => tap(t('calendar.options')) },
-  { name: 'closed', route: { name: 'Calendar', params: { date: '2027-01-23' } } },
+  {
+    name: 'closed',
+    route: { name: 'Calendar', params: { date: '2027-01-23' } },
+    steps: (context) => selectView(context, 'day'),
+  },
   { name: 'offline', steps: ({ goOffline }) => goOffline() },
   { name: 'loading', prepare: ({ hangRequests }) => hangRequests('/calendar') },
   { name: 'error', prepare: ({ failRequests }) => failRequests('/calendar') },

@@ -35,6 +35,12 @@ export const todayScenes: Scene[] = [
   { name: 'new-business', login: 'emptyBusiness', route },
   { name: 'loading', route, prepare: ({ hangRequests }) => hangRequests('/today') },
   { name: 'error', route, prepare: ({ failRequests }) => failRequests('/today') },
-  { name: 'section-error', route, prepare: ({ failRequests }) => failRequests('/deposit-tasks') },
+  {
+    name: 'section-error',
+    route,
+    prepare: ({ failRequests }) => failRequests('/deposit-tasks'),
+    steps: ({ page, t }) =>
+      page.getByText(t('common.retry'), { exact: true }).scrollIntoViewIfNeeded(),
+  },
   { name: 'offline', route, steps: ({ goOffline }) => goOffline() },
 ];
