@@ -9,11 +9,11 @@ interface QueryScreenProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a skeleton or an error under a header until the data that a screen starts from has loaded. */
+/** Shows a skeleton or an error under a header until the data that a form starts from has loaded. */
 export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>): ReactNode {
   if (query.currentData !== undefined) return children(query.currentData);
   return (
-    <Screen title={title}>
+    <Screen title={title} isCard>
       <QueryView query={query}>{children}</QueryView>
     </Screen>
   );

@@ -84,7 +84,7 @@ export function StaffServicesScreen({
     if (activeServices.length > 0)
       return <ServicesForm staffId={route.params.staffId} services={activeServices} />;
     return (
-      <Screen title={title}>
+      <Screen title={title} isCard>
         <EmptyState
           icon="scissors"
           title={t('staff.services.empty')}
