@@ -1,11 +1,7 @@
-import { expect } from '@playwright/test';
-
 import type { Scene, SceneContext } from '../screenshots/scene';
 import { openDemoClient, openNewClientFile } from './client-routes';
 
 const signaturePointCount = 40;
-const maxBlankScreenshotBytes = 15_000;
-const pdfRenderTimeoutMs = 30_000;
 
 async function drawSignature({ page, t }: SceneContext): Promise<void> {
   const pad = page.getByRole('img', { name: t('forms.sign.pad') });
@@ -32,14 +28,9 @@ async function signForm(context: SceneContext): Promise<void> {
   await tap(t('forms.sign.submit'));
 }
 
-/** The browser's PDF viewer has no event for a rendered page, so this polls its screenshot. */
-async function openSignedPdf({ page, tap, t }: SceneContext): Promise<void> {
+async function openSignedPdf({ tap, waitForPdf, t }: SceneContext): Promise<void> {
   await tap(t('forms.title'));
-  await expect
-    .poll(async () => (await page.getByTitle('PDF').screenshot()).length, {
-      timeout: pdfRenderTimeoutMs,
-    })
-    .toBeGreaterThan(maxBlankScreenshotBytes);
+  await waitForPdf();
 }
 
 export const formsScenes: Scene[] = [

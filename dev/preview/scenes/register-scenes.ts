@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import type { Client, Payment, PaymentPage } from '@/services/api/generated/api';
 
 import type { StartRoute } from '../../app-launch';
@@ -7,8 +5,6 @@ import { createTestClient, createTestService } from '../../test-api';
 import type { Scene, SceneContext } from '../screenshots/scene';
 
 const route = { name: 'Register' } as const;
-const maxBlankScreenshotBytes = 15_000;
-const pdfRenderTimeoutMs = 30_000;
 
 async function findRecentPayment(
   { api }: SceneContext,
@@ -56,14 +52,9 @@ function createSearchScene(name: string, searchText: string): Scene {
   };
 }
 
-/** The browser's PDF viewer has no event for a rendered page, so this polls its screenshot. */
-async function openReceiptPdf({ page, tap, t }: SceneContext): Promise<void> {
+async function openReceiptPdf({ tap, waitForPdf, t }: SceneContext): Promise<void> {
   await tap(t('register.receipt.view'));
-  await expect
-    .poll(async () => (await page.getByTitle('PDF').screenshot()).length, {
-      timeout: pdfRenderTimeoutMs,
-    })
-    .toBeGreaterThan(maxBlankScreenshotBytes);
+  await waitForPdf();
 }
 
 const saleScene = createPaymentScene('payment', ({ kind }) => kind === 'sale');

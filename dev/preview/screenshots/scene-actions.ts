@@ -4,6 +4,8 @@ import type { PathPattern, SceneActions } from './scene';
 
 const idlePollIntervalMs = 120;
 const idleTimeoutMs = 30_000;
+const maxBlankScreenshotBytes = 15_000;
+const pdfRenderTimeoutMs = 30_000;
 
 function matchPath(pattern: PathPattern): (url: URL) => boolean {
   return ({ pathname }) =>
@@ -55,5 +57,12 @@ export function createSceneActions(page: Page): SceneActions {
       await page.route(matchPath(path), (route) => route.fulfill({ status: 500 }));
     },
     goOffline: () => page.context().setOffline(true),
+    // The browser's PDF viewer has no event for a rendered page, so this polls its screenshot.
+    waitForPdf: () =>
+      expect
+        .poll(async () => (await page.getByTitle('PDF').screenshot()).length, {
+          timeout: pdfRenderTimeoutMs,
+        })
+        .toBeGreaterThan(maxBlankScreenshotBytes),
   };
 }

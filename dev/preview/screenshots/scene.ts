@@ -28,6 +28,8 @@ export interface SceneActions {
   /** Answers the matching requests with status 500, for an error state. */
   failRequests: (path: PathPattern) => Promise<void>;
   goOffline: () => Promise<void>;
+  /** Waits until the PDF viewer has drawn a page. */
+  waitForPdf: () => Promise<void>;
   /** Waits until no request is pending and the page has stopped changing. */
   waitUntilIdle: () => Promise<void>;
 }
