@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import type { Service } from '@/services/api/generated/api';
 import {
@@ -6,8 +7,11 @@ import {
   createTestBusiness,
   createTestUser,
   createUniqueEmail,
+  failRequests,
+  hangRequests,
   pressButton,
   renderApp,
+  restoreRequests,
   setUpTestServer,
   testPassword,
   typeText,
@@ -77,6 +81,19 @@ test('resumes at the interrupted step', async () => {
   await app.restart();
 
   expect(await screen.findByText('When are you open?')).toBeOnTheScreen();
+});
+
+test("keeps the services' load error on screen during the retry", async () => {
+  const owner = await createTestBusiness(server, { setupStep: 'services' });
+  failRequests('/services', AxiosError.ETIMEDOUT);
+  await renderApp({ server, user: owner });
+  const retryButton = await screen.findByRole('button', { name: 'Retry', disabled: false });
+
+  restoreRequests();
+  hangRequests('/services');
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: 'Retry', busy: true })).toBeOnTheScreen();
 });
 
 test('saves an edited suggestion', async () => {

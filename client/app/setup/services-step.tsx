@@ -25,8 +25,8 @@ export function ServicesStep({ onComplete }: StepProps): ReactNode {
 
   return (
     <StepScreen step="services">
-      {query.isError ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
+      {query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} isRetrying={query.isFetching} />
       ) : (
         <ListSkeleton />
       )}
